@@ -1,0 +1,26 @@
+import compression from 'compression';
+import cors from 'cors';
+import express from 'express';
+import helmet from 'helmet';
+import { createApiRouter } from './http/apiRouter.js';
+import { handleError, handleUnknownRoute } from './middleware/errorHandler.js';
+import { createRequestLogger } from './middleware/requestLogger.js';
+import { routes } from './routes/index.js';
+
+const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+
+export function createApp(dependencies) {
+  const app = express();
+  app.set('trust proxy', dependencies.config.trustProxy);
+  app.set('etag', false);
+
+  app.use(createRequestLogger(dependencies.logger));
+  app.use(helmet());
+  app.use(compression());
+  // Any origin may call the API: it uses bearer tokens and no cookies. Apps read Date to correct their clock.
+  app.use('/api', cors({ exposedHeaders: ['Date', 'Retry-After'], maxAge: PREFLIGHT_MAX_AGE_SECONDS }));
+  app.use('/api', createApiRouter(routes, dependencies));
+  app.use(handleUnknownRoute);
+  app.use(handleError);
+  return app;
+}

@@ -1,0 +1,19 @@
+import { ACCOUNT_ERRORS } from './accountErrors.js';
+import { ADDRESS_ERRORS } from './addressErrors.js';
+import { GENERAL_ERRORS } from './generalErrors.js';
+import { REPORT_ERRORS } from './reportErrors.js';
+import { RESERVATION_ERRORS } from './reservationErrors.js';
+import { TRIP_ERRORS } from './tripErrors.js';
+
+/**
+ * Every `code` that the API answers, with its HTTP status.
+ * An entry with `constraint` and `field` is also the answer to a violation of that database constraint.
+ */
+export const ERROR_CATALOGUE = {
+  ...GENERAL_ERRORS,
+  ...ACCOUNT_ERRORS,
+  ...RESERVATION_ERRORS,
+  ...TRIP_ERRORS,
+  ...REPORT_ERRORS,
+  ...ADDRESS_ERRORS,
+};

@@ -1,0 +1,16 @@
+export const GENERAL_ERRORS = {
+  unreadable_request: { status: 400 },
+  unauthenticated: { status: 401 },
+  session_expired: { status: 401 },
+  account_deactivated: { status: 401 },
+  missing_privilege: { status: 403 },
+  organization_required: { status: 403 },
+  not_found: { status: 404 },
+  version_conflict: { status: 409 },
+  payload_too_large: { status: 413 },
+  invalid_values: { status: 422 },
+  idempotency_key_reused: { status: 422 },
+  too_many_attempts: { status: 429 },
+  internal_error: { status: 500 },
+  database_unavailable: { status: 503 },
+};

@@ -1,0 +1,60 @@
+import { promisify } from 'node:util';
+import express from 'express';
+import { createContext } from '../context.js';
+import { authorizeRequest } from '../middleware/authorization.js';
+import { parseRequestInput } from '../middleware/validation.js';
+import { LIMITS } from '../schemas/limits.js';
+import { runIdempotently } from '../services/idempotency.js';
+import { runScheduleTransaction, runWriteTransaction } from '../services/transactions.js';
+
+const TRANSACTION_RUNNERS = {
+  none: (context, callback) => callback(context),
+  write: runWriteTransaction,
+  schedule: runScheduleTransaction,
+};
+
+// The route decides how a body is read, so a missing or wrong Content-Type never empties it silently.
+function createBodyReader({ body, fileBody }) {
+  if (fileBody) return promisify(express.raw({ type: () => true, limit: fileBody.maxBytes }));
+  if (body) return promisify(express.json({ type: () => true, limit: LIMITS.maxJsonBodyBytes }));
+  return null;
+}
+
+function callHandler(context, route, request, input) {
+  const key = input.headers?.['idempotency-key'];
+  if (!key) return route.handler(context, input);
+
+  const idempotentRequest = { key, path: request.path, body: input.body, retention: route.idempotencyKeys };
+  return runIdempotently(context, idempotentRequest, () => route.handler(context, input));
+}
+
+function sendResult(response, route, result) {
+  response.status(route.status).set('Cache-Control', 'no-store');
+  if (route.fileResponse) response.set(result.headers).send(result.content);
+  else if (route.response) response.json(result);
+  else response.end();
+}
+
+function createRequestHandler(route, dependencies) {
+  const readBody = createBodyReader(route);
+  const runTransaction = TRANSACTION_RUNNERS[route.transaction];
+
+  return async function handleRequest(request, response) {
+    // Authorization comes first, so that an anonymous caller cannot make the server buffer an upload.
+    const context = await authorizeRequest(createContext(dependencies), route, request);
+    await readBody?.(request, response);
+    const input = parseRequestInput(route, request);
+    const result = await runTransaction(context, (transactionContext) =>
+      callHandler(transactionContext, route, request, input),
+    );
+    sendResult(response, route, result);
+  };
+}
+
+export function createApiRouter(routes, dependencies) {
+  const router = express.Router();
+  for (const route of routes) {
+    router[route.method](route.path, createRequestHandler(route, dependencies));
+  }
+  return router;
+}

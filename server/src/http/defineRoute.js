@@ -1,0 +1,42 @@
+import { idempotencyHeadersSchema } from '../schemas/common.js';
+
+const ACCESS_LEVELS = ['public', 'account', 'member'];
+
+/**
+ * One declaration drives Express, validation, the privilege check and openapi.json.
+ *
+ * @typedef {object} Route
+ * @property {string} operationId
+ * @property {'get' | 'post' | 'put' | 'patch' | 'delete'} method
+ * @property {string} path Relative to /api, in Express syntax.
+ * @property {string} summary
+ * @property {'public' | 'account' | 'member'} [access] Anyone; any signed-in user; any user of an organization.
+ * @property {string[]} [anyPrivilege] In place of `access`: a member who holds one of these.
+ * @property {import('zod').ZodObject} [params]
+ * @property {import('zod').ZodObject} [query]
+ * @property {import('zod').ZodType} [body]
+ * @property {{ contentType: string, maxBytes: number }} [fileBody] In place of `body`: the handler gets a Buffer.
+ * @property {import('zod').ZodType} [response] Without it or `fileResponse`, the route answers 204.
+ * @property {{ contentType: string }} [fileResponse] The handler returns `{ content, headers }`.
+ * @property {number} [status] The status of a success; 200 by default.
+ * @property {'none' | 'write' | 'schedule'} [transaction] 'none' for GET, else 'write'. 'schedule' also holds the
+ *   organization's schedule lock.
+ * @property {'expiring' | 'permanent'} [idempotencyKeys] Accepts Idempotency-Key and keeps the keys this long.
+ * @property {(context: object, input: { params, query, body }) => Promise<unknown>} handler
+ */
+
+/** @param {Route} route */
+export function defineRoute(route) {
+  const hasAccessLevel = ACCESS_LEVELS.includes(route.access);
+  const hasPrivileges = route.anyPrivilege?.length > 0;
+  if (hasAccessLevel === hasPrivileges) {
+    throw new Error(`Route ${route.operationId} must declare exactly one of access and anyPrivilege`);
+  }
+
+  return {
+    status: route.response || route.fileResponse ? 200 : 204,
+    transaction: route.method === 'get' ? 'none' : 'write',
+    headers: route.idempotencyKeys ? idempotencyHeadersSchema : undefined,
+    ...route,
+  };
+}

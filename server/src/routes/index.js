@@ -1,0 +1,38 @@
+import { absenceRoutes } from './absenceRoutes.js';
+import { addressRoutes } from './addressRoutes.js';
+import { authRoutes } from './authRoutes.js';
+import { clientRoutes } from './clientRoutes.js';
+import { dashboardRoutes } from './dashboardRoutes.js';
+import { eventRoutes } from './eventRoutes.js';
+import { healthRoutes } from './healthRoutes.js';
+import { organizationRoutes } from './organizationRoutes.js';
+import { photoRoutes } from './photoRoutes.js';
+import { positionRoutes } from './positionRoutes.js';
+import { profileRoutes } from './profileRoutes.js';
+import { reportRoutes } from './reportRoutes.js';
+import { reservationRoutes } from './reservationRoutes.js';
+import { savedAddressRoutes } from './savedAddressRoutes.js';
+import { tripRoutes } from './tripRoutes.js';
+import { userRoutes } from './userRoutes.js';
+import { vehicleRoutes } from './vehicleRoutes.js';
+
+// Express matches in this order: /vehicles/positions must precede /vehicles/:id.
+export const routes = [
+  ...healthRoutes,
+  ...authRoutes,
+  ...organizationRoutes,
+  ...userRoutes,
+  ...profileRoutes,
+  ...clientRoutes,
+  ...eventRoutes,
+  ...dashboardRoutes,
+  ...positionRoutes,
+  ...vehicleRoutes,
+  ...absenceRoutes,
+  ...reservationRoutes,
+  ...tripRoutes,
+  ...reportRoutes,
+  ...photoRoutes,
+  ...addressRoutes,
+  ...savedAddressRoutes,
+];

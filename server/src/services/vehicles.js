@@ -1,0 +1,55 @@
+import { NotFoundError } from '../errors/ApiError.js';
+import {
+  findVehicle,
+  findVehiclePage,
+  insertVehicle,
+  setParkedPosition,
+  updateVehicle,
+} from '../models/vehicles.js';
+import { hasAuditedChanges } from '../rules/auditedRecords.js';
+import { hasPrivilege } from '../rules/privileges.js';
+import { recordEvent } from './events.js';
+
+function presentVehicle({ actor }, vehicle) {
+  return hasPrivilege(actor, 'fleet.track') ? vehicle : { ...vehicle, lastLat: null, lastLng: null };
+}
+
+async function saveParkedPosition({ db, now }, vehicleId, lat, lng) {
+  if (typeof lat === 'number') await setParkedPosition(db, vehicleId, { lat, lng, recordedAt: now });
+}
+
+export async function listVehicles(context, query) {
+  const page = await findVehiclePage(context, query);
+  return { ...page, items: page.items.map((vehicle) => presentVehicle(context, vehicle)) };
+}
+
+export async function getVehicle(context, vehicleId) {
+  const vehicle = await findVehicle(context, vehicleId);
+  if (!vehicle) throw new NotFoundError('vehicle', vehicleId);
+  return presentVehicle(context, vehicle);
+}
+
+export async function createVehicle(context, { status = 'available', lastLat, lastLng, ...values }) {
+  const vehicleId = await insertVehicle(context.db, {
+    ...values,
+    orgId: context.organization.id,
+    baseStatus: status,
+  });
+  await saveParkedPosition(context, vehicleId, lastLat, lastLng);
+
+  const vehicle = await getVehicle(context, vehicleId);
+  await recordEvent(context, 'vehicle.created', { newValues: vehicle });
+  return vehicle;
+}
+
+export async function editVehicle(context, vehicleId, { status, lastLat, lastLng, ...changes }) {
+  const vehicle = await getVehicle(context, vehicleId);
+  await updateVehicle(context.db, vehicleId, { ...changes, baseStatus: status });
+  await saveParkedPosition(context, vehicleId, lastLat, lastLng);
+
+  const updatedVehicle = await getVehicle(context, vehicleId);
+  if (hasAuditedChanges('vehicle', vehicle, updatedVehicle)) {
+    await recordEvent(context, 'vehicle.updated', { previousValues: vehicle, newValues: updatedVehicle });
+  }
+  return updatedVehicle;
+}
