@@ -1,0 +1,23 @@
+const RETRYABLE_STATUSES = [408, 429];
+
+/** A failed call. `status` is null when no answer came from the API; `code` then says why. */
+export class ApiError extends Error {
+  /** @param {import('./generated/schema').Error} body */
+  constructor(status, { code, message, fieldErrors = {}, ...details }) {
+    super(message);
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = code;
+    this.fieldErrors = fieldErrors;
+    this.details = details;
+  }
+
+  get isUnreachable() {
+    return this.status === null;
+  }
+
+  /** True when the same request may succeed later. */
+  get isRetryable() {
+    return this.isUnreachable || this.status >= 500 || RETRYABLE_STATUSES.includes(this.status);
+  }
+}

@@ -1,0 +1,102 @@
+// Generated from server/openapi.json by `npm run generate`. Do not edit.
+
+export const LIMITS = {
+  "maxJsonBodyBytes": 1000000,
+  "defaultPageSize": 50,
+  "maxPageSize": 200,
+  "maxNameLength": 200,
+  "maxNotesLength": 2000,
+  "minPasswordLength": 8,
+  "maxPasswordLength": 200,
+  "maxEmailLength": 254,
+  "maxPhoneLength": 30,
+  "maxAverageSpeedKmh": 130,
+  "maxPositionRetentionDays": 3650,
+  "maxPlateLength": 20,
+  "minVehicleYear": 1900,
+  "maxVehicleYear": 2100,
+  "maxSeats": 100,
+  "maxMileageKm": 5000000,
+  "maxReservationHours": 24,
+  "pastStartToleranceMinutes": 5,
+  "maxPingsPerRequest": 500,
+  "maxReportBodyLength": 20000,
+  "maxPhotosPerReport": 10,
+  "maxPhotoBytes": 10000000,
+  "maxPhotoPixels": 50000000,
+  "photoLongEdgePixels": 1600
+};
+
+export const LANGUAGE_VALUES = [
+  "en",
+  "fr"
+];
+
+export const ORGANIZATION_MODE_VALUES = [
+  "internal",
+  "b2b"
+];
+
+export const VEHICLE_STATUS_VALUES = [
+  "available",
+  "in_use",
+  "maintenance",
+  "retired"
+];
+
+export const FUEL_VALUES = [
+  "petrol",
+  "diesel",
+  "electric",
+  "hybrid"
+];
+
+export const VEHICLE_BASE_STATUS_VALUES = [
+  "available",
+  "maintenance",
+  "retired"
+];
+
+export const ERROR_CODE_VALUES = [
+  "unreadable_request",
+  "unauthenticated",
+  "session_expired",
+  "account_deactivated",
+  "missing_privilege",
+  "organization_required",
+  "not_found",
+  "version_conflict",
+  "payload_too_large",
+  "invalid_values",
+  "idempotency_key_reused",
+  "too_many_attempts",
+  "internal_error",
+  "database_unavailable",
+  "invalid_credentials",
+  "sign_up_closed",
+  "email_taken",
+  "organization_exists",
+  "plate_taken"
+];
+
+export const USER_STATUS_VALUES = [
+  "invited",
+  "active",
+  "deactivated"
+];
+
+export const PRIVILEGE_VALUES = [
+  "reservations.create",
+  "reservations.assign",
+  "reservations.viewAll",
+  "fleet.manage",
+  "fleet.track",
+  "reports.write",
+  "reports.viewAll",
+  "reports.review",
+  "activity.view",
+  "users.manage",
+  "profiles.manage",
+  "clients.manage",
+  "organization.manage"
+];

@@ -1,0 +1,664 @@
+// Generated from server/openapi.json by `npm run generate`. Do not edit.
+
+export interface paths {
+    "/health": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Answer 204 when the database answers, else 503 */
+        get: operations["checkHealth"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/sign-up": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Tell whether an account can be created without an invite */
+        get: operations["getSignUpStatus"];
+        put?: never;
+        /** Create an account that will set up an organization */
+        post: operations["signUp"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/sign-in": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Start a session */
+        post: operations["signIn"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/sign-out": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** End the caller's session */
+        post: operations["signOut"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the caller's user, organization and privileges */
+        get: operations["getAccount"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/orgs": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create an organization with the default profiles; the caller becomes its Administrator */
+        post: operations["createOrganization"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/vehicles": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List vehicles by plate */
+        get: operations["listVehicles"];
+        put?: never;
+        /** Add a vehicle */
+        post: operations["createVehicle"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/vehicles/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a vehicle */
+        get: operations["getVehicle"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Edit a vehicle */
+        patch: operations["updateVehicle"];
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        SignUp: {
+            displayName: string;
+            /** Format: email */
+            email: string;
+            password: string;
+            language?: components["schemas"]["Language"];
+        };
+        /** @enum {string} */
+        Language: "en" | "fr";
+        SignIn: {
+            /** Format: email */
+            email: string;
+            password: string;
+        };
+        CreateOrganization: {
+            name: string;
+            mode: components["schemas"]["OrganizationMode"];
+            timeZone: string;
+        };
+        /** @enum {string} */
+        OrganizationMode: "internal" | "b2b";
+        /** @enum {string} */
+        VehicleStatus: "available" | "in_use" | "maintenance" | "retired";
+        CreateVehicle: {
+            plate: string;
+            make: string;
+            model: string;
+            year: number;
+            fuel: components["schemas"]["Fuel"];
+            seats: number;
+            mileageKm: number;
+            nextServiceDate?: string | null;
+            insuranceExpiry?: string | null;
+            status?: components["schemas"]["VehicleBaseStatus"];
+            /** @description Where the vehicle is parked. Null leaves the position as it is */
+            lastLat?: number | null;
+            lastLng?: number | null;
+        };
+        /** @enum {string} */
+        Fuel: "petrol" | "diesel" | "electric" | "hybrid";
+        /** @enum {string} */
+        VehicleBaseStatus: "available" | "maintenance" | "retired";
+        UpdateVehicle: {
+            plate?: string;
+            make?: string;
+            model?: string;
+            year?: number;
+            fuel?: components["schemas"]["Fuel"];
+            seats?: number;
+            mileageKm?: number;
+            nextServiceDate?: string | null;
+            insuranceExpiry?: string | null;
+            status?: components["schemas"]["VehicleBaseStatus"];
+            /** @description Where the vehicle is parked. Null leaves the position as it is */
+            lastLat?: number | null;
+            lastLng?: number | null;
+        };
+        Error: {
+            code: components["schemas"]["ErrorCode"];
+            /** @description Technical English. Apps translate `code` */
+            message: string;
+            /** @description A code for each invalid field */
+            fieldErrors?: {
+                [key: string]: string;
+            };
+        } & {
+            [key: string]: unknown;
+        };
+        /** @enum {string} */
+        ErrorCode: "unreadable_request" | "unauthenticated" | "session_expired" | "account_deactivated" | "missing_privilege" | "organization_required" | "not_found" | "version_conflict" | "payload_too_large" | "invalid_values" | "idempotency_key_reused" | "too_many_attempts" | "internal_error" | "database_unavailable" | "invalid_credentials" | "sign_up_closed" | "email_taken" | "organization_exists" | "plate_taken";
+        SignUpStatus: {
+            canSignUp: boolean;
+        };
+        Session: {
+            token: string;
+            user: components["schemas"]["User"];
+        };
+        User: {
+            /** Format: uuid */
+            id: string;
+            orgId: string | null;
+            displayName: string;
+            email: string;
+            phone: string | null;
+            language: components["schemas"]["Language"];
+            profileId: string | null;
+            profileName: string | null;
+            clientId: string | null;
+            clientName: string | null;
+            isDriver: boolean;
+            active: boolean;
+            status: components["schemas"]["UserStatus"];
+            /** Format: date-time */
+            createdAt: string;
+        };
+        /** @enum {string} */
+        UserStatus: "invited" | "active" | "deactivated";
+        Account: {
+            user: components["schemas"]["User"];
+            organization: components["schemas"]["Organization"] | null;
+            privileges: components["schemas"]["Privilege"][];
+        };
+        Organization: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            mode: components["schemas"]["OrganizationMode"];
+            timeZone: string;
+            averageSpeedKmh: number;
+            positionRetentionDays: number;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        /** @enum {string} */
+        Privilege: "reservations.create" | "reservations.assign" | "reservations.viewAll" | "fleet.manage" | "fleet.track" | "reports.write" | "reports.viewAll" | "reports.review" | "activity.view" | "users.manage" | "profiles.manage" | "clients.manage" | "organization.manage";
+        VehiclePage: {
+            items: components["schemas"]["Vehicle"][];
+            nextCursor: string | null;
+        };
+        Vehicle: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            plate: string;
+            make: string;
+            model: string;
+            year: number;
+            fuel: components["schemas"]["Fuel"];
+            /** @description Includes the driver's seat */
+            seats: number;
+            mileageKm: number;
+            nextServiceDate: string | null;
+            insuranceExpiry: string | null;
+            status: components["schemas"]["VehicleStatus"];
+            /** @description The status that was set by hand, which applies outside a trip */
+            baseStatus: components["schemas"]["VehicleBaseStatus"];
+            /** @description Null without fleet.track */
+            lastLat: number | null;
+            /** @description Null without fleet.track */
+            lastLng: number | null;
+            lastSeenAt: string | null;
+        };
+    };
+    responses: never;
+    parameters: never;
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type SignUp = components['schemas']['SignUp'];
+export type Language = components['schemas']['Language'];
+export type SignIn = components['schemas']['SignIn'];
+export type CreateOrganization = components['schemas']['CreateOrganization'];
+export type OrganizationMode = components['schemas']['OrganizationMode'];
+export type VehicleStatus = components['schemas']['VehicleStatus'];
+export type CreateVehicle = components['schemas']['CreateVehicle'];
+export type Fuel = components['schemas']['Fuel'];
+export type VehicleBaseStatus = components['schemas']['VehicleBaseStatus'];
+export type UpdateVehicle = components['schemas']['UpdateVehicle'];
+export type Error = components['schemas']['Error'];
+export type ErrorCode = components['schemas']['ErrorCode'];
+export type SignUpStatus = components['schemas']['SignUpStatus'];
+export type Session = components['schemas']['Session'];
+export type User = components['schemas']['User'];
+export type UserStatus = components['schemas']['UserStatus'];
+export type Account = components['schemas']['Account'];
+export type Organization = components['schemas']['Organization'];
+export type Privilege = components['schemas']['Privilege'];
+export type VehiclePage = components['schemas']['VehiclePage'];
+export type Vehicle = components['schemas']['Vehicle'];
+export type $defs = Record<string, never>;
+export interface operations {
+    checkHealth: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    getSignUpStatus: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SignUpStatus"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    signUp: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SignUp"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Session"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    signIn: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SignIn"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Session"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    signOut: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    getAccount: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Account"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    createOrganization: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CreateOrganization"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Organization"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    listVehicles: {
+        parameters: {
+            query?: {
+                limit?: number;
+                cursor?: string;
+                q?: string;
+                status?: components["schemas"]["VehicleStatus"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["VehiclePage"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    createVehicle: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CreateVehicle"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Vehicle"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    getVehicle: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Vehicle"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    updateVehicle: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["UpdateVehicle"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Vehicle"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+}

@@ -1,0 +1,3 @@
+export function checkHealth(client) {
+  return client.get('/health');
+}

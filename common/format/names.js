@@ -1,0 +1,30 @@
+function splitWords(displayName) {
+  return displayName.trim().split(/\s+/);
+}
+
+export function getFirstName(displayName) {
+  return splitWords(displayName)[0];
+}
+
+/** The first letters of the first and last word. */
+export function getInitials(displayName) {
+  const words = splitWords(displayName);
+  const outerWords = words.length > 1 ? [words[0], words.at(-1)] : words;
+  return outerWords
+    .map(([firstCharacter]) => firstCharacter)
+    .join('')
+    .toUpperCase();
+}
+
+export function formatReservationNumber({ number }) {
+  return `R-${number}`;
+}
+
+export function formatVehicleName({ make, model }) {
+  return `${make} ${model}`;
+}
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}

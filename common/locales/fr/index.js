@@ -1,0 +1,37 @@
+import absences from './absences.json';
+import accounts from './accounts.json';
+import activity from './activity.json';
+import addresses from './addresses.json';
+import assignment from './assignment.json';
+import clients from './clients.json';
+import general from './general.json';
+import home from './home.json';
+import map from './map.json';
+import profiles from './profiles.json';
+import reports from './reports.json';
+import reservations from './reservations.json';
+import settings from './settings.json';
+import sync from './sync.json';
+import trips from './trips.json';
+import users from './users.json';
+import vehicles from './vehicles.json';
+
+export const FRENCH_BUNDLES = [
+  absences,
+  accounts,
+  activity,
+  addresses,
+  assignment,
+  clients,
+  general,
+  home,
+  map,
+  profiles,
+  reports,
+  reservations,
+  settings,
+  sync,
+  trips,
+  users,
+  vehicles,
+];

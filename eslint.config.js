@@ -1,0 +1,59 @@
+const expoConfig = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+const BARREL_IMPORTS = ['lucide-react-native', 'date-fns', 'date-fns/locale', '@expo-google-fonts/inter'].map(
+  (name) => ({
+    name,
+    message: 'Import the single icon, function or font: the barrel adds megabytes to the bundle.',
+  }),
+);
+
+const NO_SERVER_OR_DEV = { regex: '^[./]*/(server|dev|web)/', message: 'The apps import only common/.' };
+const NO_DEVICE = {
+  regex: '^[./]*/device(/|$)',
+  message: 'Only index.js imports src/device/. Call useDevice().',
+};
+const NO_REACT = { regex: '^react(-native)?$', message: 'src/sync/ runs without React.' };
+const NO_PLATFORM = {
+  regex: '^(react-native|react-dom|expo)|^[./]*/src/',
+  message: 'common/ serves the phone app and the web console alike.',
+};
+
+function restrictImports(files, patterns) {
+  return {
+    files,
+    ignores: ['**/*.test.{js,jsx}'],
+    rules: { 'no-restricted-imports': ['error', { paths: BARREL_IMPORTS, patterns }] },
+  };
+}
+
+module.exports = [
+  { ignores: ['server/', 'dist/', 'common/api/generated/', '**/.expo/'] },
+  ...expoConfig,
+  { rules: { 'no-nested-ternary': 'error', 'prefer-const': 'error' } },
+  restrictImports(['index.js'], [NO_SERVER_OR_DEV]),
+  restrictImports(['src/**'], [NO_SERVER_OR_DEV, NO_DEVICE]),
+  restrictImports(['src/sync/**'], [NO_SERVER_OR_DEV, NO_DEVICE, NO_REACT]),
+  restrictImports(['common/**'], [NO_SERVER_OR_DEV, NO_PLATFORM]),
+  {
+    files: ['index.js', 'src/**', 'common/**'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        { name: '__DEV__', message: 'A dev entry point hands stand-ins in.' },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "BinaryExpression[right.value='web']",
+          message: 'Product code does not know the preview.',
+        },
+      ],
+    },
+  },
+  { files: ['*.config.js', 'dev/**', 'scripts/**', 'test/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.test.{js,jsx}', 'test/**'],
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+  },
+];
