@@ -20,6 +20,7 @@ CREATE TABLE reservations (
   driver_id uuid,
   status text NOT NULL CHECK (status IN ('requested', 'assigned', 'in_progress', 'completed', 'cancelled')),
   cancel_reason text,
+  unassigned_cause text,
   started_at timestamptz(3),
   completed_at timestamptz(3),
   completed_by uuid,
@@ -29,6 +30,9 @@ CREATE TABLE reservations (
   created_at timestamptz(3) NOT NULL,
   updated_at timestamptz(3) NOT NULL,
   version integer NOT NULL DEFAULT 1,
+  -- A space precedes each address, so that the pattern '% ab%' finds the start of any word.
+  search_text text NOT NULL
+    GENERATED ALWAYS AS (normalize_search_text(' ' || pickup_address || E'\n ' || dest_address)) STORED,
   UNIQUE (org_id, id),
   UNIQUE (org_id, number),
   FOREIGN KEY (org_id, client_id) REFERENCES clients (org_id, id),
@@ -47,7 +51,22 @@ CREATE TABLE reservations (
 );
 CREATE UNIQUE INDEX reservations_vehicle_in_progress ON reservations (vehicle_id) WHERE status = 'in_progress';
 CREATE UNIQUE INDEX reservations_driver_in_progress ON reservations (driver_id) WHERE status = 'in_progress';
-CREATE INDEX reservations_start_index ON reservations (org_id, start_at, id);
+
+-- One index per filter, each in the list's order. The included columns serve counts and overlap checks.
+CREATE INDEX reservations_start_index ON reservations (org_id, start_at, id)
+  INCLUDE (end_at, status, vehicle_id, driver_id);
+CREATE INDEX reservations_status_index ON reservations (org_id, status, start_at, id);
+CREATE INDEX reservations_open_index ON reservations (org_id, start_at, id)
+  WHERE status IN ('requested', 'assigned', 'in_progress');
+CREATE INDEX reservations_client_index ON reservations (client_id, start_at, id);
+CREATE INDEX reservations_requester_index ON reservations (requester_id, start_at, id);
+CREATE INDEX reservations_driver_index ON reservations (driver_id, start_at, id);
+CREATE INDEX reservations_vehicle_index ON reservations (vehicle_id, start_at, id);
+CREATE INDEX reservations_search_index ON reservations USING gin (search_text gin_trgm_ops);
+
+-- The planner reads a rare word through the trigram index and a frequent one in start order. It tells them apart
+-- by this sample.
+ALTER TABLE reservations ALTER search_text SET STATISTICS 1000;
 
 -- Every driver that a reservation has had: a former driver may still file a report on it or send a queued action.
 CREATE TABLE reservation_drivers (

@@ -1,0 +1,123 @@
+import sql from 'sql-template-tag';
+import { hasAnyPrivilege } from '../rules/privileges.js';
+import { buildAlertsColumn } from './reservationAlerts.js';
+import { buildAssignments, buildInsertValues, joinConditions } from './sqlFragments.js';
+
+const FIRST_RESERVATION_NUMBER = 1001;
+
+/** The rows of `reservations` that the caller may read. */
+export function buildReservationScope({ actor, organization }) {
+  const canViewAll = hasAnyPrivilege(actor, ['reservations.viewAll', 'reservations.assign']);
+  return joinConditions([
+    sql`reservations.org_id = ${organization.id}`,
+    actor.clientId && sql`reservations.client_id = ${actor.clientId}`,
+    !canViewAll &&
+      sql`reservations.requester_id = ${actor.userId} OR reservations.driver_id = ${actor.userId}`,
+  ]);
+}
+
+function buildContactColumn(table) {
+  return sql`
+    CASE WHEN ${table}.id IS NOT NULL THEN
+      json_build_object('id', ${table}.id, 'displayName', ${table}.display_name, 'phone', ${table}.phone)
+    END`;
+}
+
+/** Selects whole reservations from `source`: the table, or a subquery of its rows. */
+export function buildReservationSelect(context, source = sql`reservations`) {
+  return sql`
+    SELECT
+      reservations.id, reservations.org_id, reservations.number, reservations.client_id,
+      reservations.requester_id, reservations.purpose,
+      reservations.pickup_address, reservations.pickup_lat, reservations.pickup_lng,
+      reservations.dest_address, reservations.dest_lat, reservations.dest_lng,
+      reservations.start_at, reservations.end_at, reservations.passengers, reservations.notes,
+      reservations.assign_mode, reservations.vehicle_id, reservations.driver_id, reservations.status,
+      reservations.cancel_reason, reservations.unassigned_cause,
+      reservations.started_at, reservations.completed_at, reservations.completed_by,
+      reservations.position_shared, reservations.pickup_reached_at, reservations.distance_km,
+      reservations.created_at, reservations.updated_at, reservations.version,
+      clients.name AS client_name,
+      ${buildContactColumn(sql`requesters`)} AS requester,
+      ${buildContactColumn(sql`drivers`)} AS driver,
+      CASE WHEN vehicles.id IS NOT NULL THEN
+        json_build_object(
+          'id', vehicles.id, 'plate', vehicles.plate, 'make', vehicles.make, 'model', vehicles.model,
+          'seats', vehicles.seats)
+      END AS vehicle,
+      ${buildAlertsColumn(context)} AS alerts
+    FROM ${source} AS reservations
+    JOIN users AS requesters ON requesters.id = reservations.requester_id
+    LEFT JOIN users AS drivers ON drivers.id = reservations.driver_id
+    LEFT JOIN clients ON clients.id = reservations.client_id
+    LEFT JOIN vehicles ON vehicles.id = reservations.vehicle_id`;
+}
+
+function buildOrganizationScope({ organization }) {
+  return sql`reservations.org_id = ${organization.id}`;
+}
+
+/** `scope` replaces the caller's, for a use case with an access rule of its own. */
+export function findReservation(context, reservationId, scope = buildReservationScope(context)) {
+  return context.db.queryRow(
+    sql`${buildReservationSelect(context)} WHERE reservations.id = ${reservationId} AND ${scope}`,
+    { prepare: true },
+  );
+}
+
+/** As findReservation, and holds the row until the transaction ends. */
+export async function lockReservation(context, reservationId, scope = buildReservationScope(context)) {
+  // A statement of its own: one that waits for a row lock does not read its joined rows again.
+  await context.db.executeStatement(
+    sql`SELECT FROM reservations WHERE reservations.id = ${reservationId} AND ${scope} FOR NO KEY UPDATE`,
+    { prepare: true },
+  );
+  return findReservation(context, reservationId, scope);
+}
+
+async function insertReservationDriver(db, reservationId, driverId) {
+  await db.executeStatement(
+    sql`
+      INSERT INTO reservation_drivers (reservation_id, driver_id) VALUES (${reservationId}, ${driverId})
+      ON CONFLICT DO NOTHING`,
+    { prepare: true },
+  );
+}
+
+/** Needs the schedule lock, which keeps the numbers distinct. */
+export async function insertReservation(context, values) {
+  const { db, now, organization } = context;
+  const number = sql`(
+    SELECT coalesce(max(number) + 1, ${FIRST_RESERVATION_NUMBER}) FROM reservations WHERE org_id = ${organization.id})`;
+  const row = { ...values, orgId: organization.id, number, createdAt: now, updatedAt: now };
+
+  const { id } = await db.queryRow(sql`INSERT INTO reservations ${buildInsertValues(row)} RETURNING id`);
+  if (values.driverId) await insertReservationDriver(db, id, values.driverId);
+  return findReservation(context, id, buildOrganizationScope(context));
+}
+
+/** Applies `changes`, raises the version and returns the whole reservation. */
+export async function updateReservation(context, { id }, changes) {
+  const { db, now } = context;
+  const assignments = buildAssignments({ ...changes, updatedAt: now, version: sql`version + 1` });
+
+  await db.executeStatement(sql`UPDATE reservations SET ${assignments} WHERE id = ${id}`);
+  if (changes.driverId) await insertReservationDriver(db, id, changes.driverId);
+  return findReservation(context, id, buildOrganizationScope(context));
+}
+
+/** A user of the organization as a possible requester, or null. */
+export function findRequester({ db, organization }, userId) {
+  return db.queryRow(sql`
+    SELECT users.client_id, users.active AND coalesce(clients.active, true) AS is_active
+    FROM users
+    LEFT JOIN clients ON clients.id = users.client_id
+    WHERE users.org_id = ${organization.id} AND users.id = ${userId}`);
+}
+
+export async function isActiveClient({ db, organization }, clientId) {
+  const rowCount = await db.executeStatement(
+    sql`SELECT FROM clients WHERE org_id = ${organization.id} AND id = ${clientId} AND active`,
+  );
+  return rowCount > 0;
+}

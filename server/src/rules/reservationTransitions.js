@@ -1,0 +1,61 @@
+import { subMinutes } from 'date-fns/subMinutes';
+import { ApiError } from '../errors/ApiError.js';
+import { hasPrivilege } from './privileges.js';
+
+const MAX_EARLY_START_MINUTES = 30;
+
+const UNSTARTED_STATUSES = ['requested', 'assigned'];
+export const OPEN_STATUSES = [...UNSTARTED_STATUSES, 'in_progress'];
+export const RESERVATION_STATUSES = [...OPEN_STATUSES, 'completed', 'cancelled'];
+
+const ROLE_PREDICATES = {
+  dispatcher: (reservation, actor) => hasPrivilege(actor, 'reservations.assign'),
+  requester: (reservation, actor) =>
+    reservation.requesterId === actor.userId && hasPrivilege(actor, 'reservations.create'),
+  driver: (reservation, actor) => reservation.driverId === actor.userId,
+  reportAuthor: (reservation, actor) => hasPrivilege(actor, 'reports.write'),
+};
+
+/** For each action, the roles that may take it and the statuses in which they may. */
+const STATUSES_BY_ACTION_AND_ROLE = {
+  edit: { dispatcher: UNSTARTED_STATUSES, requester: UNSTARTED_STATUSES },
+  assign: { dispatcher: UNSTARTED_STATUSES },
+  unassign: { dispatcher: ['assigned'] },
+  cancel: { dispatcher: OPEN_STATUSES, requester: UNSTARTED_STATUSES },
+  start: { driver: ['assigned'] },
+  complete: { driver: ['in_progress'], dispatcher: ['in_progress'] },
+  addReport: { reportAuthor: ['assigned', 'in_progress', 'completed', 'cancelled'] },
+};
+
+export const RESERVATION_ACTIONS = Object.keys(STATUSES_BY_ACTION_AND_ROLE);
+
+function listPermittedStatuses(reservation, action, actor) {
+  return Object.entries(STATUSES_BY_ACTION_AND_ROLE[action])
+    .filter(([role]) => ROLE_PREDICATES[role](reservation, actor))
+    .flatMap(([, statuses]) => statuses);
+}
+
+/** Ignores the clock, so that a cached copy stays right. */
+export function listAllowedActions(reservation, actor) {
+  return RESERVATION_ACTIONS.filter((action) =>
+    listPermittedStatuses(reservation, action, actor).includes(reservation.status),
+  );
+}
+
+/** Throws a 403 when the actor may never take `action` on this reservation, and a 409 when its status forbids it. */
+export function assertActionAllowed(reservation, action, { actor }) {
+  const permittedStatuses = listPermittedStatuses(reservation, action, actor);
+  if (permittedStatuses.length === 0) {
+    throw new ApiError('missing_privilege', `The caller may not ${action} reservation ${reservation.id}`);
+  }
+  if (!permittedStatuses.includes(reservation.status)) {
+    throw new ApiError(
+      'invalid_transition',
+      `Cannot ${action} a reservation with status ${reservation.status}`,
+    );
+  }
+}
+
+export function getEarliestStartAt(reservation) {
+  return subMinutes(reservation.startAt, MAX_EARLY_START_MINUTES);
+}

@@ -1,0 +1,96 @@
+import { z } from 'zod';
+import { UNASSIGNED_CAUSES } from '../rules/assignment.js';
+import { RESERVATION_ACTIONS, RESERVATION_STATUSES } from '../rules/reservationTransitions.js';
+import {
+  createTextSchema,
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+  nameSchema,
+  timestampInputSchema,
+  timestampSchema,
+} from './common.js';
+import { LIMITS } from './limits.js';
+
+export const reservationStatusSchema = z.enum(RESERVATION_STATUSES).meta({ id: 'ReservationStatus' });
+export const purposeSchema = z.enum(['pickup', 'mission']).meta({ id: 'Purpose' });
+const assignModeSchema = z.enum(['auto', 'manual']).meta({ id: 'AssignMode' });
+const actionSchema = z.enum(RESERVATION_ACTIONS).meta({ id: 'ReservationAction' });
+export const unassignedCauseSchema = z.enum(UNASSIGNED_CAUSES).meta({ id: 'UnassignedCause' });
+
+export const alertSchema = z
+  .enum(['overdue', 'not_started', 'assignment_due', 'vehicle_unavailable', 'driver_unavailable'])
+  .meta({ id: 'ReservationAlert' });
+
+const contactSchema = z
+  .object({ id: idSchema, displayName: z.string(), phone: z.string().nullable() })
+  .meta({ id: 'ReservationContact' });
+
+const assignedVehicleSchema = z
+  .object({ id: idSchema, plate: z.string(), make: z.string(), model: z.string(), seats: z.int() })
+  .meta({ id: 'ReservationVehicle' });
+
+export const reservationSchema = z
+  .object({
+    id: idSchema,
+    orgId: idSchema,
+    number: z.int().describe('Unique in the organization; shown as R-1048'),
+    clientId: idSchema.nullable(),
+    clientName: z.string().nullable(),
+    requesterId: idSchema,
+    requester: contactSchema,
+    purpose: purposeSchema,
+    pickupAddress: z.string(),
+    pickupLat: z.number(),
+    pickupLng: z.number(),
+    destAddress: z.string(),
+    destLat: z.number(),
+    destLng: z.number(),
+    startAt: timestampSchema,
+    endAt: timestampSchema,
+    passengers: z.int(),
+    notes: z.string(),
+    assignMode: assignModeSchema,
+    vehicleId: idSchema.nullable(),
+    vehicle: assignedVehicleSchema.nullable(),
+    driverId: idSchema.nullable(),
+    driver: contactSchema.nullable(),
+    status: reservationStatusSchema,
+    cancelReason: z.string().nullable(),
+    unassignedCause: unassignedCauseSchema.nullable().describe('Why automatic assignment found nothing'),
+    earliestStartAt: timestampSchema,
+    startedAt: timestampSchema.nullable(),
+    completedAt: timestampSchema.nullable(),
+    positionShared: z.boolean().nullable().describe('Null until the trip starts'),
+    pickupReachedAt: timestampSchema.nullable(),
+    distanceKm: z.number().nullable(),
+    progress: z.null(),
+    allowedActions: z.array(actionSchema).describe('For the caller, whatever the time'),
+    alerts: z.array(alertSchema).describe('Most urgent first'),
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
+    version: z.int(),
+  })
+  .meta({ id: 'Reservation' });
+
+const reservationFieldsSchema = z.object({
+  purpose: purposeSchema,
+  clientId: idSchema.nullish().describe("Replaced by the requester's client when they have one"),
+  requesterId: idSchema.nullish().describe('The caller by default. Another user needs reservations.assign'),
+  pickupAddress: nameSchema,
+  pickupLat: latitudeSchema,
+  pickupLng: longitudeSchema,
+  destAddress: nameSchema,
+  destLat: latitudeSchema,
+  destLng: longitudeSchema,
+  startAt: timestampInputSchema,
+  endAt: timestampInputSchema,
+  passengers: z
+    .int()
+    .min(1)
+    .max(LIMITS.maxSeats - 1),
+  notes: createTextSchema(LIMITS.maxNotesLength).optional(),
+  assignMode: assignModeSchema,
+});
+
+export const createReservationSchema = reservationFieldsSchema.meta({ id: 'CreateReservation' });
