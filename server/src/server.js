@@ -4,14 +4,24 @@ import { createApp } from './app.js';
 import { systemClock } from './clock.js';
 import { applyMigrations } from './database/migrations.js';
 import { createPool } from './database/pool.js';
+import { createIndexGeocoder } from './geocoder/indexGeocoder.js';
 import { startJobRunner } from './jobs/runner.js';
 
-/** Applies migrations, then serves HTTP and runs jobs. `close` lets running requests and jobs finish. */
-export async function startServer({ config, logger, clock = systemClock }) {
+/**
+ * Applies migrations, then serves HTTP and runs jobs. `close` lets running requests and jobs finish.
+ * `createGeocoder` receives the geocoder of the address index and returns the one that GET /geocode uses.
+ */
+export async function startServer({
+  config,
+  logger,
+  clock = systemClock,
+  createGeocoder = (indexGeocoder) => indexGeocoder,
+}) {
   await applyMigrations(config.databaseUrl, logger);
 
   const pool = createPool(config.databaseUrl, logger);
-  const dependencies = { config, logger, clock, pool };
+  const geocoder = createGeocoder(createIndexGeocoder(pool));
+  const dependencies = { config, logger, clock, pool, geocoder };
   const httpServer = createApp(dependencies).listen(config.port, config.host);
   await once(httpServer, 'listening');
   const jobRunner = await startJobRunner(dependencies);

@@ -64,7 +64,10 @@ export const AUDITED_RECORDS = {
       'version',
     ],
   },
-  savedAddress: { getLabel: (savedAddress) => savedAddress.name, fields: ['name', 'address', 'clientId'] },
+  savedAddress: {
+    getLabel: (savedAddress) => savedAddress.name,
+    fields: ['name', 'address', 'lat', 'lng', 'clientId'],
+  },
 };
 
 /** Returns the audited fields that differ. A created record has no previous state, a deleted one no new state. */

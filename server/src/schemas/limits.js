@@ -18,6 +18,7 @@ export const LIMITS = {
   maxVehicleYear: 2100,
   maxSeats: 100,
   maxMileageKm: 5_000_000,
+  maxSavedAddresses: 1000,
 
   maxReservationHours: 24,
   pastStartToleranceMinutes: 5,

@@ -1,0 +1,75 @@
+import { isNumber, splitIntoTokens } from './tokens.js';
+import { isTypoOf, isTypoOfPrefix } from './typos.js';
+import { getSynonyms, isStopWord } from './vocabulary.js';
+
+const MAX_QUERY_TOKENS = 16;
+export const MIN_TYPO_PREFIX_LENGTH = 5;
+
+/** What each kind of match adds to a result's cost. The result with the lowest cost comes first. */
+export const MATCH_COSTS = {
+  exact: 0,
+  synonym: 0.03,
+  lastPrefix: 0.1,
+  prefix: 0.35,
+  typo: 0.5,
+  prefixTypo: 0.7,
+};
+
+/** The last token is the one that the user may still be typing. */
+export function parseQuery(text) {
+  const tokens = splitIntoTokens(text).slice(0, MAX_QUERY_TOKENS);
+  return tokens.map((token, index) => ({ text: token, index, isLast: index === tokens.length - 1 }));
+}
+
+/** Infinity when the query token cannot stand for `word`. */
+export function getMatchCost({ text, isLast }, word) {
+  if (text === word) return MATCH_COSTS.exact;
+  if (isLast && word.startsWith(text)) return MATCH_COSTS.lastPrefix;
+  if (isNumber(text) || isNumber(word)) return Infinity;
+  if (getSynonyms(text).includes(word)) return MATCH_COSTS.synonym;
+  if (word.startsWith(text) && !isStopWord(text)) return MATCH_COSTS.prefix;
+  if (isTypoOf(text, word)) return MATCH_COSTS.typo;
+  if (isLast && text.length >= MIN_TYPO_PREFIX_LENGTH && isTypoOfPrefix(text, word))
+    return MATCH_COSTS.prefixTypo;
+  return Infinity;
+}
+
+/** Pairs query tokens with words, cheapest pair first, using each token and each word at most once. */
+export function pairTokensWithWords(tokens, words) {
+  const possiblePairs = [];
+  for (const token of tokens) {
+    words.forEach((word, wordIndex) => {
+      const cost = getMatchCost(token, word);
+      if (cost < Infinity) possiblePairs.push({ token, word, wordIndex, cost });
+    });
+  }
+
+  const pairs = [];
+  for (const pair of possiblePairs.sort((first, second) => first.cost - second.cost)) {
+    const isTaken = pairs.some(
+      ({ token, wordIndex }) => token === pair.token || wordIndex === pair.wordIndex,
+    );
+    if (!isTaken) pairs.push(pair);
+  }
+  return pairs;
+}
+
+function getLabelCost(tokens, label) {
+  const pairs = pairTokensWithWords(tokens, splitIntoTokens(label));
+  const typoPairs = pairs.filter(({ cost }) => cost >= MATCH_COSTS.typo);
+  const isMatch =
+    pairs.length > typoPairs.filter(({ token }) => token.text.length < MIN_TYPO_PREFIX_LENGTH).length &&
+    typoPairs.length <= 1 &&
+    tokens.every((token) => isStopWord(token.text) || pairs.some((pair) => pair.token === token));
+  return isMatch ? pairs.reduce((sum, { cost }) => sum + cost, 0) : Infinity;
+}
+
+/** The results whose `label` accounts for all of `text` with at most one typo, best first. For short lists. */
+export function filterByLabel(results, text) {
+  const tokens = parseQuery(text);
+  return results
+    .map((result) => ({ result, cost: getLabelCost(tokens, result.label) }))
+    .filter(({ cost }) => cost < Infinity)
+    .sort((first, second) => first.cost - second.cost)
+    .map(({ result }) => result);
+}

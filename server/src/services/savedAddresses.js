@@ -1,0 +1,73 @@
+import { ApiError, InvalidFieldError, NotFoundError } from '../errors/ApiError.js';
+import { acquireTransactionLock } from '../models/locks.js';
+import {
+  countSavedAddresses,
+  deleteSavedAddress,
+  findSavedAddress,
+  findSavedAddressPage,
+  hasClient,
+  insertSavedAddress,
+  updateSavedAddress,
+} from '../models/savedAddresses.js';
+import { hasAuditedChanges } from '../rules/auditedRecords.js';
+import { LIMITS } from '../schemas/limits.js';
+import { recordEvent } from './events.js';
+
+/** Orders an organization's writes, so that the limit holds and each event has the true previous values. */
+function lockSavedAddresses({ db, organization }) {
+  return acquireTransactionLock(db, `saved-addresses:${organization.id}`);
+}
+
+async function assertClientExists(context, clientId) {
+  if (!clientId || (await hasClient(context, clientId))) return;
+  throw new InvalidFieldError('clientId', 'invalid', `No client with id ${clientId}`);
+}
+
+async function assertBelowLimit(context) {
+  if ((await countSavedAddresses(context)) < LIMITS.maxSavedAddresses) return;
+  throw new ApiError(
+    'too_many_saved_addresses',
+    `An organization has at most ${LIMITS.maxSavedAddresses} saved addresses`,
+  );
+}
+
+export function listSavedAddresses(context, query) {
+  return findSavedAddressPage(context, query);
+}
+
+export async function getSavedAddress(context, savedAddressId) {
+  const savedAddress = await findSavedAddress(context, savedAddressId);
+  if (!savedAddress) throw new NotFoundError('saved address', savedAddressId);
+  return savedAddress;
+}
+
+export async function createSavedAddress(context, values) {
+  await lockSavedAddresses(context);
+  await assertBelowLimit(context);
+  await assertClientExists(context, values.clientId);
+  const savedAddressId = await insertSavedAddress(context.db, { ...values, orgId: context.organization.id });
+
+  const savedAddress = await getSavedAddress(context, savedAddressId);
+  await recordEvent(context, 'savedAddress.created', { newValues: savedAddress });
+  return savedAddress;
+}
+
+export async function editSavedAddress(context, savedAddressId, changes) {
+  await lockSavedAddresses(context);
+  const previousValues = await getSavedAddress(context, savedAddressId);
+  await assertClientExists(context, changes.clientId);
+  await updateSavedAddress(context.db, savedAddressId, changes);
+
+  const newValues = await getSavedAddress(context, savedAddressId);
+  if (hasAuditedChanges('savedAddress', previousValues, newValues)) {
+    await recordEvent(context, 'savedAddress.updated', { previousValues, newValues });
+  }
+  return newValues;
+}
+
+export async function removeSavedAddress(context, savedAddressId) {
+  await lockSavedAddresses(context);
+  const savedAddress = await getSavedAddress(context, savedAddressId);
+  await deleteSavedAddress(context.db, savedAddressId);
+  await recordEvent(context, 'savedAddress.deleted', { previousValues: savedAddress });
+}
