@@ -61,6 +61,9 @@ CREATE TABLE users (
   CHECK ((org_id IS NULL) = (profile_id IS NULL)),
   CHECK (client_id IS NULL OR NOT is_driver)
 );
+CREATE INDEX users_name_index ON users (org_id, normalize_search_text(display_name), id);
+CREATE INDEX users_profile_index ON users (profile_id);
+CREATE INDEX users_client_index ON users (client_id) WHERE client_id IS NOT NULL;
 
 CREATE TABLE sessions (
   token_hash bytea PRIMARY KEY,
@@ -68,3 +71,18 @@ CREATE TABLE sessions (
   last_used_at timestamptz(3) NOT NULL
 );
 CREATE INDEX sessions_user_index ON sessions (user_id);
+
+-- Invite and reset codes.
+CREATE TABLE password_codes (
+  code_hash bytea PRIMARY KEY,
+  user_id uuid NOT NULL REFERENCES users,
+  expires_at timestamptz(3) NOT NULL
+);
+CREATE INDEX password_codes_user_index ON password_codes (user_id);
+
+-- rate-limiter-flexible dictates these columns and their order. expire is in milliseconds since the epoch.
+CREATE TABLE rate_limits (
+  key varchar(255) PRIMARY KEY,
+  points integer NOT NULL DEFAULT 0,
+  expire bigint
+);

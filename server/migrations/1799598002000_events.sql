@@ -12,6 +12,8 @@ CREATE TABLE events (
 );
 CREATE INDEX events_record_index ON events (record_id, id);
 CREATE INDEX events_time_index ON events (org_id, created_at, id);
+CREATE INDEX events_actor_index ON events (org_id, actor_id, created_at, id);
+CREATE INDEX events_record_type_index ON events (org_id, record_type, created_at, id);
 
 CREATE TABLE idempotency_keys (
   user_id uuid NOT NULL REFERENCES users,

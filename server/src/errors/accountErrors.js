@@ -1,6 +1,16 @@
 export const ACCOUNT_ERRORS = {
   invalid_credentials: { status: 401 },
   sign_up_closed: { status: 403 },
+  privilege_not_held: { status: 403 },
   email_taken: { status: 409, constraint: 'users_email_key', field: 'email' },
+  profile_name_taken: { status: 409, constraint: 'profiles_name_key', field: 'name' },
+  client_name_taken: { status: 409, constraint: 'clients_name_key', field: 'name' },
   organization_exists: { status: 409 },
+  last_administrator: { status: 409 },
+  administrator_profile_locked: { status: 409 },
+  profile_in_use: { status: 409 },
+  invite_already_accepted: { status: 409 },
+  user_deactivated: { status: 409 },
+  b2b_mode_required: { status: 409 },
+  active_clients_exist: { status: 409 },
 };

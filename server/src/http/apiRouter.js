@@ -2,6 +2,7 @@ import { promisify } from 'node:util';
 import express from 'express';
 import { createContext } from '../context.js';
 import { authorizeRequest } from '../middleware/authorization.js';
+import { createRateLimiter } from '../middleware/rateLimit.js';
 import { parseRequestInput } from '../middleware/validation.js';
 import { LIMITS } from '../schemas/limits.js';
 import { runIdempotently } from '../services/idempotency.js';
@@ -35,7 +36,7 @@ function sendResult(response, route, result) {
   else response.end();
 }
 
-function createRequestHandler(route, dependencies) {
+function createRequestHandler(route, dependencies, runRateLimited) {
   const readBody = createBodyReader(route);
   const runTransaction = TRANSACTION_RUNNERS[route.transaction];
 
@@ -44,17 +45,20 @@ function createRequestHandler(route, dependencies) {
     const context = await authorizeRequest(createContext(dependencies), route, request);
     await readBody?.(request, response);
     const input = parseRequestInput(route, request);
-    const result = await runTransaction(context, (transactionContext) =>
-      callHandler(transactionContext, route, request, input),
-    );
+    const runHandler = () =>
+      runTransaction(context, (transactionContext) => callHandler(transactionContext, route, request, input));
+    const result = await (route.rateLimit
+      ? runRateLimited({ route, context, input, ipAddress: request.ip }, runHandler)
+      : runHandler());
     sendResult(response, route, result);
   };
 }
 
 export function createApiRouter(routes, dependencies) {
   const router = express.Router();
+  const runRateLimited = createRateLimiter(dependencies.pool);
   for (const route of routes) {
-    router[route.method](route.path, createRequestHandler(route, dependencies));
+    router[route.method](route.path, createRequestHandler(route, dependencies, runRateLimited));
   }
   return router;
 }

@@ -22,6 +22,8 @@ const ACCESS_LEVELS = ['public', 'account', 'member'];
  * @property {'none' | 'write' | 'schedule'} [transaction] 'none' for GET, else 'write'. 'schedule' also holds the
  *   organization's schedule lock.
  * @property {'expiring' | 'permanent'} [idempotencyKeys] Accepts Idempotency-Key and keeps the keys this long.
+ * @property {{ counts: 'failures' | 'requests', getAccountKey: (context, input) => string }} [rateLimit] Limits
+ *   attempts per account and IP address, and per IP address.
  * @property {(context: object, input: { params, query, body }) => Promise<unknown>} handler
  */
 

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { buildInsertValues } from './sqlFragments.js';
+import { buildAssignments, buildInsertValues } from './sqlFragments.js';
 
 const ORGANIZATION_COLUMNS = sql`id, name, mode, time_zone, average_speed_kmh, position_retention_days, created_at`;
 
@@ -15,4 +15,19 @@ export function findOrganization(db, organizationId) {
 
 export async function hasAnyOrganization(db) {
   return (await db.queryRow(sql`SELECT id FROM organizations LIMIT 1`)) !== null;
+}
+
+export function updateOrganization(db, organizationId, changes) {
+  return db.queryRow(sql`
+    UPDATE organizations SET ${buildAssignments(changes)} WHERE id = ${organizationId}
+    RETURNING ${ORGANIZATION_COLUMNS}`);
+}
+
+/** The first of `candidateNames` that PostgreSQL knows, in its official spelling. */
+export async function findTimeZoneName(db, candidateNames) {
+  const lowerCaseNames = candidateNames.map((name) => name.toLowerCase());
+  const timeZone = await db.queryRow(sql`
+    SELECT name FROM pg_timezone_names WHERE lower(name) = ANY(${lowerCaseNames})
+    ORDER BY array_position(${lowerCaseNames}::text[], lower(name)) LIMIT 1`);
+  return timeZone?.name ?? null;
 }

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { buildInsertValues } from './sqlFragments.js';
+import { IS_USER_ACTIVE } from './users.js';
 
 export async function insertSession(db, session) {
   await db.executeStatement(sql`INSERT INTO sessions ${buildInsertValues(session)}`);
@@ -11,7 +12,7 @@ export function findSession(db, tokenHash) {
     sql`
       SELECT
         sessions.last_used_at, sessions.user_id, users.client_id, users.is_driver, users.language,
-        users.active AND coalesce(clients.active, true) AS is_active,
+        ${IS_USER_ACTIVE} AS is_active,
         profiles.privileges AS profile_privileges,
         users.org_id, organizations.name AS organization_name, organizations.mode, organizations.time_zone,
         organizations.average_speed_kmh
@@ -33,6 +34,18 @@ export async function updateSessionLastUse(db, tokenHash, lastUsedAt) {
 
 export async function deleteSession(db, tokenHash) {
   await db.executeStatement(sql`DELETE FROM sessions WHERE token_hash = ${tokenHash}`);
+}
+
+export async function deleteUserSessions(db, userId, { exceptTokenHash = null } = {}) {
+  await db.executeStatement(
+    sql`DELETE FROM sessions WHERE user_id = ${userId} AND token_hash IS DISTINCT FROM ${exceptTokenHash}`,
+  );
+}
+
+export async function deleteClientSessions(db, clientId) {
+  await db.executeStatement(
+    sql`DELETE FROM sessions WHERE user_id IN (SELECT id FROM users WHERE client_id = ${clientId})`,
+  );
 }
 
 export async function deleteSessionsUnusedSince(db, cutoff) {

@@ -1,12 +1,17 @@
 import { defineRoute } from '../http/defineRoute.js';
 import {
   accountSchema,
+  changePasswordSchema,
+  requestResetSchema,
   sessionSchema,
+  setPasswordSchema,
   signInSchema,
   signUpSchema,
   signUpStatusSchema,
+  updateAccountSchema,
 } from '../schemas/auth.js';
-import { getAccount, getSignUpStatus, signIn, signUp } from '../services/auth.js';
+import { editAccount, getAccount, getSignUpStatus, signIn, signUp } from '../services/auth.js';
+import { changePassword, requestPasswordReset, setPassword } from '../services/passwordChanges.js';
 import { endSession } from '../services/sessions.js';
 
 export const authRoutes = [
@@ -28,6 +33,7 @@ export const authRoutes = [
     body: signUpSchema,
     status: 201,
     response: sessionSchema,
+    rateLimit: { counts: 'failures', getAccountKey: (context, { body }) => body.email },
     handler: (context, { body }) => signUp(context, body),
   }),
   defineRoute({
@@ -38,7 +44,8 @@ export const authRoutes = [
     access: 'public',
     body: signInSchema,
     response: sessionSchema,
-    // Its only write is one statement, and a transaction would hold a connection during the password check.
+    rateLimit: { counts: 'failures', getAccountKey: (context, { body }) => body.email },
+    // The service opens its transaction after the password check, which would otherwise hold a connection.
     transaction: 'none',
     handler: (context, { body }) => signIn(context, body),
   }),
@@ -51,6 +58,38 @@ export const authRoutes = [
     handler: endSession,
   }),
   defineRoute({
+    operationId: 'requestPasswordReset',
+    method: 'post',
+    path: '/auth/reset',
+    summary: 'Mail a reset code; the answer is the same whether or not the account exists',
+    access: 'public',
+    body: requestResetSchema,
+    rateLimit: { counts: 'requests', getAccountKey: (context, { body }) => body.email },
+    handler: (context, { body }) => requestPasswordReset(context, body.email),
+  }),
+  defineRoute({
+    operationId: 'setPassword',
+    method: 'post',
+    path: '/auth/set-password',
+    summary: 'Set a password with an invite or reset code, and start a session',
+    access: 'public',
+    body: setPasswordSchema,
+    response: sessionSchema,
+    // A wrong code names no account, so all of an address's guesses share one counter.
+    rateLimit: { counts: 'failures', getAccountKey: () => 'unknown' },
+    handler: (context, { body }) => setPassword(context, body),
+  }),
+  defineRoute({
+    operationId: 'changePassword',
+    method: 'post',
+    path: '/auth/change-password',
+    summary: "Change the caller's password and end their other sessions",
+    access: 'account',
+    body: changePasswordSchema,
+    rateLimit: { counts: 'failures', getAccountKey: (context) => context.actor.userId },
+    handler: (context, { body }) => changePassword(context, body),
+  }),
+  defineRoute({
     operationId: 'getAccount',
     method: 'get',
     path: '/me',
@@ -58,5 +97,15 @@ export const authRoutes = [
     access: 'account',
     response: accountSchema,
     handler: getAccount,
+  }),
+  defineRoute({
+    operationId: 'updateAccount',
+    method: 'patch',
+    path: '/me',
+    summary: "Edit the caller's name, phone and language",
+    access: 'account',
+    body: updateAccountSchema,
+    response: accountSchema,
+    handler: (context, { body }) => editAccount(context, body),
   }),
 ];

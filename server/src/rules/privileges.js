@@ -18,6 +18,18 @@ export const PRIVILEGES = [
 
 export const FLEET_READ_PRIVILEGES = ['fleet.manage', 'fleet.track', 'reservations.assign'];
 
+export const PROFILE_READ_PRIVILEGES = ['users.manage', 'profiles.manage'];
+
+export const CLIENT_READ_PRIVILEGES = [
+  'clients.manage',
+  'users.manage',
+  'reservations.create',
+  'reservations.assign',
+  'reservations.viewAll',
+];
+
+export const PEOPLE_READ_PRIVILEGES = ['reservations.assign', 'reservations.viewAll', 'activity.view'];
+
 const CLIENT_USER_PRIVILEGES = ['reservations.create', 'reservations.viewAll'];
 
 /** A client's user never holds more than CLIENT_USER_PRIVILEGES, whatever the profile. */
@@ -37,4 +49,20 @@ export function hasAnyPrivilege(actor, privileges) {
 export function assertAnyPrivilege(actor, privileges) {
   if (hasAnyPrivilege(actor, privileges)) return;
   throw new ApiError('missing_privilege', `Expected one of the privileges ${privileges.join(', ')}`);
+}
+
+export function hasEveryPrivilege(actor, privileges) {
+  return privileges.every((privilege) => hasPrivilege(actor, privilege));
+}
+
+/** A user grants only what they hold, and changes no user or profile that holds more. */
+export function assertEveryPrivilege(actor, privileges) {
+  const missingPrivileges = privileges.filter((privilege) => !hasPrivilege(actor, privilege));
+  if (missingPrivileges.length === 0) return;
+  throw new ApiError('privilege_not_held', `The caller lacks the privileges ${missingPrivileges.join(', ')}`);
+}
+
+/** Drops duplicates and applies the order of PRIVILEGES, so that equal sets are equal arrays. */
+export function normalizePrivileges(privileges) {
+  return PRIVILEGES.filter((privilege) => privileges.includes(privilege));
 }

@@ -1,14 +1,12 @@
 import { z } from 'zod';
-import { PRIVILEGES } from '../rules/privileges.js';
 import { nameSchema } from './common.js';
 import { LIMITS } from './limits.js';
 import { organizationSchema } from './organizations.js';
-import { emailSchema, languageSchema, userSchema } from './users.js';
+import { privilegeSchema } from './profiles.js';
+import { emailSchema, languageSchema, phoneSchema, userSchema } from './users.js';
 
 const passwordSchema = z.string().min(1).max(LIMITS.maxPasswordLength);
 const newPasswordSchema = z.string().min(LIMITS.minPasswordLength).max(LIMITS.maxPasswordLength);
-
-export const privilegeSchema = z.enum(PRIVILEGES).meta({ id: 'Privilege' });
 
 export const signUpStatusSchema = z.object({ canSignUp: z.boolean() }).meta({ id: 'SignUpStatus' });
 
@@ -32,3 +30,21 @@ export const accountSchema = z
     privileges: z.array(privilegeSchema),
   })
   .meta({ id: 'Account' });
+
+export const updateAccountSchema = z
+  .object({ displayName: nameSchema, phone: phoneSchema, language: languageSchema })
+  .partial()
+  .meta({ id: 'UpdateAccount' });
+
+export const requestResetSchema = z.object({ email: emailSchema }).meta({ id: 'RequestReset' });
+
+export const setPasswordSchema = z
+  .object({
+    code: nameSchema.describe('From an invite or a reset mail. Case, spaces and hyphens are ignored'),
+    password: newPasswordSchema,
+  })
+  .meta({ id: 'SetPassword' });
+
+export const changePasswordSchema = z
+  .object({ currentPassword: passwordSchema, newPassword: newPasswordSchema })
+  .meta({ id: 'ChangePassword' });

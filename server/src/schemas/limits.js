@@ -10,6 +10,10 @@ export const LIMITS = {
   maxPasswordLength: 200,
   maxEmailLength: 254,
   maxPhoneLength: 30,
+  codeLength: 16,
+  maxAttemptsPerAccount: 10,
+  maxAttemptsPerIpAddress: 100,
+  attemptWindowMinutes: 15,
   maxAverageSpeedKmh: 130,
   maxPositionRetentionDays: 3650,
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, nameSchema, timestampSchema } from './common.js';
+import { LIMITS } from './limits.js';
 
 function isTimeZoneName(name) {
   // Intl also accepts offsets such as +01:00, whose sign PostgreSQL reads the other way round.
@@ -30,3 +31,11 @@ export const organizationSchema = z
 export const createOrganizationSchema = z
   .object({ name: nameSchema, mode: organizationModeSchema, timeZone: timeZoneSchema })
   .meta({ id: 'CreateOrganization' });
+
+export const updateOrganizationSchema = createOrganizationSchema
+  .extend({
+    averageSpeedKmh: z.int().min(1).max(LIMITS.maxAverageSpeedKmh),
+    positionRetentionDays: z.int().min(1).max(LIMITS.maxPositionRetentionDays),
+  })
+  .partial()
+  .meta({ id: 'UpdateOrganization' });

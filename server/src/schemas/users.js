@@ -1,10 +1,35 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from './common.js';
+import {
+  createPageQuerySchema,
+  createPageSchema,
+  createTextSchema,
+  idSchema,
+  nameSchema,
+  searchTextSchema,
+  timestampSchema,
+} from './common.js';
 import { LIMITS } from './limits.js';
 
 export const languageSchema = z.enum(['en', 'fr']).meta({ id: 'Language' });
 
 export const emailSchema = z.string().trim().toLowerCase().max(LIMITS.maxEmailLength).check(z.email());
+
+export const phoneSchema = createTextSchema(LIMITS.maxPhoneLength)
+  .regex(/^$|^[+(]*\d[\d\s()./-]*$/, 'Expected digits, with an optional + and separators')
+  .transform((phone) => phone || null)
+  .nullable();
+
+export const booleanFilterSchema = z
+  .enum(['true', 'false'])
+  .transform((text) => text === 'true')
+  .optional();
+
+/** The query of a list that is ordered and searched by name. */
+export const nameListQuerySchema = createPageQuerySchema([nameSchema, idSchema]).extend({
+  q: searchTextSchema.optional(),
+});
+
+const userStatusSchema = z.enum(['invited', 'active', 'deactivated']).meta({ id: 'UserStatus' });
 
 export const userSchema = z
   .object({
@@ -20,7 +45,58 @@ export const userSchema = z
     clientName: z.string().nullable(),
     isDriver: z.boolean(),
     active: z.boolean(),
-    status: z.enum(['invited', 'active', 'deactivated']).meta({ id: 'UserStatus' }),
+    status: userStatusSchema,
     createdAt: timestampSchema,
   })
   .meta({ id: 'User' });
+
+export const managedUserSchema = userSchema
+  .extend({
+    canEdit: z.boolean().describe("False when the user's profile holds a privilege that the caller lacks"),
+  })
+  .meta({ id: 'ManagedUser' });
+
+export const userPageSchema = createPageSchema(managedUserSchema).meta({ id: 'UserPage' });
+
+export const listUsersQuerySchema = nameListQuerySchema.extend({
+  status: userStatusSchema.optional(),
+  profileId: idSchema.optional(),
+  clientId: idSchema.optional(),
+  isDriver: booleanFilterSchema,
+});
+
+const userFieldsSchema = z.object({
+  displayName: nameSchema,
+  email: emailSchema,
+  phone: phoneSchema.optional(),
+  profileId: idSchema,
+  clientId: idSchema.nullish(),
+  isDriver: z.boolean().optional(),
+});
+
+export const createUserSchema = userFieldsSchema
+  .extend({
+    language: languageSchema.optional().describe("The language of the invite; the caller's by default"),
+  })
+  .meta({ id: 'CreateUser' });
+
+export const updateUserSchema = userFieldsSchema
+  .extend({ active: z.boolean() })
+  .partial()
+  .meta({ id: 'UpdateUser' });
+
+export const inviteSchema = z
+  .object({ code: z.string(), url: z.string(), expiresAt: timestampSchema })
+  .meta({ id: 'Invite' });
+
+const personSchema = userSchema
+  .pick({ id: true, displayName: true, isDriver: true, clientId: true, clientName: true })
+  .extend({ active: z.boolean().describe('False when the user or their client is deactivated') })
+  .meta({ id: 'Person' });
+
+export const personPageSchema = createPageSchema(personSchema).meta({ id: 'PersonPage' });
+
+export const listPeopleQuerySchema = nameListQuerySchema.extend({
+  isDriver: booleanFilterSchema,
+  active: booleanFilterSchema,
+});

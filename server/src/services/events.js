@@ -1,5 +1,5 @@
 import { insertEvent } from '../models/events.js';
-import { AUDITED_RECORDS, diffAuditedFields } from '../rules/auditedRecords.js';
+import { AUDITED_RECORDS, diffAuditedFields, hasAuditedChanges } from '../rules/auditedRecords.js';
 
 /**
  * Records a change in the transaction that makes it.
@@ -21,4 +21,10 @@ export async function recordEvent(context, type, { previousValues, newValues }) 
     ...diffAuditedFields(recordType, previousValues, newValues),
     createdAt: context.now,
   });
+}
+
+/** Records `<recordType>.updated`, unless no audited field differs. */
+export async function recordUpdateEvent(context, recordType, previousValues, newValues) {
+  if (!hasAuditedChanges(recordType, previousValues, newValues)) return;
+  await recordEvent(context, `${recordType}.updated`, { previousValues, newValues });
 }

@@ -1,11 +1,31 @@
-import { ApiError } from '../errors/ApiError.js';
+import { ApiError, InvalidFieldError, NotFoundError } from '../errors/ApiError.js';
+import { hasActiveClient } from '../models/clients.js';
 import { acquireTransactionLock } from '../models/locks.js';
-import { insertOrganization } from '../models/organizations.js';
+import {
+  findOrganization,
+  findTimeZoneName,
+  insertOrganization,
+  updateOrganization,
+} from '../models/organizations.js';
 import { insertProfile } from '../models/profiles.js';
 import { findUser, updateUser } from '../models/users.js';
 import { DEFAULT_PROFILES } from '../rules/defaultProfiles.js';
 import { assertSignUpOpen } from './auth.js';
-import { recordEvent } from './events.js';
+import { recordEvent, recordUpdateEvent } from './events.js';
+
+/**
+ * Returns a name that PostgreSQL and Intl read alike. PostgreSQL takes a name without an area, such as CET,
+ * for a fixed offset, so Intl's equivalent (Europe/Brussels) replaces it.
+ */
+async function resolveTimeZone(db, name) {
+  const intlName = new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
+  const candidateNames = [name, intlName].filter(
+    (candidate) => candidate.includes('/') || candidate === 'UTC',
+  );
+  const timeZone = await findTimeZoneName(db, candidateNames);
+  if (!timeZone) throw new InvalidFieldError('timeZone', 'invalid', `PostgreSQL has no time zone "${name}"`);
+  return timeZone;
+}
 
 async function createDefaultProfiles(db, orgId, language) {
   const profiles = [];
@@ -17,6 +37,7 @@ async function createDefaultProfiles(db, orgId, language) {
 
 export async function createOrganization(context, values) {
   const { db, actor, now } = context;
+  const timeZone = await resolveTimeZone(db, values.timeZone);
   await acquireTransactionLock(db, 'organization-setup');
   await assertSignUpOpen(context);
   const founder = await findUser(db, actor.userId);
@@ -24,10 +45,26 @@ export async function createOrganization(context, values) {
     throw new ApiError('organization_exists', `The caller already belongs to organization ${founder.orgId}`);
   }
 
-  const organization = await insertOrganization(db, { ...values, createdAt: now });
+  const organization = await insertOrganization(db, { ...values, timeZone, createdAt: now });
   const profiles = await createDefaultProfiles(db, organization.id, founder.language);
   const administratorProfile = profiles.find((profile) => profile.isAdministrator);
   await updateUser(db, founder.id, { orgId: organization.id, profileId: administratorProfile.id });
   await recordEvent({ ...context, organization }, 'organization.created', { newValues: organization });
   return organization;
+}
+
+export async function editOrganization(context, organizationId, changes) {
+  const { db } = context;
+  if (organizationId !== context.organization.id) throw new NotFoundError('organization', organizationId);
+  if (changes.mode === 'internal' && (await hasActiveClient(db, organizationId))) {
+    throw new ApiError('active_clients_exist', 'mode cannot be "internal" while a client is active', {
+      fieldErrors: { mode: 'active_clients_exist' },
+    });
+  }
+
+  const organization = await findOrganization(db, organizationId);
+  const timeZone = changes.timeZone && (await resolveTimeZone(db, changes.timeZone));
+  const updatedOrganization = await updateOrganization(db, organizationId, { ...changes, timeZone });
+  await recordUpdateEvent(context, 'organization', organization, updatedOrganization);
+  return updatedOrganization;
 }

@@ -14,6 +14,11 @@ import { generateToken, hashSecret } from '../rules/secrets.js';
 const MAX_IDLE_HOURS = 90 * 24;
 const LAST_USE_PRECISION_HOURS = 1;
 
+/** Deactivation leaves the session rows, so that this refusal can name its cause. Reactivation deletes them. */
+export function assertAccountActive({ isActive }) {
+  if (!isActive) throw new ApiError('account_deactivated', 'The user or their client is deactivated');
+}
+
 /** Returns the bearer token, which is stored only as a hash. */
 export async function createSession({ db, now }, userId) {
   const token = generateToken();
@@ -43,7 +48,7 @@ export async function authenticateToken({ db, now }, token) {
   const tokenHash = hashSecret(token);
   const session = await findSession(db, tokenHash);
   if (!session) throw new ApiError('session_expired', 'The token is unknown or its session has ended');
-  if (!session.isActive) throw new ApiError('account_deactivated', 'The user or their client is deactivated');
+  assertAccountActive(session);
 
   const idleHours = differenceInHours(now, session.lastUsedAt);
   if (idleHours >= MAX_IDLE_HOURS) {

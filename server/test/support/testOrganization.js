@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
+import { insertClient } from '../../src/models/clients.js';
 import { insertProfile } from '../../src/models/profiles.js';
-import { buildInsertValues } from '../../src/models/sqlFragments.js';
 import { insertUser } from '../../src/models/users.js';
 import { createSession } from '../../src/services/sessions.js';
 import { hashPassword } from '../../src/services/passwords.js';
@@ -63,8 +63,7 @@ export async function createTestOrganization({
     supervisor: await createUser({ profile: 'Supervisor' }),
     createUser,
     createDriver: (values) => createUser({ profile: 'Driver', isDriver: true, ...values }),
-    createClient: (name) =>
-      db.queryRow(sql`INSERT INTO clients ${buildInsertValues({ orgId, name })} RETURNING *`),
+    createClient: (name) => insertClient(db, { orgId, name }),
     createVehicle: ({ position, ...values } = {}) =>
       requireSuccess(
         administrator.post(

@@ -1,0 +1,124 @@
+import { ApiError, InvalidFieldError, NotFoundError } from '../errors/ApiError.js';
+import { findClient } from '../models/clients.js';
+import { deleteUserPasswordCodes } from '../models/passwordCodes.js';
+import { findProfile } from '../models/profiles.js';
+import { deleteUserSessions } from '../models/sessions.js';
+import {
+  findManagedUser,
+  findPersonPage,
+  findUserPage,
+  insertUser,
+  lockCredentials,
+  updateUser,
+} from '../models/users.js';
+import { assertEveryPrivilege, hasEveryPrivilege } from '../rules/privileges.js';
+import { queueInviteMail } from './accountMail.js';
+import { assertAdministratorRemains } from './administrators.js';
+import { recordEvent, recordUpdateEvent } from './events.js';
+import { issuePasswordCode } from './passwordCodes.js';
+
+const CODE_REVOKING_FIELDS = ['email', 'profileId', 'clientId', 'active'];
+
+function presentUser({ actor }, { profilePrivileges, ...user }) {
+  return { ...user, canEdit: hasEveryPrivilege(actor, profilePrivileges) };
+}
+
+async function getManagedUser(context, userId) {
+  const user = await findManagedUser(context, userId);
+  if (!user) throw new NotFoundError('user', userId);
+  return user;
+}
+
+async function lockEditableUser(context, userId) {
+  const { profilePrivileges } = await getManagedUser(context, userId);
+  assertEveryPrivilege(context.actor, profilePrivileges);
+
+  const credentials = await lockCredentials(context.db, userId);
+  return { user: await getManagedUser(context, userId), credentials };
+}
+
+async function getAssignableProfile(context, profileId) {
+  const profile = await findProfile(context, profileId);
+  if (!profile) throw new InvalidFieldError('profileId', 'not_found', `No profile with id ${profileId}`);
+  assertEveryPrivilege(context.actor, profile.privileges);
+  return profile;
+}
+
+async function assertClientAssignable(context, clientId) {
+  const client = await findClient(context, clientId);
+  if (!client) throw new InvalidFieldError('clientId', 'not_found', `No client with id ${clientId}`);
+  if (!client.active) {
+    throw new InvalidFieldError('clientId', 'client_deactivated', `Client ${clientId} is deactivated`);
+  }
+}
+
+function assertNotClientDriver({ clientId, isDriver }) {
+  if (!clientId || !isDriver) return;
+  throw new InvalidFieldError('isDriver', 'client_user_cannot_drive', 'Expected false when clientId is set');
+}
+
+export async function listUsers(context, query) {
+  const page = await findUserPage(context, query);
+  return { ...page, items: page.items.map((user) => presentUser(context, user)) };
+}
+
+export function listPeople(context, query) {
+  return findPersonPage(context, query);
+}
+
+export async function getUser(context, userId) {
+  return presentUser(context, await getManagedUser(context, userId));
+}
+
+export async function inviteUser(context, values) {
+  const { db, actor, organization, now } = context;
+  const profile = await getAssignableProfile(context, values.profileId);
+  if (values.clientId) await assertClientAssignable(context, values.clientId);
+  assertNotClientDriver(values);
+
+  const user = await insertUser(db, {
+    isDriver: profile.marksDriver && !values.clientId,
+    language: actor.language,
+    ...values,
+    orgId: organization.id,
+    createdAt: now,
+  });
+  await queueInviteMail(context, user.id);
+  await recordEvent(context, 'user.invited', { newValues: user });
+  return getUser(context, user.id);
+}
+
+/** Revokes the earlier codes, mails a new one and returns another for the caller to share. */
+export async function renewInvite(context, userId) {
+  const { user, credentials } = await lockEditableUser(context, userId);
+  if (credentials.passwordHash)
+    throw new ApiError('invite_already_accepted', `User ${userId} has a password`);
+  if (!credentials.isActive)
+    throw new ApiError('user_deactivated', `User ${userId} or their client is deactivated`);
+
+  await deleteUserPasswordCodes(context.db, userId);
+  await queueInviteMail(context, userId);
+  await recordEvent(context, 'user.reinvited', { previousValues: user, newValues: user });
+  return issuePasswordCode(context, userId, 'invite');
+}
+
+export async function editUser(context, userId, changes) {
+  const { db } = context;
+  const { user, credentials } = await lockEditableUser(context, userId);
+  if (changes.profileId) await getAssignableProfile(context, changes.profileId);
+  if (changes.clientId && changes.clientId !== user.clientId)
+    await assertClientAssignable(context, changes.clientId);
+  assertNotClientDriver({ ...user, ...changes });
+
+  const updatedUser = await updateUser(db, userId, changes);
+  await assertAdministratorRemains(context);
+
+  const { isActive } = await lockCredentials(db, userId);
+  if (isActive && !credentials.isActive) await deleteUserSessions(db, userId);
+  if (CODE_REVOKING_FIELDS.some((field) => user[field] !== updatedUser[field])) {
+    await deleteUserPasswordCodes(db, userId);
+    if (updatedUser.status === 'invited') await queueInviteMail(context, userId);
+  }
+  await recordUpdateEvent(context, 'user', user, updatedUser);
+  return getUser(context, userId);
+}
