@@ -1,1 +1,3 @@
-export const reportJobs = [];
+import { createPhotoThumbnail } from '../services/photos.js';
+
+export const reportJobs = [{ name: 'createPhotoThumbnail', handler: createPhotoThumbnail }];
