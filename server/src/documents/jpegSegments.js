@@ -23,7 +23,8 @@ function findEndOfScan(jpeg, scanOffset) {
   let offset = jpeg.indexOf(MARKER_PREFIX, scanOffset);
   while (offset !== -1) {
     const nextByte = jpeg[offset + 1];
-    if (nextByte !== 0 && !(nextByte >= FIRST_RESTART_MARKER && nextByte <= LAST_RESTART_MARKER)) return offset;
+    if (nextByte !== 0 && !(nextByte >= FIRST_RESTART_MARKER && nextByte <= LAST_RESTART_MARKER))
+      return offset;
     offset = jpeg.indexOf(MARKER_PREFIX, offset + MARKER_LENGTH);
   }
   return jpeg.length;

@@ -6,11 +6,19 @@ import {
   listReportsQuerySchema,
   listReportVersionsQuerySchema,
   reportPageSchema,
+  reportPdfQuerySchema,
   reportSchema,
   reportVersionPageSchema,
   saveReportSchema,
 } from '../schemas/reports.js';
-import { approveReport, getReport, listReports, listReportVersions, saveReport } from '../services/reports.js';
+import { getReportPdfFile } from '../services/reportDocuments.js';
+import {
+  approveReport,
+  getReport,
+  listReports,
+  listReportVersions,
+  saveReport,
+} from '../services/reports.js';
 
 // Reading needs no privilege: the scope gives every member the reports that they wrote.
 export const reportRoutes = [
@@ -67,5 +75,16 @@ export const reportRoutes = [
     body: approveReportSchema,
     response: reportSchema,
     handler: (context, { params, body }) => approveReport(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'getReportPdf',
+    method: 'get',
+    path: '/reports/:id/pdf',
+    summary: 'Get a report as a PDF document',
+    access: 'member',
+    params: idParamsSchema,
+    query: reportPdfQuerySchema,
+    fileResponse: { contentType: 'application/pdf' },
+    handler: (context, { params, query }) => getReportPdfFile(context, params.id, query.language),
   }),
 ];

@@ -15,7 +15,10 @@ function canEditReport(actor, { authorId }) {
 
 export function assertCanEditReport(actor, report) {
   if (canEditReport(actor, report)) return;
-  throw new ApiError('missing_privilege', "Expected the report's author with reports.write, or reports.review");
+  throw new ApiError(
+    'missing_privilege',
+    "Expected the report's author with reports.write, or reports.review",
+  );
 }
 
 export function listAllowedReportActions(actor, report, hasAllPhotos) {

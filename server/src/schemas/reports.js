@@ -68,7 +68,9 @@ export const reportSchema = z
   .meta({ id: 'Report' });
 
 export const reportPageSchema = createPageSchema(reportSchema).meta({ id: 'ReportPage' });
-export const reportVersionPageSchema = createPageSchema(reportVersionSchema).meta({ id: 'ReportVersionPage' });
+export const reportVersionPageSchema = createPageSchema(reportVersionSchema).meta({
+  id: 'ReportVersionPage',
+});
 
 export const listReportsQuerySchema = createPageQuerySchema([timestampInputSchema, idSchema]).extend({
   q: searchTextSchema.optional().describe("Title, body, signature, author's name or reservation number"),

@@ -39,7 +39,8 @@ export async function uploadPhoto(context, reportId, photoId, upload = Buffer.al
   }
 
   const uploadHash = hash('sha256', upload, 'buffer');
-  if (uploadState.uploadHash) return presentRepeatedUpload(context, reportId, photoId, uploadHash, uploadState);
+  if (uploadState.uploadHash)
+    return presentRepeatedUpload(context, reportId, photoId, uploadHash, uploadState);
 
   const image = await normalizePhotoImage(upload);
   const isStored = await storePhoto(context, reportId, photoId, { ...image, uploadHash });

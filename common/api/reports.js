@@ -1,0 +1,82 @@
+/** @import { Language, Photo, PhotoSize, Report, ReportPage, ReportVersionPage, SaveReport, operations } from './generated/schema' */
+import { FILE_TRANSFER_TIMEOUT_MS, withIdempotencyKey } from './client';
+
+function getPhotoPath(reportId, photoId) {
+  return `/reports/${reportId}/photos/${photoId}`;
+}
+
+/**
+ * @param {operations['listReports']['parameters']['query']} query
+ * @returns {Promise<ReportPage>}
+ */
+export function listReports(client, query) {
+  return client.get('/reports', { params: query });
+}
+
+/** @returns {Promise<Report>} */
+export function getReport(client, reportId) {
+  return client.get(`/reports/${reportId}`);
+}
+
+/**
+ * @param {operations['listReportVersions']['parameters']['query']} query
+ * @returns {Promise<ReportVersionPage>}
+ */
+export function listReportVersions(client, reportId, query) {
+  return client.get(`/reports/${reportId}/versions`, { params: query });
+}
+
+/**
+ * A `version_conflict` error has the server's copy in `details.currentReport`.
+ *
+ * @param {SaveReport} values
+ * @param {string} [idempotencyKey]
+ * @returns {Promise<Report>}
+ */
+export function saveReport(client, reportId, values, idempotencyKey) {
+  return client.put(`/reports/${reportId}`, values, withIdempotencyKey(idempotencyKey));
+}
+
+/**
+ * @param {number} version The version that the reviewer has read.
+ * @returns {Promise<Report>}
+ */
+export function approveReport(client, reportId, version) {
+  return client.post(`/reports/${reportId}/approve`, { version });
+}
+
+/**
+ * Safe to repeat with the same bytes.
+ *
+ * @param {Uint8Array} bytes
+ * @returns {Promise<Photo>}
+ */
+export function uploadPhoto(client, reportId, photoId, bytes) {
+  // axios sends the whole buffer behind a view, so the view's range is copied into a buffer of its own.
+  return client.put(getPhotoPath(reportId, photoId), new Uint8Array(bytes).buffer, {
+    headers: { 'Content-Type': 'image/jpeg' },
+    timeout: FILE_TRANSFER_TIMEOUT_MS,
+  });
+}
+
+/**
+ * The photo's URL at the client's own base URL. A request to it needs the bearer token.
+ *
+ * @param {Photo} photo
+ * @param {PhotoSize} size
+ */
+export function getPhotoUrl(client, { reportId, id }, size = 'full') {
+  return client.getUri({ url: getPhotoPath(reportId, id), params: { size } });
+}
+
+/**
+ * @param {Language} [language]
+ * @returns {Promise<ArrayBuffer>}
+ */
+export function downloadReportPdf(client, reportId, language) {
+  return client.get(`/reports/${reportId}/pdf`, {
+    params: { language },
+    responseType: 'arraybuffer',
+    timeout: FILE_TRANSFER_TIMEOUT_MS,
+  });
+}

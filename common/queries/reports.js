@@ -1,0 +1,36 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useApiClient } from '../api/ApiClientContext';
+import { approveReport, getReport, listReports, listReportVersions, saveReport } from '../api/reports';
+import { startFromListedRecord } from './listedRecord';
+import { usePagedQuery } from './usePagedQuery';
+
+export function useReports(filters, options) {
+  return usePagedQuery(['reports'], listReports, filters, options);
+}
+
+export function useReport(reportId, options) {
+  const client = useApiClient();
+  return useQuery({
+    queryKey: ['reports', reportId],
+    queryFn: () => getReport(client, reportId),
+    ...startFromListedRecord(useQueryClient(), ['reports'], reportId),
+    ...options,
+  });
+}
+
+export function useReportVersions(reportId, options) {
+  const listVersions = (client, query) => listReportVersions(client, reportId, query);
+  return usePagedQuery(['reports', reportId, 'versions'], listVersions, {}, options);
+}
+
+/** Saves at once, without a queue. The values include the known `version`. */
+export function useSaveReport(reportId) {
+  const client = useApiClient();
+  return useMutation({ mutationFn: (values) => saveReport(client, reportId, values) });
+}
+
+/** The mutation takes the version that is on screen. */
+export function useApproveReport(reportId) {
+  const client = useApiClient();
+  return useMutation({ mutationFn: (version) => approveReport(client, reportId, version) });
+}

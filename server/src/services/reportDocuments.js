@@ -1,0 +1,35 @@
+import { renderReportPdf } from '../documents/reportPdf.js';
+import { findPhotos } from '../models/photos.js';
+import { findLinkableReservation, findReservationVehicle } from '../models/reportReservations.js';
+import { getLocalDate } from '../rules/calendar.js';
+import { getReport } from './reports.js';
+
+const MAX_FILE_NAME_TITLE_LENGTH = 60;
+
+/** Such as `2027-01-12-cooling-pump-seal.pdf`: ASCII letters and digits only, which every header and disk takes. */
+function buildFileName({ title, type, startedAt }, timeZone) {
+  const unaccentedTitle = title.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
+  const words = unaccentedTitle.slice(0, MAX_FILE_NAME_TITLE_LENGTH).match(/[a-z0-9]+/g) ?? [type];
+  return `${getLocalDate(startedAt, timeZone)}-${words.join('-')}.pdf`;
+}
+
+/** The addresses and the client are left out for a caller who has no access to the reservation. */
+async function findTrip(context, { id, number }) {
+  const details = await findLinkableReservation(context, id);
+  return { number, ...details, vehicle: await findReservationVehicle(context.db, id) };
+}
+
+export async function getReportPdfFile(context, reportId, language = context.actor.language) {
+  const { db, organization } = context;
+  const report = await getReport(context, reportId);
+  const trip = report.reservation && (await findTrip(context, report.reservation));
+  const photos = await findPhotos(db, reportId, report.photoIds);
+
+  return {
+    content: await renderReportPdf({ organization, language, report, trip, photos }),
+    headers: {
+      'Content-Type': 'application/pdf',
+      'Content-Disposition': `attachment; filename="${buildFileName(report, organization.timeZone)}"`,
+    },
+  };
+}
