@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { LIMITS } from '../api/generated/constants';
+import { LIMITS, REPORT_TYPE_VALUES } from '../api/generated/constants';
 import { createOptionalIntegerSchema, createOptionalTextSchema, createRequiredTextSchema } from './fields';
 
 // A queued report may reach the server days later, so the form refuses every value that the server would.
@@ -49,7 +49,7 @@ export function createReportFormSchema(t) {
   const mileageSchema = createOptionalIntegerSchema(t, { min: 0, max: LIMITS.maxMileageKm });
   return z
     .object({
-      type: z.enum(REPORT_TYPES, t('fieldErrors.required')),
+      type: z.enum(REPORT_TYPE_VALUES, t('fieldErrors.required')),
       title: restrictToStorableText(t, createRequiredTextSchema(t)),
       body: restrictToStorableText(t, createOptionalTextSchema(t, LIMITS.maxReportBodyLength)),
       startedAt: createTimestampSchema(t),

@@ -28,6 +28,11 @@ const A4_WIDTH = 595.28;
 export const CONTENT_WIDTH = A4_WIDTH - 2 * MARGIN;
 const BOTTOM_MARGIN = 64;
 
+const WORD_START_PATTERN = /(?<=\n|[\p{L}\p{N}.,] )(?=[\p{L}\p{N}])/u;
+const MAX_WORD_LENGTH = 120;
+const WORD_PART_PATTERN = /.{1,6}\p{M}{0,4}/gsu;
+const ZERO_WIDTH_SPACE = '\u200b';
+
 function readFont(variant) {
   return readFileSync(
     new URL(import.meta.resolve(`@expo-google-fonts/inter/${variant}/Inter_${variant}.ttf`)),
@@ -64,17 +69,31 @@ function replaceControlCharacters(text) {
     .replace(/[^\P{Cc}\n]/gu, '');
 }
 
+/** pdfkit measures the rest of a long word again for each line, which takes minutes for 20,000 characters. */
+function addBreakOpportunities(text) {
+  return text
+    .split(WORD_START_PATTERN)
+    .map((word) =>
+      word.length > MAX_WORD_LENGTH ? word.match(WORD_PART_PATTERN).join(ZERO_WIDTH_SPACE) : word,
+    )
+    .join('');
+}
+
+function prepareText(text) {
+  return addBreakOpportunities(replaceControlCharacters(text));
+}
+
 function applyStyle(document, { font, size, color, lineGap }) {
   return document.font(font).fontSize(size).fillColor(color).lineGap(lineGap);
 }
 
 export function measureText(document, text, style, width = CONTENT_WIDTH) {
-  return applyStyle(document, style).heightOfString(replaceControlCharacters(text), { width });
+  return applyStyle(document, style).heightOfString(prepareText(text), { width });
 }
 
 /** Draws at the current height by default, continues on new pages, and leaves `document.y` below the text. */
 export function drawText(document, text, style, { x = MARGIN, y = document.y, ...options } = {}) {
-  applyStyle(document, style).text(replaceControlCharacters(text), x, y, {
+  applyStyle(document, style).text(prepareText(text), x, y, {
     width: CONTENT_WIDTH,
     ...options,
   });
