@@ -16,7 +16,9 @@ export function useSchemaForm(createSchema, defaultValues) {
   function showFieldErrors(error) {
     const fieldErrors = Object.entries(error.fieldErrors ?? {}).filter(([name]) => name in defaultValues);
     for (const [name, code] of fieldErrors) form.setError(name, { message: describeFieldError(t, code) });
-    return fieldErrors.length > 0;
+    if (fieldErrors.length === 0) return false;
+    form.setFocus(fieldErrors[0][0]);
+    return true;
   }
 
   return { form, showFieldErrors };

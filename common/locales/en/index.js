@@ -3,6 +3,7 @@ import accounts from './accounts.json';
 import activity from './activity.json';
 import addresses from './addresses.json';
 import assignment from './assignment.json';
+import auth from './auth.json';
 import clients from './clients.json';
 import general from './general.json';
 import home from './home.json';
@@ -22,6 +23,7 @@ export const ENGLISH_BUNDLES = [
   activity,
   addresses,
   assignment,
+  auth,
   clients,
   general,
   home,

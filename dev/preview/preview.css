@@ -1,0 +1,16 @@
+html {
+  background: #dde0e5;
+}
+
+/* A phone's width. The transform keeps sheets, which are fixed, inside it. */
+body {
+  max-width: 430px;
+  margin: 0 auto !important;
+  transform: translateZ(0);
+  -webkit-font-smoothing: antialiased;
+}
+
+/* The phones' native headers inset their right button. The browser's header does not. */
+div:has(> h1[dir]:only-child) + div:last-child > :last-child {
+  margin-right: 16px;
+}

@@ -1,0 +1,61 @@
+import NativeDateTimePicker from '@react-native-community/datetimepicker';
+import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import { useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { Button } from '../components/Button';
+import { Sheet } from '../components/Sheet';
+import { useTheme } from '../theme/ThemeProvider';
+
+function IosDateTimePicker({ title, mode, value, onConfirm, onCancel }) {
+  const { t, language, timeZone } = useLocale();
+  const { colors, isDark } = useTheme();
+  const [selectedValue, setSelectedValue] = useState(value);
+
+  return (
+    <Sheet
+      title={title}
+      onClose={onCancel}
+      footer={<Button label={t('actions.done')} onPress={() => onConfirm(selectedValue)} />}
+    >
+      <NativeDateTimePicker
+        mode={mode}
+        display="inline"
+        value={selectedValue}
+        onValueChange={(_, newValue) => setSelectedValue(newValue)}
+        timeZoneName={timeZone}
+        locale={language === 'fr' ? 'fr-FR' : 'en-GB'}
+        accentColor={colors.primary}
+        themeVariant={isDark ? 'dark' : 'light'}
+        style={styles.iosPicker}
+      />
+    </Sheet>
+  );
+}
+
+/** Android has no combined dialog, so `datetime` asks for the date and then for the time. */
+function AndroidDateTimePicker({ mode, value, onConfirm, onCancel }) {
+  const { timeZone } = useLocale();
+  const [step, setStep] = useState({ mode: 'date', value });
+
+  function handleValueChange(_, newValue) {
+    if (mode === 'datetime' && step.mode === 'date') setStep({ mode: 'time', value: newValue });
+    else onConfirm(newValue);
+  }
+
+  return (
+    <NativeDateTimePicker
+      key={step.mode}
+      mode={step.mode}
+      value={step.value}
+      onValueChange={handleValueChange}
+      onDismiss={onCancel}
+      timeZoneName={timeZone}
+      is24Hour
+    />
+  );
+}
+
+/** Open while mounted. `mode` is 'date' or 'datetime'; `value` is a Date, shown in the organization's zone. */
+export const DateTimePicker = Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker;
+
+const styles = StyleSheet.create({ iosPicker: { alignSelf: 'center' } });

@@ -1,0 +1,3 @@
+export function renderAddressScreens() {
+  return null;
+}

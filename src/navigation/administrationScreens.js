@@ -1,0 +1,3 @@
+export function renderAdministrationScreens() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function renderReportScreens() {
+  return null;
+}

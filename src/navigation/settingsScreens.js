@@ -1,0 +1,3 @@
+export function renderSettingsScreens() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function renderTripScreens() {
+  return null;
+}

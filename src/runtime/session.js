@@ -1,0 +1,85 @@
+import { getAccount, signOut as requestSignOut } from '@redlane/common/api/auth';
+import { createUserSync } from '../sync/userSync';
+import { persistQueryCache } from './queryCache';
+import { createSessionStorage } from './sessionStorage';
+
+/** Opens and closes the signed-in user's session: token, account, read cache and queues. */
+export function createSession({
+  device,
+  apiClient,
+  createClientForToken,
+  queryClient,
+  sessionStore,
+  connectionStore,
+}) {
+  const sessionStorage = createSessionStorage(device);
+  let queryCache = null;
+
+  const isCurrentToken = (token) => token !== null && token === sessionStore.getState().token;
+
+  async function openSession(token, account) {
+    const userId = account.user.id;
+    queryCache = await persistQueryCache(queryClient, device.storage, userId);
+    // The queues get a client of their own, so that they can never send under the next user's token.
+    const sync = await createUserSync({
+      userId,
+      apiClient: createClientForToken(() => token),
+      device,
+      queryClient,
+      connectionStore,
+    });
+    sessionStore.setState({ isRestoring: false, token, account, sync, endReason: null });
+    sync.requestSync();
+  }
+
+  /** Unsent work stays on the phone and is sent when its author signs in again. */
+  async function closeSession(endReason) {
+    const { sync } = sessionStore.getState();
+    sessionStore.setState({ token: null, account: null, sync: null, endReason });
+    sync.stop();
+    await Promise.all([queryCache.clear(), sessionStorage.clear()]);
+  }
+
+  async function restore() {
+    const storedSession = await sessionStorage.read();
+    if (!storedSession) return sessionStore.setState({ isRestoring: false });
+    await openSession(storedSession.token, storedSession.account);
+    await refreshAccount();
+  }
+
+  /** Starts the session of a token from sign-in, sign-up or set-password. */
+  async function start(token) {
+    const account = await getAccount(apiClient, token);
+    await sessionStorage.write({ token, account });
+    await openSession(token, account);
+  }
+
+  /** Never rejects: the last known account stays in use, and handleError has dealt with a 401. */
+  async function refreshAccount() {
+    const { token } = sessionStore.getState();
+    if (!token) return;
+    const account = await getAccount(apiClient).catch(() => null);
+    if (!account || !isCurrentToken(token)) return;
+    sessionStore.setState({ account });
+    await Promise.allSettled([sessionStorage.writeAccount(account)]);
+  }
+
+  /** Works offline too: a token that could not be revoked is erased here and expires on the server. */
+  async function signOut() {
+    await Promise.allSettled([requestSignOut(apiClient), closeSession(null)]);
+  }
+
+  function handleError(error, token) {
+    if (!isCurrentToken(token)) return;
+    if (error.status === 401) closeSession(error.code);
+    if (error.status === 403) refreshAccount();
+  }
+
+  /** Stops all background work and keeps what is stored. */
+  function suspend() {
+    sessionStore.getState().sync?.stop();
+    queryCache?.stop();
+  }
+
+  return { restore, start, refreshAccount, signOut, handleError, suspend };
+}

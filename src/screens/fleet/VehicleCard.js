@@ -1,0 +1,43 @@
+import { formatVehicleName, joinDetails } from '@redlane/common/format/names';
+import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { StatusBadge } from '../../components/Badge';
+import { Card, CardSection } from '../../components/Card';
+import { PlateChip } from '../../components/PlateChip';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+
+export const VehicleCard = memo(function VehicleCard({ vehicle, onPress }) {
+  const { t, formatAge, formatKilometers } = useLocale();
+
+  return (
+    <Card>
+      <CardSection onPress={() => onPress(vehicle)}>
+        <Row>
+          <PlateChip plate={vehicle.plate} />
+          <Text variant="heading" numberOfLines={1} style={styles.grow}>
+            {formatVehicleName(vehicle)}
+          </Text>
+          <StatusBadge status={vehicle.status} />
+        </Row>
+        <Row>
+          <Text variant="small" color="textSecondary" style={styles.grow}>
+            {joinDetails(
+              t('fleet.seatCount', { count: vehicle.seats }),
+              t(`fuel.${vehicle.fuel}`),
+              formatKilometers(vehicle.mileageKm),
+            )}
+          </Text>
+          <Text variant="small" color="textTertiary">
+            {vehicle.lastSeenAt
+              ? t('fleet.lastSeen', { age: formatAge(vehicle.lastSeenAt) })
+              : t('fleet.neverSeen')}
+          </Text>
+        </Row>
+      </CardSection>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({ grow: { flex: 1 } });

@@ -1,0 +1,66 @@
+import { FUEL_VALUES, LIMITS, VEHICLE_BASE_STATUS_VALUES } from '@redlane/common/api/generated/constants';
+import { useSchemaForm } from '@redlane/common/forms/useSchemaForm';
+import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import { useCreateVehicle, useUpdateVehicle } from '@redlane/common/queries/vehicles';
+import { createVehicleFormSchema, getVehicleFormValues } from '@redlane/common/schemas/vehicles';
+import { DateField } from '../../components/form/DateField';
+import { FieldRow } from '../../components/form/Field';
+import { FormScreen } from '../../components/form/FormScreen';
+import { SegmentedField } from '../../components/form/SegmentedField';
+import { SelectField } from '../../components/form/SelectField';
+import { StepperField } from '../../components/form/StepperField';
+import { TextField } from '../../components/form/TextField';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useToast } from '../../hooks/useToast';
+
+/** Edits `route.params.vehicle`, or adds a vehicle without it. */
+export function VehicleFormScreen({ navigation, route }) {
+  const vehicle = route.params?.vehicle;
+  const { t } = useLocale();
+  const { showSuccess } = useToast();
+  const createMutation = useCreateVehicle();
+  const updateMutation = useUpdateVehicle(vehicle?.id);
+  const schemaForm = useSchemaForm(createVehicleFormSchema, getVehicleFormValues(vehicle));
+  const submission = useFormSubmit(schemaForm, async (values) => {
+    const { plate } = await (vehicle ? updateMutation : createMutation).mutateAsync(values);
+    showSuccess(t(vehicle ? 'vehicleForm.saved' : 'vehicleForm.added', { plate }));
+    navigation.goBack();
+  });
+
+  return (
+    <FormScreen submission={submission} submitLabel={t(vehicle ? 'actions.save' : 'fleet.add')}>
+      {vehicle && <ScreenHeader title={t('vehicleForm.editTitle')} />}
+      <TextField name="plate" label={t('vehicle.plate')} autoCapitalize="characters" autoCorrect={false} />
+      <FieldRow>
+        <TextField name="make" label={t('vehicle.make')} autoCapitalize="words" autoCorrect={false} />
+        <TextField name="model" label={t('vehicle.model')} autoCapitalize="words" autoCorrect={false} />
+      </FieldRow>
+      <FieldRow>
+        <TextField name="year" label={t('vehicle.year')} inputMode="numeric" />
+        <SelectField
+          name="fuel"
+          label={t('vehicle.fuel')}
+          options={FUEL_VALUES.map((value) => ({ value, label: t(`fuel.${value}`) }))}
+        />
+      </FieldRow>
+      <StepperField
+        name="seats"
+        label={t('vehicle.seats')}
+        hint={t('vehicleForm.seatsHint')}
+        min={1}
+        max={LIMITS.maxSeats}
+      />
+      <TextField name="mileageKm" label={t('vehicle.mileageKm')} inputMode="numeric" unit={t('units.km')} />
+      <FieldRow>
+        <DateField name="nextServiceDate" label={t('vehicle.nextServiceDate')} isOptional />
+        <DateField name="insuranceExpiry" label={t('vehicle.insuranceExpiry')} isOptional />
+      </FieldRow>
+      <SegmentedField
+        name="status"
+        label={t('vehicle.status')}
+        options={VEHICLE_BASE_STATUS_VALUES.map((value) => ({ value, label: t(`status.${value}`) }))}
+      />
+    </FormScreen>
+  );
+}

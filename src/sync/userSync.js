@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { createSyncStore } from '../stores/syncStore';
+import { createEntryStorage } from './entryStorage';
+import { createReportSync } from './reports/reportSync';
+import { createSyncLoop } from './syncLoop';
+import { createTripSync } from './trips/tripSync';
+
+const LAST_SYNC_KEY = 'lastSyncAt';
+
+/** One user's persistent queues and the loop that sends them. Another user of the phone never sees them. */
+export async function createUserSync({ userId, apiClient, device, queryClient, connectionStore }) {
+  const entryStorage = createEntryStorage(device.storage, `user:${userId}`);
+  const syncStore = createSyncStore(await entryStorage.readEntry(LAST_SYNC_KEY, z.number()));
+  let syncLoop = null;
+
+  // A queue may ask while it is being restored; the session starts the first pass afterwards.
+  const requestSync = () => syncLoop?.requestSync();
+
+  async function recordSyncTime() {
+    if (connectionStore.getState().isOffline) return;
+    const lastSyncAt = Date.now();
+    syncStore.setState({ lastSyncAt });
+    await Promise.allSettled([entryStorage.writeEntry(LAST_SYNC_KEY, lastSyncAt)]);
+  }
+
+  const dependencies = { userId, apiClient, device, queryClient, connectionStore, entryStorage, requestSync };
+  const trips = await createTripSync(dependencies);
+  const reports = await createReportSync(dependencies);
+  syncLoop = createSyncLoop({ queues: [trips, reports], syncStore, onPassCompleted: recordSyncTime });
+
+  function stop() {
+    syncLoop.stop();
+    trips.stop();
+    reports.stop();
+  }
+
+  return { trips, reports, syncStore, requestSync, stop };
+}

@@ -1,0 +1,68 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { pickTime, selectOption, tapControl, typeInto } from '../support/gestures';
+import { createTestOrganization } from '../support/organization';
+import { launchPhone } from '../support/phone';
+
+async function openFilledVehicleForm(user) {
+  const phone = await launchPhone({ user });
+  await tapControl('Fleet');
+  await screen.findByText(/No vehicles yet|Renault Trafic/);
+  await tapControl('Add vehicle');
+  await typeInto('Plate', 'AB-123-CD');
+  await typeInto('Make', 'Citroën');
+  await typeInto('Model', 'Jumpy');
+  await typeInto('Year', '2025');
+  await selectOption('Fuel', 'Electric');
+  await typeInto('Mileage', '12 500');
+  return phone;
+}
+
+describe('the vehicle form', () => {
+  it('adds a vehicle to the list', async () => {
+    const { administrator } = await createTestOrganization();
+    await openFilledVehicleForm(administrator);
+
+    await tapControl('Add vehicle');
+
+    expect(await screen.findByText('5 seats · Electric · 12,500 km')).toBeVisible();
+  });
+
+  it("takes a date in the organization's time zone", async () => {
+    const { administrator } = await createTestOrganization();
+    await openFilledVehicleForm(administrator);
+
+    await pickTime('Next service', '2030-05-31T22:30:00Z');
+
+    expect(await screen.findByText('1 Jun 2030')).toBeVisible();
+  });
+
+  it("shows the server's refusal under its field", async () => {
+    const { administrator, createVehicle } = await createTestOrganization();
+    await createVehicle({ plate: 'ab 123 cd' });
+    await openFilledVehicleForm(administrator);
+
+    await tapControl('Add vehicle');
+
+    expect(await screen.findByText('Another vehicle has this plate.')).toBeVisible();
+  });
+
+  it('keeps the input when the user declines to discard it', async () => {
+    const { administrator } = await createTestOrganization();
+    const { device } = await openFilledVehicleForm(administrator);
+    device.dialogs.requestConfirmation.mockResolvedValue(false);
+
+    await tapControl('Close');
+
+    await waitFor(() => expect(device.dialogs.requestConfirmation).toHaveBeenCalled());
+    expect(screen.getByLabelText('Plate')).toHaveDisplayValue('AB-123-CD');
+  });
+
+  it('says offline that it needs a connection', async () => {
+    const { administrator } = await createTestOrganization();
+    const phone = await openFilledVehicleForm(administrator);
+
+    phone.goOffline();
+
+    expect(await screen.findByText(/You need a connection to save this/)).toBeVisible();
+  });
+});

@@ -1,0 +1,38 @@
+import { render } from '@testing-library/react-native';
+import { App } from '../../src/App';
+import { createSessionStorage } from '../../src/runtime/sessionStorage';
+import { addCleanup } from './cleanups';
+import { createTestDevice } from './device';
+import { startNetworkProxy } from './networkProxy';
+
+/**
+ * Launches the whole app against the real server, signed in as `user` when one is given.
+ * Query it through Testing Library's `screen`, which follows the phone launched last.
+ */
+export async function launchPhone({ user, device = createTestDevice() } = {}) {
+  const network = await startNetworkProxy();
+  if (user)
+    await createSessionStorage(device).write({ token: user.token, account: await user.api.get('/me') });
+
+  const renderApp = () => render(<App device={device} apiUrl={network.apiUrl} />);
+  let app = await renderApp();
+  addCleanup(() => app.unmount());
+
+  return {
+    device,
+    network,
+    goOffline() {
+      network.setFault('loseRequest');
+      device.setConnected(false);
+    },
+    goOnline() {
+      network.clearFault();
+      device.setConnected(true);
+    },
+    /** Ends the app and launches it again. Only what it stored remains. */
+    async restart() {
+      await app.unmount();
+      app = await renderApp();
+    },
+  };
+}
