@@ -1,4 +1,4 @@
-/** @import { Account, Session, SignIn, SignUp, SignUpStatus } from './generated/schema' */
+/** @import { Account, ChangePassword, RequestReset, Session, SetPassword, SignIn, SignUp, SignUpStatus, UpdateAccount } from './generated/schema' */
 
 /** @returns {Promise<SignUpStatus>} */
 export function getSignUpStatus(client) {
@@ -31,4 +31,30 @@ export function signOut(client) {
  */
 export function getAccount(client, token) {
   return client.get('/me', { token });
+}
+
+/**
+ * @param {UpdateAccount} changes
+ * @returns {Promise<Account>}
+ */
+export function updateAccount(client, changes) {
+  return client.patch('/me', changes);
+}
+
+/** @param {RequestReset} values */
+export function requestPasswordReset(client, values) {
+  return client.post('/auth/reset', values);
+}
+
+/**
+ * @param {SetPassword} values
+ * @returns {Promise<Session>}
+ */
+export function setPassword(client, values) {
+  return client.post('/auth/set-password', values);
+}
+
+/** @param {ChangePassword} values */
+export function changePassword(client, values) {
+  return client.post('/auth/change-password', values);
 }

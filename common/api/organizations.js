@@ -1,4 +1,4 @@
-/** @import { CreateOrganization, Organization } from './generated/schema' */
+/** @import { CreateOrganization, Organization, UpdateOrganization } from './generated/schema' */
 
 /**
  * @param {CreateOrganization} values
@@ -6,4 +6,12 @@
  */
 export function createOrganization(client, values) {
   return client.post('/orgs', values);
+}
+
+/**
+ * @param {UpdateOrganization} changes
+ * @returns {Promise<Organization>}
+ */
+export function updateOrganization(client, organizationId, changes) {
+  return client.patch(`/orgs/${organizationId}`, changes);
 }
