@@ -9,5 +9,5 @@ export const RESERVATION_ERRORS = {
   vehicle_not_enough_seats: { status: 422 },
   driver_booked: { status: 409, constraint: 'reservations_driver_overlap', field: 'driverId' },
   driver_absent: { status: 409 },
-  driver_inactive: { status: 409 },
+  driver_inactive: { status: 422 },
 };

@@ -5,7 +5,7 @@ import { buildOverlapCondition, getOverrunEndAt } from './reservationWindows.js'
 import { joinConditions } from './sqlFragments.js';
 
 /** The organization's other reservations that hold a vehicle and a driver. */
-function buildOtherBookingsCondition({ organization }, reservation) {
+export function buildOtherBookingsCondition({ organization }, reservation) {
   return sql`
     reservations.org_id = ${organization.id} AND reservations.id IS DISTINCT FROM ${reservation.id ?? null}
     AND reservations.status NOT IN ('requested', 'cancelled')`;

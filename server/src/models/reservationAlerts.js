@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import { subMinutes } from 'date-fns/subMinutes';
 import sql, { join, raw } from 'sql-template-tag';
-import { buildOverlapCondition, getOverrunEndAt } from './reservationWindows.js';
+import { buildEndsAfterCondition, buildOverlapCondition, getOverrunEndAt } from './reservationWindows.js';
 
 const ASSIGNMENT_DUE_HOURS = 2;
 const LATE_START_MINUTES = 10;
@@ -52,14 +52,16 @@ function listDriverConditions({ now, organization }) {
 function buildConditionsByAlert(context) {
   const { now } = context;
   const requireAssigned = (condition) => sql`reservations.status = 'assigned' AND ${condition}`;
+  const requireUpcoming = (condition) =>
+    requireAssigned(sql`${buildEndsAfterCondition(now)} AND ${condition}`);
   return {
     overdue: [sql`reservations.status = 'in_progress' AND reservations.end_at < ${now}`],
     not_started: [requireAssigned(sql`reservations.start_at <= ${subMinutes(now, LATE_START_MINUTES)}`)],
     assignment_due: [
       sql`reservations.status = 'requested' AND reservations.start_at <= ${addHours(now, ASSIGNMENT_DUE_HOURS)}`,
     ],
-    vehicle_unavailable: listVehicleConditions(context).map(requireAssigned),
-    driver_unavailable: listDriverConditions(context).map(requireAssigned),
+    vehicle_unavailable: listVehicleConditions(context).map(requireUpcoming),
+    driver_unavailable: listDriverConditions(context).map(requireUpcoming),
   };
 }
 
@@ -69,4 +71,31 @@ export function buildAlertsColumn(context) {
     ([alert, conditions]) => sql`CASE WHEN ${join(conditions, ' OR ')} THEN ${alert}::text END`,
   );
   return sql`array_remove(ARRAY[${join(alertCases)}], NULL)`;
+}
+
+/** The conditions of which any one raises `alert`, or any alert when it is omitted. */
+export function listAlertConditions(context, alert) {
+  const conditionsByAlert = buildConditionsByAlert(context);
+  return alert ? conditionsByAlert[alert] : Object.values(conditionsByAlert).flat();
+}
+
+/** The conditions of which any one needs a dispatcher: an alert, or an automatic assignment that found nothing. */
+export function listAttentionConditions(context) {
+  return [
+    ...listAlertConditions(context),
+    sql`reservations.status = 'requested' AND reservations.unassigned_cause IS NOT NULL`,
+  ];
+}
+
+/**
+ * Selects `id`, `start_at` and `condition_index` once for each of `conditions` that a row within `scope` meets.
+ * Unlike one OR, separate branches can each start from their few vehicles, drivers or absences.
+ */
+export function buildMatchesSelect(scope, conditions) {
+  const branches = conditions.map(
+    (condition, index) => sql`
+      SELECT reservations.id, reservations.start_at, ${index}::integer AS condition_index
+      FROM reservations WHERE ${scope} AND ${condition}`,
+  );
+  return join(branches, ' UNION ALL ');
 }

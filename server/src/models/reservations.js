@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 import { hasAnyPrivilege } from '../rules/privileges.js';
 import { buildAlertsColumn } from './reservationAlerts.js';
 import { buildAssignments, buildInsertValues, joinConditions } from './sqlFragments.js';
+import { TRIP_POSITION_COLUMNS, TRIP_POSITION_JOIN } from './tripPositions.js';
 
 const FIRST_RESERVATION_NUMBER = 1001;
 
@@ -45,12 +46,14 @@ export function buildReservationSelect(context, source = sql`reservations`) {
           'id', vehicles.id, 'plate', vehicles.plate, 'make', vehicles.make, 'model', vehicles.model,
           'seats', vehicles.seats)
       END AS vehicle,
+      ${TRIP_POSITION_COLUMNS},
       ${buildAlertsColumn(context)} AS alerts
     FROM ${source} AS reservations
     JOIN users AS requesters ON requesters.id = reservations.requester_id
     LEFT JOIN users AS drivers ON drivers.id = reservations.driver_id
     LEFT JOIN clients ON clients.id = reservations.client_id
-    LEFT JOIN vehicles ON vehicles.id = reservations.vehicle_id`;
+    LEFT JOIN vehicles ON vehicles.id = reservations.vehicle_id
+    ${TRIP_POSITION_JOIN}`;
 }
 
 function buildOrganizationScope({ organization }) {

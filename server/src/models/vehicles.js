@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { getDueDateBounds } from '../rules/vehicleDueDates.js';
 import { buildPage } from './pages.js';
 import { buildAssignments, buildInsertValues, buildTextMatch, joinConditions } from './sqlFragments.js';
 
@@ -24,22 +25,46 @@ export function buildVehicleScope({ organization }) {
   return sql`vehicles.org_id = ${organization.id}`;
 }
 
-function buildSearchCondition(searchText) {
-  const plateMatch = sql`strpos(vehicles.plate_key, normalize_plate(${searchText})) > 0`;
-  return sql`${plateMatch} OR ${buildTextMatch(sql`vehicles.make || ' ' || vehicles.model`, searchText)}`;
+const FIRST_DUE_DATE = sql`least(vehicles.next_service_date, vehicles.insurance_expiry)`;
+
+function buildDueCondition(context) {
+  return sql`vehicles.base_status <> 'retired' AND ${FIRST_DUE_DATE} <= ${getDueDateBounds(context).lastDueDate}`;
 }
 
-export async function findVehiclePage(context, { q, status, cursor, limit }) {
+export function buildPlateMatch(searchText) {
+  return sql`normalize_plate(${searchText}) <> '' AND strpos(vehicles.plate_key, normalize_plate(${searchText})) > 0`;
+}
+
+export function buildVehicleSearchCondition(searchText) {
+  return sql`${buildPlateMatch(searchText)} OR ${buildTextMatch(sql`vehicles.make || ' ' || vehicles.model`, searchText)}`;
+}
+
+export async function findVehiclePage(context, { q, status, hasWarnings, cursor, limit }) {
   const conditions = joinConditions([
     buildVehicleScope(context),
-    q && buildSearchCondition(q),
+    q && buildVehicleSearchCondition(q),
     status && sql`${VEHICLE_STATUS} = ${status}`,
+    hasWarnings !== undefined && sql`((${buildDueCondition(context)}) IS TRUE) = ${hasWarnings}`,
     cursor && sql`vehicles.plate_key > normalize_plate(${cursor[0]})`,
   ]);
   const rows = await context.db.queryRows(
     sql`${SELECT_VEHICLES} WHERE ${conditions} ORDER BY vehicles.plate_key LIMIT ${limit + 1}`,
   );
   return buildPage(rows, limit, (vehicle) => [vehicle.plate]);
+}
+
+/** The vehicles with a due-date warning, soonest first. */
+export function findDueVehicles(context, limit) {
+  return context.db.queryRows(sql`
+    ${SELECT_VEHICLES} WHERE ${buildVehicleScope(context)} AND ${buildDueCondition(context)}
+    ORDER BY ${FIRST_DUE_DATE}, vehicles.plate_key LIMIT ${limit}`);
+}
+
+/** One row for each status that has vehicles: `{ status, count, dueCount }`. */
+export function countVehiclesByStatus(context) {
+  return context.db.queryRows(sql`
+    SELECT ${VEHICLE_STATUS} AS status, count(*), count(*) FILTER (WHERE ${buildDueCondition(context)}) AS due_count
+    FROM ${VEHICLE_TABLES} WHERE ${buildVehicleScope(context)} GROUP BY 1`);
 }
 
 export function findVehicle(context, vehicleId) {

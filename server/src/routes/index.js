@@ -1,5 +1,6 @@
 import { absenceRoutes } from './absenceRoutes.js';
 import { addressRoutes } from './addressRoutes.js';
+import { assignmentRoutes } from './assignmentRoutes.js';
 import { authRoutes } from './authRoutes.js';
 import { clientRoutes } from './clientRoutes.js';
 import { dashboardRoutes } from './dashboardRoutes.js';
@@ -30,6 +31,7 @@ export const routes = [
   ...vehicleRoutes,
   ...absenceRoutes,
   ...reservationRoutes,
+  ...assignmentRoutes,
   ...tripRoutes,
   ...reportRoutes,
   ...photoRoutes,

@@ -97,9 +97,11 @@ function isFree(candidate) {
   return !candidate.unavailableReason && !candidate.hasFinishedEarly;
 }
 
-function selectCandidate(rankedCandidates, currentId) {
-  const freeCandidates = rankedCandidates.filter(isFree);
-  return freeCandidates.find((candidate) => candidate.id === currentId) ?? freeCandidates[0];
+function selectCandidate(rankedCandidates, currentId, assignMode) {
+  const current = rankedCandidates.find((candidate) => candidate.id === currentId);
+  // A dispatcher who picked a candidate that finished early has accepted it.
+  const isCurrentKept = current && (assignMode === 'manual' ? !current.unavailableReason : isFree(current));
+  return isCurrentKept ? current : rankedCandidates.find(isFree);
 }
 
 /** The best-ranked candidate came closest to fitting, so its reason is the cause. */
@@ -117,12 +119,12 @@ export function buildAssignedValues(vehicleId, driverId) {
 }
 
 /** The outcome of automatic assignment among ranked candidates. A current vehicle or driver that is free stays. */
-export function selectAssignment({ vehicles, drivers }, { vehicleId, driverId } = {}) {
-  const vehicle = selectCandidate(vehicles, vehicleId);
+export function selectAssignment({ vehicles, drivers }, { vehicleId, driverId, assignMode } = {}) {
+  const vehicle = selectCandidate(vehicles, vehicleId, assignMode);
   if (!vehicle) {
     return buildUnassignedValues(getUnassignedCause(vehicles, CAUSES_BY_VEHICLE_REASON, 'no_vehicles'));
   }
-  const driver = selectCandidate(drivers, driverId);
+  const driver = selectCandidate(drivers, driverId, assignMode);
   if (!driver)
     return buildUnassignedValues(getUnassignedCause(drivers, CAUSES_BY_DRIVER_REASON, 'no_drivers'));
   return buildAssignedValues(vehicle.id, driver.id);

@@ -5,6 +5,8 @@ import { InvalidFieldError } from '../errors/ApiError.js';
 import { LIMITS } from '../schemas/limits.js';
 import { getLocalDate } from './calendar.js';
 
+const WINDOW_STEP_MINUTES = 15;
+
 export function assertValidWindow({ startAt, endAt }) {
   if (endAt <= startAt) {
     throw new InvalidFieldError(
@@ -31,4 +33,9 @@ export function getWindowDates({ startAt, endAt }, timeZone) {
     fromDate: getLocalDate(startAt, timeZone),
     toDate: getLocalDate(subMilliseconds(endAt, 1), timeZone),
   };
+}
+
+export function getSuggestedWindowMinutes(travelMinutes) {
+  const stepCount = Math.max(1, Math.ceil(travelMinutes / WINDOW_STEP_MINUTES));
+  return Math.min(stepCount * WINDOW_STEP_MINUTES, LIMITS.maxReservationHours * 60);
 }

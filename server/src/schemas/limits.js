@@ -26,6 +26,7 @@ export const LIMITS = {
 
   maxReservationHours: 24,
   pastStartToleranceMinutes: 5,
+  maxCountedDays: 31,
   maxPingsPerRequest: 500,
 
   maxReportBodyLength: 20_000,

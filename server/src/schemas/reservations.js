@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { UNASSIGNED_CAUSES } from '../rules/assignment.js';
 import { RESERVATION_ACTIONS, RESERVATION_STATUSES } from '../rules/reservationTransitions.js';
 import {
+  createPageQuerySchema,
+  createPageSchema,
   createTextSchema,
   idSchema,
   latitudeSchema,
@@ -11,6 +13,7 @@ import {
   timestampSchema,
 } from './common.js';
 import { LIMITS } from './limits.js';
+import { tripProgressSchema } from './tripProgress.js';
 
 export const reservationStatusSchema = z.enum(RESERVATION_STATUSES).meta({ id: 'ReservationStatus' });
 export const purposeSchema = z.enum(['pickup', 'mission']).meta({ id: 'Purpose' });
@@ -64,7 +67,7 @@ export const reservationSchema = z
     positionShared: z.boolean().nullable().describe('Null until the trip starts'),
     pickupReachedAt: timestampSchema.nullable(),
     distanceKm: z.number().nullable(),
-    progress: z.null(),
+    progress: tripProgressSchema.nullable(),
     allowedActions: z.array(actionSchema).describe('For the caller, whatever the time'),
     alerts: z.array(alertSchema).describe('Most urgent first'),
     createdAt: timestampSchema,
@@ -94,3 +97,34 @@ const reservationFieldsSchema = z.object({
 });
 
 export const createReservationSchema = reservationFieldsSchema.meta({ id: 'CreateReservation' });
+
+export const reservationVersionSchema = z
+  .object({
+    version: z.int().describe('The version that the caller knows. A 409 carries currentReservation'),
+  })
+  .meta({ id: 'ReservationVersion' });
+
+export const updateReservationSchema = reservationFieldsSchema
+  .partial()
+  .extend(reservationVersionSchema.shape)
+  .meta({ id: 'UpdateReservation' });
+
+export const cancelReservationSchema = reservationVersionSchema
+  .extend({ reason: createTextSchema(LIMITS.maxNotesLength).min(1) })
+  .meta({ id: 'CancelReservation' });
+
+const timelineEntrySchema = z
+  .object({
+    id: z.int(),
+    type: z.string().describe('The event type, such as reservation.assigned'),
+    occurredAt: timestampSchema.describe("For a start or an end, the time of the driver's tap"),
+    actorName: z.string().nullable().describe('Null for automatic assignment'),
+    changedFields: z.array(z.string()),
+    vehiclePlate: z.string().nullable().describe('The vehicle that the event assigned'),
+    driverName: z.string().nullable().describe('The driver that the event assigned'),
+    cancelReason: z.string().nullable(),
+  })
+  .meta({ id: 'TimelineEntry' });
+
+export const timelinePageSchema = createPageSchema(timelineEntrySchema).meta({ id: 'TimelinePage' });
+export const timelineQuerySchema = createPageQuerySchema([z.int()]);

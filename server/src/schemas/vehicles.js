@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DUE_DATE_WARNINGS } from '../rules/vehicleDueDates.js';
 import {
   createPageQuerySchema,
   createPageSchema,
@@ -45,6 +46,7 @@ export const vehicleSchema = z
     lastLat: z.number().nullable().describe('Null without fleet.track'),
     lastLng: z.number().nullable().describe('Null without fleet.track'),
     lastSeenAt: timestampSchema.nullable(),
+    warnings: z.array(z.enum(DUE_DATE_WARNINGS).meta({ id: 'VehicleWarning' })),
   })
   .meta({ id: 'Vehicle' });
 
@@ -53,6 +55,7 @@ export const vehiclePageSchema = createPageSchema(vehicleSchema).meta({ id: 'Veh
 export const listVehiclesQuerySchema = createPageQuerySchema([plateSchema]).extend({
   q: searchTextSchema.optional(),
   status: vehicleStatusSchema.optional(),
+  hasWarnings: z.stringbool().optional().describe('Service or insurance is overdue, or due within 30 days'),
 });
 
 const vehicleFieldsSchema = z.object({

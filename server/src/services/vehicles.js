@@ -8,10 +8,17 @@ import {
 } from '../models/vehicles.js';
 import { hasAuditedChanges } from '../rules/auditedRecords.js';
 import { hasPrivilege } from '../rules/privileges.js';
+import { getDueDateBounds, listDueDateWarnings } from '../rules/vehicleDueDates.js';
 import { recordEvent } from './events.js';
 
-function presentVehicle({ actor }, vehicle) {
-  return hasPrivilege(actor, 'fleet.track') ? vehicle : { ...vehicle, lastLat: null, lastLng: null };
+export function presentVehicles(context, vehicles) {
+  const hiddenFields = hasPrivilege(context.actor, 'fleet.track') ? {} : { lastLat: null, lastLng: null };
+  const dueDateBounds = getDueDateBounds(context);
+  return vehicles.map((vehicle) => ({
+    ...vehicle,
+    ...hiddenFields,
+    warnings: listDueDateWarnings(vehicle, dueDateBounds),
+  }));
 }
 
 async function saveParkedPosition({ db, now }, vehicleId, lat, lng) {
@@ -20,13 +27,13 @@ async function saveParkedPosition({ db, now }, vehicleId, lat, lng) {
 
 export async function listVehicles(context, query) {
   const page = await findVehiclePage(context, query);
-  return { ...page, items: page.items.map((vehicle) => presentVehicle(context, vehicle)) };
+  return { ...page, items: presentVehicles(context, page.items) };
 }
 
 export async function getVehicle(context, vehicleId) {
   const vehicle = await findVehicle(context, vehicleId);
   if (!vehicle) throw new NotFoundError('vehicle', vehicleId);
-  return presentVehicle(context, vehicle);
+  return presentVehicles(context, [vehicle])[0];
 }
 
 export async function createVehicle(context, { status = 'available', lastLat, lastLng, ...values }) {

@@ -45,3 +45,12 @@ export async function createAssignedReservation(overrides, organizationOptions) 
   const reservation = await bookReservation(testOrganization.requester, overrides);
   return { ...testOrganization, vehicle, driver, reservation };
 }
+
+/** Posts an action such as 'cancel' with the version that `reservation` carries. */
+export function postAction(caller, reservation, action, body) {
+  return caller.post(`/reservations/${reservation.id}/${action}`, { version: reservation.version, ...body });
+}
+
+export function reloadReservation(caller, reservation) {
+  return requireSuccess(caller.get(`/reservations/${reservation.id}`));
+}

@@ -1,0 +1,82 @@
+import sql, { join } from 'sql-template-tag';
+import { getDayBounds } from '../rules/calendar.js';
+import { buildPage } from './pages.js';
+import { buildMatchesSelect, listAlertConditions, listAttentionConditions } from './reservationAlerts.js';
+import { buildReservationScope, buildReservationSelect } from './reservations.js';
+import { findSearchCondition } from './reservationSearch.js';
+import { buildEndsAfterCondition, buildOverlapCondition } from './reservationWindows.js';
+import { joinConditions } from './sqlFragments.js';
+
+const SORT_ORDERS = {
+  asc: { columns: sql`reservations.start_at, reservations.id`, cursorOperator: sql`>` },
+  desc: { columns: sql`reservations.start_at DESC, reservations.id DESC`, cursorOperator: sql`<` },
+};
+
+function listColumnConditions(context, filters) {
+  const { status, date, fromDate, toDate, clientId, driverId, vehicleId, requesterId } = filters;
+  const { timeZone } = context.organization;
+  return [
+    buildReservationScope(context),
+    // IN with one value is an equality, which keeps the order of the status index.
+    status && sql`reservations.status IN (${join([...new Set(status)])})`,
+    date && buildOverlapCondition(getDayBounds(date, timeZone)),
+    fromDate && buildEndsAfterCondition(getDayBounds(fromDate, timeZone).startAt),
+    toDate && sql`reservations.start_at < ${getDayBounds(toDate, timeZone).endAt}`,
+    clientId && sql`reservations.client_id = ${clientId}`,
+    driverId && sql`reservations.driver_id = ${driverId}`,
+    vehicleId && sql`reservations.vehicle_id = ${vehicleId}`,
+    requesterId && sql`reservations.requester_id = ${requesterId}`,
+  ];
+}
+
+function buildAnyMatchCondition(scope, conditions, isMatchExpected) {
+  const matchingIds = sql`SELECT id FROM (${buildMatchesSelect(scope, conditions)}) AS matches`;
+  // With an array the planner fetches the few matches by id, instead of walking the history in start order.
+  return isMatchExpected
+    ? sql`reservations.id = ANY(ARRAY(${matchingIds}))`
+    : sql`reservations.id NOT IN (${matchingIds})`;
+}
+
+/** The caller's scope and the list's filters as one condition. */
+async function findFilterCondition(context, { q, alert, hasAlerts, needsAttention, ...columnFilters }) {
+  const scope = joinConditions(listColumnConditions(context, columnFilters));
+  return joinConditions([
+    scope,
+    q && (await findSearchCondition(context, q)),
+    alert && buildAnyMatchCondition(scope, listAlertConditions(context, alert), true),
+    hasAlerts !== undefined && buildAnyMatchCondition(scope, listAlertConditions(context), hasAlerts),
+    needsAttention !== undefined &&
+      buildAnyMatchCondition(scope, listAttentionConditions(context), needsAttention),
+  ]);
+}
+
+/** Every match when `limit` is null. The joins and the alerts are computed only for the rows within the limit. */
+function findSortedReservations(context, condition, { columns }, limit) {
+  const source = sql`(SELECT * FROM reservations WHERE ${condition} ORDER BY ${columns} LIMIT ${limit})`;
+  return context.db.queryRows(sql`${buildReservationSelect(context, source)} ORDER BY ${columns}`);
+}
+
+export async function findReservationPage(context, { order = 'asc', cursor, limit, ...filters }) {
+  const sortOrder = SORT_ORDERS[order];
+  const condition = joinConditions([
+    await findFilterCondition(context, filters),
+    cursor && sql`(reservations.start_at, reservations.id) ${sortOrder.cursorOperator} (${join(cursor)})`,
+  ]);
+  const rows = await findSortedReservations(context, condition, sortOrder, limit + 1);
+  return buildPage(rows, limit, (reservation) => [reservation.startAt, reservation.id]);
+}
+
+/** One row for each status that has matches: `{ status, count }`. */
+export async function countReservationsByStatus(context, filters) {
+  const condition = await findFilterCondition(context, filters);
+  return context.db.queryRows(
+    sql`SELECT status, count(*) FROM reservations WHERE ${condition} GROUP BY status`,
+  );
+}
+
+/** The upcoming trips that the vehicle `vehicleId` or the driver `driverId` can no longer take, earliest first. */
+export async function findAffectedReservations(context, { vehicleId, driverId }) {
+  const alert = vehicleId ? 'vehicle_unavailable' : 'driver_unavailable';
+  const condition = await findFilterCondition(context, { vehicleId, driverId, alert });
+  return findSortedReservations(context, condition, SORT_ORDERS.asc, null);
+}

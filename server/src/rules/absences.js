@@ -1,0 +1,1 @@
+export const ABSENCE_WRITE_PRIVILEGES = ['reservations.assign', 'users.manage'];
