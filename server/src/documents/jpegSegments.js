@@ -39,9 +39,11 @@ export function stripJpegMetadata(jpeg) {
   let offset = MARKER_LENGTH;
 
   for (let segmentIndex = 0; segmentIndex < MAX_SEGMENT_COUNT; segmentIndex += 1) {
+    // Any number of 0xFF fill bytes may precede a marker.
+    while (jpeg[offset] === MARKER_PREFIX && jpeg[offset + 1] === MARKER_PREFIX) offset += 1;
     const marker = jpeg[offset + 1];
     const lengthOffset = offset + MARKER_LENGTH;
-    if (jpeg[offset] !== MARKER_PREFIX || marker === MARKER_PREFIX) return null;
+    if (jpeg[offset] !== MARKER_PREFIX) return null;
     if (marker === END_OF_IMAGE) return Buffer.concat([...keptParts, jpeg.subarray(offset, lengthOffset)]);
     if (lengthOffset + 2 > jpeg.length) return null;
 

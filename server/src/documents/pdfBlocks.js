@@ -79,7 +79,11 @@ export const PHOTO_ROW_HEIGHT = PHOTO_HEIGHT + CAPTION_OFFSET + LABEL_HEIGHT;
 function drawPhoto(document, { content, caption }, x, y) {
   document.save().roundedRect(x, y, PHOTO_WIDTH, PHOTO_HEIGHT, CORNER_RADIUS).clip();
   document.rect(x, y, PHOTO_WIDTH, PHOTO_HEIGHT).fill(COLORS.fill);
-  document.image(content, x, y, { fit: [PHOTO_WIDTH, PHOTO_HEIGHT], align: 'center', valign: 'center' });
+  document.image(Buffer.from(content), x, y, {
+    fit: [PHOTO_WIDTH, PHOTO_HEIGHT],
+    align: 'center',
+    valign: 'center',
+  });
   document.restore();
   drawText(document, caption, TEXT_STYLES.label, {
     x,
@@ -88,7 +92,7 @@ function drawPhoto(document, { content, caption }, x, y) {
   });
 }
 
-/** @param {{ content: Buffer, caption: string }[]} photos */
+/** @param {{ content: Uint8Array, caption: string }[]} photos */
 export function drawPhotoGrid(document, photos) {
   for (const row of splitIntoRows(photos, PHOTO_COLUMN_COUNT)) {
     reserveHeight(document, PHOTO_ROW_HEIGHT);

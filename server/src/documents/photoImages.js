@@ -31,9 +31,8 @@ async function readAcceptedHeader(upload) {
 }
 
 /** Removing an orientation or a colour profile changes how the pixels look, so they have to be converted. */
-function hasStorablePixels({ format, width, height, space, hasProfile, orientation = UPRIGHT_ORIENTATION }) {
+function hasStorablePixels({ width, height, space, hasProfile, orientation = UPRIGHT_ORIENTATION }) {
   return (
-    format === 'jpeg' &&
     Math.max(width, height) <= LIMITS.photoLongEdgePixels &&
     orientation === UPRIGHT_ORIENTATION &&
     space !== 'cmyk' &&
@@ -48,29 +47,30 @@ function encodeJpeg(image, longEdgePixels, quality) {
     .jpeg({ quality });
 }
 
-/** A header says nothing about the rest of the file. Decoding at an eighth of the size reads all of it. */
+/** A header says nothing about the rest of the file. Reaching the last pixel decodes all of it. */
 async function assertDecodable(jpeg, { width, height }) {
-  await sharp(jpeg)
-    .resize(Math.ceil(width / 16), Math.ceil(height / 16), { kernel: 'nearest' })
-    .raw()
-    .toBuffer()
+  const lastPixel = { left: width - 1, top: height - 1, width: 1, height: 1 };
+  await sharp(jpeg).extract(lastPixel).raw().toBuffer().catch(rejectAsCorrupt);
+}
+
+async function reencodePhoto(upload) {
+  const { data, info } = await encodeJpeg(upload, LIMITS.photoLongEdgePixels, PHOTO_JPEG_QUALITY)
+    .toBuffer({ resolveWithObject: true })
     .catch(rejectAsCorrupt);
+  return { content: data, width: info.width, height: info.height };
 }
 
 /** Returns `{ content, width, height }` of an upright JPEG within the size limit and without metadata. */
 export async function normalizePhotoImage(upload) {
   const header = await readAcceptedHeader(upload);
+  if (header.format !== 'jpeg') return reencodePhoto(upload);
 
-  const strippedJpeg = hasStorablePixels(header) && stripJpegMetadata(upload);
-  if (strippedJpeg) {
-    await assertDecodable(strippedJpeg, header);
-    return { content: strippedJpeg, width: header.width, height: header.height };
-  }
+  const strippedJpeg = stripJpegMetadata(upload);
+  if (!strippedJpeg) throw new ApiError('photo_corrupt', 'The JPEG segments do not reach the end marker');
+  if (!hasStorablePixels(header)) return reencodePhoto(upload);
 
-  const { data, info } = await encodeJpeg(upload, LIMITS.photoLongEdgePixels, PHOTO_JPEG_QUALITY)
-    .toBuffer({ resolveWithObject: true })
-    .catch(rejectAsCorrupt);
-  return { content: data, width: info.width, height: info.height };
+  await assertDecodable(strippedJpeg, header);
+  return { content: strippedJpeg, width: header.width, height: header.height };
 }
 
 export function createThumbnailImage(jpeg) {

@@ -89,7 +89,7 @@ function drawSignOff(document, { t, formatDateTime }, report) {
  * @param {object} options
  * @param {object} options.report As the API presents it.
  * @param {{ number, pickupAddress?, destAddress?, clientName?, vehicle } | null} options.trip
- * @param {{ content: Buffer }[]} options.photos The uploaded photos, as JPEG.
+ * @param {{ content: Uint8Array }[]} options.photos The uploaded photos, as JPEG.
  */
 export function renderReportPdf({ organization, language, report, trip, photos }) {
   const locale = createReportLocale(language, organization.timeZone);

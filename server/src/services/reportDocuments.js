@@ -1,4 +1,4 @@
-import { renderReportPdf } from '../documents/reportPdf.js';
+import { renderReportPdfInWorker } from '../documents/pdfWorkerPool.js';
 import { findPhotos } from '../models/photos.js';
 import { findLinkableReservation, findReservationVehicle } from '../models/reportReservations.js';
 import { getLocalDate } from '../rules/calendar.js';
@@ -26,7 +26,7 @@ export async function getReportPdfFile(context, reportId, language = context.act
   const photos = await findPhotos(db, reportId, report.photoIds);
 
   return {
-    content: await renderReportPdf({ organization, language, report, trip, photos }),
+    content: await renderReportPdfInWorker({ organization, language, report, trip, photos }),
     headers: {
       'Content-Type': 'application/pdf',
       'Content-Disposition': `attachment; filename="${buildFileName(report, organization.timeZone)}"`,

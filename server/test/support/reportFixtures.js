@@ -38,3 +38,7 @@ export async function uploadPhoto(caller, report, { photoIndex, content } = {}) 
   const body = content ?? (await createImage().jpeg().toBuffer());
   return caller.put(getPhotoPath(report, photoIndex), body, { 'Content-Type': 'image/jpeg' });
 }
+
+export function approveReport(reviewer, { id, version }) {
+  return reviewer.post(`/reports/${id}/approve`, { version });
+}
