@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { AUDITED_RECORDS } from '../rules/auditedRecords.js';
+import {
+  createPageQuerySchema,
+  createPageSchema,
+  dateSchema,
+  idSchema,
+  timestampInputSchema,
+  timestampSchema,
+} from './common.js';
+
+const recordTypeSchema = z.enum(Object.keys(AUDITED_RECORDS)).meta({ id: 'RecordType' });
+const valueSchema = z.union([z.string(), z.number(), z.boolean(), z.array(z.string())]).nullable();
+
+const changeSchema = z
+  .object({
+    field: z
+      .string()
+      .describe("For a field such as profileId, the values are the record's name, never its id"),
+    previousValue: valueSchema,
+    newValue: valueSchema,
+  })
+  .meta({ id: 'ActivityChange' });
+
+const eventSchema = z
+  .object({
+    id: z.int(),
+    type: z.string().describe('The record type and what happened, such as vehicle.updated'),
+    recordType: recordTypeSchema,
+    recordId: idSchema,
+    recordLabel: z.string().describe("The record's name at the time"),
+    actorId: idSchema.nullable().describe('Null for a change that the server made by itself'),
+    actorName: z.string().nullable(),
+    changes: z.array(changeSchema),
+    createdAt: timestampSchema,
+  })
+  .meta({ id: 'ActivityEvent' });
+
+export const eventPageSchema = createPageSchema(eventSchema).meta({ id: 'ActivityEventPage' });
+
+export const listEventsQuerySchema = createPageQuerySchema([timestampInputSchema, z.int()]).extend({
+  actorId: idSchema.optional(),
+  recordType: recordTypeSchema.optional(),
+  date: dateSchema.optional().describe("A day in the organization's time zone"),
+});
