@@ -5,6 +5,7 @@ import { systemClock } from './clock.js';
 import { applyMigrations } from './database/migrations.js';
 import { createPool } from './database/pool.js';
 import { createIndexGeocoder } from './geocoder/indexGeocoder.js';
+import { startTownLoader } from './geocoder/townLoader.js';
 import { startJobRunner } from './jobs/runner.js';
 
 /**
@@ -25,8 +26,10 @@ export async function startServer({
   const httpServer = createApp(dependencies).listen(config.port, config.host);
   await once(httpServer, 'listening');
   const jobRunner = await startJobRunner(dependencies);
+  const townLoader = await startTownLoader(dependencies);
 
   async function close() {
+    townLoader.stop();
     await Promise.all([promisify(httpServer.close).call(httpServer), jobRunner.stop()]);
     await pool.end();
   }

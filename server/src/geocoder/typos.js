@@ -1,4 +1,26 @@
 const MIN_TYPO_WORD_LENGTH = 3;
+const MAX_CORRECTED_LENGTH = 40;
+
+const ALPHABETS = [
+  'abcdefghijklmnopqrstuvwxyz',
+  'абвгдежзиклмнопрстуфхцчшщъыьэюяіє',
+  'αβγδεζηθικλμνξοπρστυφχψω',
+];
+
+/** Every string at one edit from `token`. Looking them all up is exact, whereas trigrams miss short words. */
+export function listEdits(token) {
+  if (token.length > MAX_CORRECTED_LENGTH || /[^\0-\uffff]/u.test(token)) return [];
+  const alphabet = ALPHABETS.find((letters) => letters.includes(token[0])) ?? '';
+
+  const edits = new Set();
+  for (let index = 0; index <= token.length; index += 1) {
+    const [head, tail] = [token.slice(0, index), token.slice(index)];
+    edits.add(head + tail.slice(1));
+    edits.add(head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
+    for (const letter of alphabet) edits.add(head + letter + tail).add(head + letter + tail.slice(1));
+  }
+  return [...edits].filter((edit) => edit !== token && edit.length >= MIN_TYPO_WORD_LENGTH);
+}
 
 /** True when one insertion, deletion, substitution or transposition turns `token` into `word`. */
 export function isTypoOf(token, word) {

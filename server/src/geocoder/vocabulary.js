@@ -62,6 +62,8 @@ const STOP_WORDS = new Set(
   ),
 );
 
+const NUMBER_SUFFIX_WORDS = ['bis', 'ter', 'quater', 'quinquies'];
+
 const synonymsByWord = new Map();
 
 function addSynonym(word, synonym) {
@@ -83,4 +85,8 @@ export function getSynonyms(word) {
 /** An article or a preposition, which users often omit or get wrong. */
 export function isStopWord(word) {
   return STOP_WORDS.has(word);
+}
+
+export function isNumberSuffixWord(word) {
+  return NUMBER_SUFFIX_WORDS.includes(word);
 }

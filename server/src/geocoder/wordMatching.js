@@ -1,8 +1,8 @@
+import { parseQuery } from './queryTokens.js';
 import { isNumber, splitIntoTokens } from './tokens.js';
 import { isTypoOf, isTypoOfPrefix } from './typos.js';
 import { getSynonyms, isStopWord } from './vocabulary.js';
 
-const MAX_QUERY_TOKENS = 16;
 export const MIN_TYPO_PREFIX_LENGTH = 5;
 
 /** What each kind of match adds to a result's cost. The result with the lowest cost comes first. */
@@ -15,14 +15,8 @@ export const MATCH_COSTS = {
   prefixTypo: 0.7,
 };
 
-/** The last token is the one that the user may still be typing. */
-export function parseQuery(text) {
-  const tokens = splitIntoTokens(text).slice(0, MAX_QUERY_TOKENS);
-  return tokens.map((token, index) => ({ text: token, index, isLast: index === tokens.length - 1 }));
-}
-
 /** Infinity when the query token cannot stand for `word`. */
-export function getMatchCost({ text, isLast }, word) {
+function getMatchCost({ text, isLast }, word) {
   if (text === word) return MATCH_COSTS.exact;
   if (isLast && word.startsWith(text)) return MATCH_COSTS.lastPrefix;
   if (isNumber(text) || isNumber(word)) return Infinity;

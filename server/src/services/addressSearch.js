@@ -42,7 +42,7 @@ async function listSavedAndRecentResults(context, text) {
 async function listGeocoderResults(context, { q, lat, lng }) {
   if (!q) return [];
   const near = lat === undefined ? await getApproximateFleetCenter(context) : { lat, lng };
-  return context.geocoder.search({ text: q, near, limit: RESULT_COUNT });
+  return context.geocoder.search({ text: q, near, language: context.actor.language, limit: RESULT_COUNT });
 }
 
 export async function searchAddresses(context, query) {
