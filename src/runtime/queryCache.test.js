@@ -1,0 +1,66 @@
+import { createQueryClient } from '@redlane/common/queries/queryClient';
+import { createMemoryStorage } from '../../test/support/device/memoryStorage';
+import { MAX_CACHE_CHARACTERS, persistQueryCache } from './queryCache';
+
+async function openCache(storage, userId) {
+  const queryClient = createQueryClient({ gcTime: Infinity });
+  return { queryClient, ...(await persistQueryCache(queryClient, storage, userId)) };
+}
+
+const flushThrottledWrites = () => jest.advanceTimersByTimeAsync(5000);
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe('the read cache', () => {
+  it('keeps the data of a query whose refetch failed', async () => {
+    const storage = createMemoryStorage();
+    const { queryClient } = await openCache(storage, 'user-a');
+    queryClient.setQueryData(['vehicles'], ['AB-123']);
+    await queryClient.prefetchQuery({
+      queryKey: ['vehicles'],
+      queryFn: () => Promise.reject(new Error('Offline')),
+    });
+    await flushThrottledWrites();
+
+    const reopenedCache = await openCache(storage, 'user-a');
+
+    expect(reopenedCache.queryClient.getQueryState(['vehicles'])).toMatchObject({
+      data: ['AB-123'],
+      error: null,
+    });
+  });
+
+  it('is hidden from another user', async () => {
+    const storage = createMemoryStorage();
+    (await openCache(storage, 'user-a')).queryClient.setQueryData(['vehicles'], ['AB-123']);
+    await flushThrottledWrites();
+
+    expect((await openCache(storage, 'user-b')).queryClient.getQueryData(['vehicles'])).toBeUndefined();
+  });
+
+  it('drops the oldest queries past its size limit', async () => {
+    const storage = createMemoryStorage();
+    const { queryClient } = await openCache(storage, 'user-a');
+    const largeText = 'x'.repeat(MAX_CACHE_CHARACTERS * 0.6);
+    queryClient.setQueryData(['older'], largeText, { updatedAt: 1 });
+    queryClient.setQueryData(['newer'], largeText, { updatedAt: 2 });
+    await flushThrottledWrites();
+
+    const restoredQueries = (await openCache(storage, 'user-a')).queryClient.getQueryCache().getAll();
+
+    expect(restoredQueries.map((query) => query.queryKey)).toEqual([['newer']]);
+  });
+
+  it('stays erased when a throttled write was waiting', async () => {
+    const storage = createMemoryStorage();
+    const { queryClient, clear } = await openCache(storage, 'user-a');
+    queryClient.setQueryData(['vehicles'], ['AB-123']);
+    queryClient.setQueryData(['vehicles'], ['CD-456']);
+
+    await clear();
+    await flushThrottledWrites();
+
+    expect(await storage.getAllKeys()).toEqual([]);
+  });
+});
