@@ -47,6 +47,7 @@ export const AUDITED_RECORDS = {
       'cancelReason',
       'startedAt',
       'completedAt',
+      'positionShared',
     ],
   },
   report: {

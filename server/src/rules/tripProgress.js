@@ -2,7 +2,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { max as getLatestDate } from 'date-fns/max';
 import { estimateTravel, getHaversineDistanceKm } from './travel.js';
 
-function roundToThousandths(value) {
+export function roundToThousandths(value) {
   return Math.round(value * 1000) / 1000;
 }
 

@@ -28,6 +28,7 @@ export const LIMITS = {
   pastStartToleranceMinutes: 5,
   maxCountedDays: 31,
   maxPingsPerRequest: 500,
+  maxTrackPoints: 1000,
 
   maxReportBodyLength: 20_000,
   maxPhotosPerReport: 10,

@@ -1,0 +1,48 @@
+import { insertPingBatch } from '../models/pingBatches.js';
+import { findVehiclePositions } from '../models/vehiclePositions.js';
+import { storeTripDistance } from './tracks.js';
+
+function listReservationIds(outcomes) {
+  return [...new Set(outcomes.map((outcome) => outcome.reservationId))];
+}
+
+function listRejections(outcomes) {
+  return outcomes
+    .filter((outcome) => outcome.rejectionCode)
+    .map(({ index, rejectionCode }) => ({ index, code: rejectionCode }))
+    .sort((first, second) => first.index - second.index);
+}
+
+/** @param {(object | null)[]} pings Null stands for a malformed ping. */
+export async function storePings(context, pings) {
+  const validPings = pings.flatMap((ping, index) => (ping ? [{ ...ping, index }] : []));
+  const invalidOutcomes = pings.flatMap((ping, index) =>
+    ping ? [] : [{ index, rejectionCode: 'invalid_ping' }],
+  );
+  const outcomes = await insertPingBatch(context, validPings);
+
+  // Duplicates count as late pings too, so that a retry repairs a failure between the two writes.
+  const endedTripOutcomes = outcomes.filter((outcome) => outcome.isTripEnded);
+  const latePingOutcomes = endedTripOutcomes.filter((outcome) => !outcome.rejectionCode);
+  for (const reservationId of listReservationIds(latePingOutcomes)) {
+    await context.db.runTransaction((db) => storeTripDistance(db, reservationId));
+  }
+
+  return {
+    rejected: listRejections([...invalidOutcomes, ...outcomes]),
+    endedReservationIds: listReservationIds(endedTripOutcomes),
+  };
+}
+
+function presentVehiclePosition(row) {
+  const { id, plate, make, model, status, lastLat, lastLng, lastSeenAt } = row;
+  const { reservationId, driverName, positionShared, speedKmh, headingDegrees } = row;
+  const trip =
+    status === 'in_use' ? { reservationId, driverName, positionShared, speedKmh, headingDegrees } : null;
+  return { id, plate, make, model, status, lastLat, lastLng, lastSeenAt, trip };
+}
+
+export async function listVehiclePositions(context) {
+  const rows = await findVehiclePositions(context);
+  return { items: rows.map(presentVehiclePosition) };
+}
