@@ -64,6 +64,12 @@ CREATE INDEX reservations_driver_index ON reservations (driver_id, start_at, id)
 CREATE INDEX reservations_vehicle_index ON reservations (vehicle_id, start_at, id);
 CREATE INDEX reservations_search_index ON reservations USING gin (search_text gin_trgm_ops);
 
+-- These find the few reservations that need attention among many open ones.
+CREATE INDEX reservations_assigned_vehicle_index ON reservations (vehicle_id, start_at) WHERE status = 'assigned';
+CREATE INDEX reservations_assigned_driver_index ON reservations (driver_id, start_at) WHERE status = 'assigned';
+CREATE INDEX reservations_passengers_index ON reservations (vehicle_id, passengers) WHERE status = 'assigned';
+CREATE INDEX reservations_unassigned_index ON reservations (org_id) WHERE unassigned_cause IS NOT NULL;
+
 -- The planner reads a rare word through the trigram index and a frequent one in start order. It tells them apart
 -- by this sample.
 ALTER TABLE reservations ALTER search_text SET STATISTICS 1000;

@@ -1,13 +1,17 @@
 import sql from 'sql-template-tag';
-import { buildMatchesSelect, listAttentionConditions } from './reservationAlerts.js';
+import { buildMatchesSelect, listAttentionRules } from './reservationAlerts.js';
 import { buildReservationScope, buildReservationSelect } from './reservations.js';
 
 /** The `limit` most urgent reservations that need attention, and the count of all of them. */
 export async function findAttentionReservations(context, limit) {
-  const matchesSelect = buildMatchesSelect(buildReservationScope(context), listAttentionConditions(context));
+  const matchesSelect = buildMatchesSelect(
+    context,
+    buildReservationScope(context),
+    listAttentionRules(context),
+  );
   const matches = await context.db.queryRows(sql`
     SELECT id, count(*) OVER () AS total_count FROM (${matchesSelect}) AS matches
-    GROUP BY id, start_at ORDER BY min(condition_index), start_at, id LIMIT ${limit}`);
+    GROUP BY id, start_at ORDER BY min(rule_index), start_at, id LIMIT ${limit}`);
   if (matches.length === 0) return { items: [], totalCount: 0 };
 
   const ids = matches.map((match) => match.id);

@@ -1,10 +1,21 @@
 import { addHours } from 'date-fns/addHours';
 import { subMinutes } from 'date-fns/subMinutes';
 import sql, { join, raw } from 'sql-template-tag';
+import { getLocalDate } from '../rules/calendar.js';
+import { canViewAllReservations } from '../rules/reservationTransitions.js';
 import { buildEndsAfterCondition, buildOverlapCondition, getOverrunEndAt } from './reservationWindows.js';
 
 const ASSIGNMENT_DUE_HOURS = 2;
 const LATE_START_MINUTES = 10;
+
+/**
+ * One way in which a row of `reservations` raises an alert.
+ *
+ * @typedef {object} AlertRule
+ * @property {import('sql-template-tag').Sql} condition On the reservation alone.
+ * @property {{ table, filter, link }} [source] The row of another table that must also exist: `filter` is a
+ *   condition on that row alone, and `link` relates it to an assigned reservation.
+ */
 
 function buildDatesOverlapCondition(fromDate, toDate, { timeZone }) {
   return buildOverlapCondition({
@@ -13,89 +24,121 @@ function buildDatesOverlapCondition(fromDate, toDate, { timeZone }) {
   });
 }
 
-function buildOverrunCondition(column, now) {
-  return sql`
-    reservations.start_at < ${getOverrunEndAt(now)} AND EXISTS (
-      SELECT FROM reservations AS overruns
-      WHERE overruns.${column} = reservations.${column} AND overruns.status = 'in_progress'
-        AND overruns.end_at < ${now} AND overruns.start_at < reservations.end_at)`;
-}
-
-function listVehicleConditions({ now, organization }) {
-  const serviceDate = sql`vehicles.next_service_date`;
-  const vehicleConditions = [
-    sql`vehicles.base_status <> 'available'`,
-    sql`vehicles.seats <= reservations.passengers`,
-    buildDatesOverlapCondition(serviceDate, serviceDate, organization),
-  ];
-  return [
-    ...vehicleConditions.map(
-      (condition) =>
-        sql`EXISTS (SELECT FROM vehicles WHERE vehicles.id = reservations.vehicle_id AND ${condition})`,
-    ),
-    buildOverrunCondition(raw('vehicle_id'), now),
-  ];
-}
-
-function listDriverConditions({ now, organization }) {
-  return [
-    sql`EXISTS (SELECT FROM users WHERE users.id = reservations.driver_id AND NOT (users.active AND users.is_driver))`,
-    sql`EXISTS (
-      SELECT FROM absences
-      WHERE absences.driver_id = reservations.driver_id
-        AND ${buildDatesOverlapCondition(sql`absences.from_date`, sql`absences.to_date`, organization)})`,
-    buildOverrunCondition(raw('driver_id'), now),
-  ];
-}
-
-/** For each alert, most urgent first, the conditions on a row of `reservations` of which any one raises it. */
-function buildConditionsByAlert(context) {
-  const { now } = context;
-  const requireAssigned = (condition) => sql`reservations.status = 'assigned' AND ${condition}`;
-  const requireUpcoming = (condition) =>
-    requireAssigned(sql`${buildEndsAfterCondition(now)} AND ${condition}`);
+function buildOverrunSource({ now, organization }, column) {
   return {
-    overdue: [sql`reservations.status = 'in_progress' AND reservations.end_at < ${now}`],
-    not_started: [requireAssigned(sql`reservations.start_at <= ${subMinutes(now, LATE_START_MINUTES)}`)],
-    assignment_due: [
-      sql`reservations.status = 'requested' AND reservations.start_at <= ${addHours(now, ASSIGNMENT_DUE_HOURS)}`,
-    ],
-    vehicle_unavailable: listVehicleConditions(context).map(requireUpcoming),
-    driver_unavailable: listDriverConditions(context).map(requireUpcoming),
+    table: sql`reservations AS overruns`,
+    filter: sql`overruns.org_id = ${organization.id} AND overruns.status = 'in_progress' AND overruns.end_at < ${now}`,
+    link: sql`
+      overruns.${column} = reservations.${column}
+      AND ${buildOverlapCondition({ startAt: now, endAt: getOverrunEndAt(now) })}`,
   };
+}
+
+function listVehicleSources(context, today) {
+  const { now, organization } = context;
+  const serviceDate = sql`vehicles.next_service_date`;
+  // Two days cover the longest trip and any time zone.
+  const lastBookedDate = sql`(
+    SELECT max(start_at)::date + 2 FROM reservations WHERE org_id = ${organization.id} AND status = 'assigned')`;
+  const buildSource = (filter, link) => ({
+    table: sql`vehicles`,
+    filter: sql`vehicles.org_id = ${organization.id} AND ${filter}`,
+    link: sql`vehicles.id = reservations.vehicle_id AND ${link}`,
+  });
+  return [
+    buildSource(sql`vehicles.base_status <> 'available'`, buildEndsAfterCondition(now)),
+    buildSource(sql`true`, sql`reservations.passengers >= vehicles.seats`),
+    buildSource(
+      sql`${serviceDate} BETWEEN ${today} AND ${lastBookedDate}`,
+      buildDatesOverlapCondition(serviceDate, serviceDate, organization),
+    ),
+    buildOverrunSource(context, raw('vehicle_id')),
+  ];
+}
+
+function listDriverSources(context, today) {
+  const { now, organization } = context;
+  return [
+    {
+      table: sql`users`,
+      filter: sql`users.org_id = ${organization.id} AND NOT (users.active AND users.is_driver)`,
+      link: sql`users.id = reservations.driver_id AND ${buildEndsAfterCondition(now)}`,
+    },
+    {
+      table: sql`absences`,
+      filter: sql`absences.org_id = ${organization.id} AND absences.to_date >= ${today}`,
+      link: sql`
+        absences.driver_id = reservations.driver_id
+        AND ${buildDatesOverlapCondition(sql`absences.from_date`, sql`absences.to_date`, organization)}`,
+    },
+    buildOverrunSource(context, raw('driver_id')),
+  ];
+}
+
+/** @returns {Record<string, AlertRule[]>} Most urgent alert first. */
+function buildRulesByAlert(context) {
+  const { now, organization } = context;
+  const today = getLocalDate(now, organization.timeZone);
+  const buildStartRule = (status, latestStartAt) => ({
+    condition: sql`reservations.status = ${status} AND reservations.start_at <= ${latestStartAt}`,
+  });
+  const buildUpcomingRule = (source) => ({
+    condition: sql`reservations.status = 'assigned' AND reservations.end_at > ${now}`,
+    source,
+  });
+  return {
+    overdue: [{ condition: sql`reservations.status = 'in_progress' AND reservations.end_at < ${now}` }],
+    not_started: [buildStartRule('assigned', subMinutes(now, LATE_START_MINUTES))],
+    assignment_due: [buildStartRule('requested', addHours(now, ASSIGNMENT_DUE_HOURS))],
+    vehicle_unavailable: listVehicleSources(context, today).map(buildUpcomingRule),
+    driver_unavailable: listDriverSources(context, today).map(buildUpcomingRule),
+  };
+}
+
+function buildRowCondition({ condition, source }) {
+  if (!source) return condition;
+  // OFFSET 0 spares the planner the alternative of hashing the whole table, which doubles its time.
+  return sql`${condition} AND EXISTS (SELECT FROM ${source.table} WHERE ${source.filter} AND ${source.link} OFFSET 0)`;
 }
 
 /** The alerts of a row of `reservations`, as an array. */
 export function buildAlertsColumn(context) {
-  const alertCases = Object.entries(buildConditionsByAlert(context)).map(
-    ([alert, conditions]) => sql`CASE WHEN ${join(conditions, ' OR ')} THEN ${alert}::text END`,
+  const alertCases = Object.entries(buildRulesByAlert(context)).map(
+    ([alert, rules]) => sql`CASE WHEN ${join(rules.map(buildRowCondition), ' OR ')} THEN ${alert}::text END`,
   );
   return sql`array_remove(ARRAY[${join(alertCases)}], NULL)`;
 }
 
-/** The conditions of which any one raises `alert`, or any alert when it is omitted. */
-export function listAlertConditions(context, alert) {
-  const conditionsByAlert = buildConditionsByAlert(context);
-  return alert ? conditionsByAlert[alert] : Object.values(conditionsByAlert).flat();
+/** The rules of `alert`, or of every alert when it is omitted. */
+export function listAlertRules(context, alert) {
+  const rulesByAlert = buildRulesByAlert(context);
+  return alert ? rulesByAlert[alert] : Object.values(rulesByAlert).flat();
 }
 
-/** The conditions of which any one needs a dispatcher: an alert, or an automatic assignment that found nothing. */
-export function listAttentionConditions(context) {
-  return [
-    ...listAlertConditions(context),
-    sql`reservations.status = 'requested' AND reservations.unassigned_cause IS NOT NULL`,
-  ];
+/** What needs a dispatcher: an alert, or an automatic assignment that found nothing. */
+export function listAttentionRules(context) {
+  return [...listAlertRules(context), { condition: sql`reservations.unassigned_cause IS NOT NULL` }];
 }
 
-/**
- * Selects `id`, `start_at` and `condition_index` once for each of `conditions` that a row within `scope` meets.
- * Unlike one OR, separate branches can each start from their few vehicles, drivers or absences.
- */
-export function buildMatchesSelect(scope, conditions) {
-  const branches = conditions.map(
-    (condition, index) => sql`
-      SELECT reservations.id, reservations.start_at, ${index}::integer AS condition_index
-      FROM reservations WHERE ${scope} AND ${condition}`,
-  );
+/** Goes from each source row to its reservations. OFFSET 0 keeps the planner from reading all assigned ones. */
+function buildSourceJoin({ condition, source }) {
+  return sql`
+    ${source.table}, LATERAL (
+      SELECT * FROM reservations WHERE reservations.status = 'assigned' AND ${source.link} OFFSET 0
+    ) AS reservations
+    WHERE ${source.filter} AND ${condition}`;
+}
+
+/** Selects `id`, `start_at` and `rule_index` once for each of `rules` that a reservation within `scope` meets. */
+export function buildMatchesSelect({ actor }, scope, rules) {
+  // One user's reservations are fewer than the sources, and an organization's are many more.
+  const startsFromSource = canViewAllReservations(actor);
+  const branches = rules.map((rule, index) => {
+    const matches =
+      rule.source && startsFromSource
+        ? buildSourceJoin(rule)
+        : sql`reservations WHERE ${buildRowCondition(rule)}`;
+    return sql`SELECT reservations.id, reservations.start_at, ${index}::integer AS rule_index FROM ${matches} AND ${scope}`;
+  });
   return join(branches, ' UNION ALL ');
 }

@@ -1,7 +1,7 @@
 import sql, { join } from 'sql-template-tag';
 import { getDayBounds } from '../rules/calendar.js';
 import { buildPage } from './pages.js';
-import { buildMatchesSelect, listAlertConditions, listAttentionConditions } from './reservationAlerts.js';
+import { buildMatchesSelect, listAlertRules, listAttentionRules } from './reservationAlerts.js';
 import { buildReservationScope, buildReservationSelect } from './reservations.js';
 import { findSearchCondition } from './reservationSearch.js';
 import { buildEndsAfterCondition, buildOverlapCondition } from './reservationWindows.js';
@@ -29,8 +29,8 @@ function listColumnConditions(context, filters) {
   ];
 }
 
-function buildAnyMatchCondition(scope, conditions, isMatchExpected) {
-  const matchingIds = sql`SELECT id FROM (${buildMatchesSelect(scope, conditions)}) AS matches`;
+function buildAnyMatchCondition(context, scope, rules, isMatchExpected) {
+  const matchingIds = sql`SELECT id FROM (${buildMatchesSelect(context, scope, rules)}) AS matches`;
   // With an array the planner fetches the few matches by id, instead of walking the history in start order.
   return isMatchExpected
     ? sql`reservations.id = ANY(ARRAY(${matchingIds}))`
@@ -43,10 +43,10 @@ async function findFilterCondition(context, { q, alert, hasAlerts, needsAttentio
   return joinConditions([
     scope,
     q && (await findSearchCondition(context, q)),
-    alert && buildAnyMatchCondition(scope, listAlertConditions(context, alert), true),
-    hasAlerts !== undefined && buildAnyMatchCondition(scope, listAlertConditions(context), hasAlerts),
+    alert && buildAnyMatchCondition(context, scope, listAlertRules(context, alert), true),
+    hasAlerts !== undefined && buildAnyMatchCondition(context, scope, listAlertRules(context), hasAlerts),
     needsAttention !== undefined &&
-      buildAnyMatchCondition(scope, listAttentionConditions(context), needsAttention),
+      buildAnyMatchCondition(context, scope, listAttentionRules(context), needsAttention),
   ]);
 }
 

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { hasAnyPrivilege } from '../rules/privileges.js';
+import { canViewAllReservations } from '../rules/reservationTransitions.js';
 import { buildAlertsColumn } from './reservationAlerts.js';
 import { buildAssignments, buildInsertValues, joinConditions } from './sqlFragments.js';
 import { TRIP_POSITION_COLUMNS, TRIP_POSITION_JOIN } from './tripPositions.js';
@@ -8,20 +8,17 @@ const FIRST_RESERVATION_NUMBER = 1001;
 
 /** The rows of `reservations` that the caller may read. */
 export function buildReservationScope({ actor, organization }) {
-  const canViewAll = hasAnyPrivilege(actor, ['reservations.viewAll', 'reservations.assign']);
   return joinConditions([
     sql`reservations.org_id = ${organization.id}`,
     actor.clientId && sql`reservations.client_id = ${actor.clientId}`,
-    !canViewAll &&
+    !canViewAllReservations(actor) &&
       sql`reservations.requester_id = ${actor.userId} OR reservations.driver_id = ${actor.userId}`,
   ]);
 }
 
-function buildContactColumn(table) {
-  return sql`
-    CASE WHEN ${table}.id IS NOT NULL THEN
-      json_build_object('id', ${table}.id, 'displayName', ${table}.display_name, 'phone', ${table}.phone)
-    END`;
+function buildContactColumn(userId) {
+  return sql`(
+    SELECT json_build_object('id', id, 'displayName', display_name, 'phone', phone) FROM users WHERE id = ${userId})`;
 }
 
 /** Selects whole reservations from `source`: the table, or a subquery of its rows. */
@@ -38,21 +35,16 @@ export function buildReservationSelect(context, source = sql`reservations`) {
       reservations.started_at, reservations.completed_at, reservations.completed_by,
       reservations.position_shared, reservations.pickup_reached_at, reservations.distance_km,
       reservations.created_at, reservations.updated_at, reservations.version,
-      clients.name AS client_name,
-      ${buildContactColumn(sql`requesters`)} AS requester,
-      ${buildContactColumn(sql`drivers`)} AS driver,
-      CASE WHEN vehicles.id IS NOT NULL THEN
-        json_build_object(
-          'id', vehicles.id, 'plate', vehicles.plate, 'make', vehicles.make, 'model', vehicles.model,
-          'seats', vehicles.seats)
-      END AS vehicle,
+      (SELECT name FROM clients WHERE id = reservations.client_id) AS client_name,
+      ${buildContactColumn(sql`reservations.requester_id`)} AS requester,
+      ${buildContactColumn(sql`reservations.driver_id`)} AS driver,
+      (
+        SELECT json_build_object('id', id, 'plate', plate, 'make', make, 'model', model, 'seats', seats)
+        FROM vehicles WHERE id = reservations.vehicle_id
+      ) AS vehicle,
       ${TRIP_POSITION_COLUMNS},
       ${buildAlertsColumn(context)} AS alerts
     FROM ${source} AS reservations
-    JOIN users AS requesters ON requesters.id = reservations.requester_id
-    LEFT JOIN users AS drivers ON drivers.id = reservations.driver_id
-    LEFT JOIN clients ON clients.id = reservations.client_id
-    LEFT JOIN vehicles ON vehicles.id = reservations.vehicle_id
     ${TRIP_POSITION_JOIN}`;
 }
 

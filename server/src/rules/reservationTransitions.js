@@ -1,6 +1,6 @@
 import { subMinutes } from 'date-fns/subMinutes';
 import { ApiError } from '../errors/ApiError.js';
-import { hasPrivilege } from './privileges.js';
+import { hasAnyPrivilege, hasPrivilege } from './privileges.js';
 
 const MAX_EARLY_START_MINUTES = 30;
 
@@ -28,6 +28,10 @@ const STATUSES_BY_ACTION_AND_ROLE = {
 };
 
 export const RESERVATION_ACTIONS = Object.keys(STATUSES_BY_ACTION_AND_ROLE);
+
+export function canViewAllReservations(actor) {
+  return hasAnyPrivilege(actor, ['reservations.viewAll', 'reservations.assign']);
+}
 
 function listPermittedStatuses(reservation, action, actor) {
   return Object.entries(STATUSES_BY_ACTION_AND_ROLE[action])
