@@ -25,7 +25,8 @@ CREATE TABLE reports (
   FOREIGN KEY (org_id, author_id) REFERENCES users (org_id, id),
   FOREIGN KEY (org_id, editor_id) REFERENCES users (org_id, id),
   FOREIGN KEY (org_id, approver_id) REFERENCES users (org_id, id),
-  FOREIGN KEY (org_id, reservation_id) REFERENCES reservations (org_id, id),
+  -- Deferred, as in report_versions, because a new report's reservation is validated after the insert.
+  FOREIGN KEY (org_id, reservation_id) REFERENCES reservations (org_id, id) DEFERRABLE INITIALLY DEFERRED,
   CHECK (ended_at >= started_at),
   CHECK (mileage_end_km >= mileage_start_km),
   CHECK (num_nulls(approver_id, approved_at, approved_version) IN (0, 3))
@@ -42,7 +43,7 @@ CREATE TABLE report_versions (
   version integer NOT NULL,
   editor_id uuid NOT NULL REFERENCES users,
   updated_at timestamptz(3) NOT NULL,
-  reservation_id uuid REFERENCES reservations,
+  reservation_id uuid REFERENCES reservations DEFERRABLE INITIALLY DEFERRED,
   title text NOT NULL,
   type text NOT NULL,
   body text NOT NULL,

@@ -49,12 +49,9 @@ export async function listReportVersions(context, reportId, query) {
   return { ...page, items: page.items.map((item) => presentReportVersion(context, reportId, item)) };
 }
 
-/** Returns null when the id is taken: by a concurrent request, or by a report outside the caller's scope. */
+/** Returns null when the id is taken. */
 async function createReport(context, reportId, content) {
   const { db, actor, organization, now } = context;
-  assertAnyPrivilege(actor, ['reports.write']);
-  await assertReservationLinkable(context, content.reservationId, actor.userId);
-
   const report = await insertReport(db, {
     ...content,
     id: reportId,
@@ -65,6 +62,10 @@ async function createReport(context, reportId, content) {
     updatedAt: now,
   });
   if (!report) return null;
+
+  // These rules apply only to a new report, which the insert has just established. A refusal rolls it back.
+  assertAnyPrivilege(actor, ['reports.write']);
+  await assertReservationLinkable(context, content.reservationId, actor.userId);
 
   await recordEvent(context, 'report.created', { newValues: report });
   await raiseVehicleMileage(context, report);
@@ -98,8 +99,7 @@ async function editReport(context, reportId, version, content) {
 
 /** An unknown id is created whatever its `version`: after a database restore, the device has the only copy. */
 export async function saveReport(context, reportId, { version, ...content }) {
-  const isStored = await lockReport(context, reportId);
-  const createdReport = isStored ? null : await createReport(context, reportId, content);
+  const createdReport = await createReport(context, reportId, content);
   return presentReport(context, createdReport ?? (await editReport(context, reportId, version, content)));
 }
 

@@ -51,6 +51,13 @@ describe("a report's reservation", () => {
     expect((await putLinkedReport(technician, reservation.id)).body.fieldErrors).toEqual(NOT_LINKABLE);
   });
 
+  it('may not be unknown, and the refusal stores nothing', async () => {
+    const { technician } = await createAssignedReservation();
+
+    expect((await putLinkedReport(technician, randomUUID())).body.fieldErrors).toEqual(NOT_LINKABLE);
+    expect((await technician.get('/reports')).body.items).toEqual([]);
+  });
+
   it("may not be another organization's", async () => {
     const { administrator } = await createAssignedReservation();
     const { reservation } = await createAssignedReservation();
