@@ -1,5 +1,6 @@
 const BRAND_RED = '#DC2626';
 const SPLASH_BACKGROUND = '#111827';
+const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
 module.exports = {
   name: 'Redlane',
@@ -23,6 +24,10 @@ module.exports = {
     ['expo-localization', { supportedLocales: ['en', 'fr'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',
+    [
+      'react-native-maps',
+      { androidGoogleMapsApiKey: googleMapsApiKey, iosGoogleMapsApiKey: googleMapsApiKey },
+    ],
   ],
-  extra: { apiUrl: process.env.REDLANE_API_URL },
+  extra: { apiUrl: process.env.REDLANE_API_URL, hasGoogleMapsKey: Boolean(googleMapsApiKey) },
 };

@@ -1,1 +1,4 @@
-export const mapAdapters = {};
+import { MapLine, MapMarker } from './overlays';
+import { MapView } from './MapView';
+
+export const mapAdapters = { map: { isAvailable: () => true, MapView, MapMarker, MapLine } };

@@ -1,0 +1,26 @@
+import { isPositionStale } from '../map/positions';
+
+/**
+ * How current a position is: "Live · 8 s ago", "Last seen 5 min ago", "Position not shared" and so on.
+ *
+ * @param {object} locale From useLocale.
+ * @param {{ recordedAt: string | null, isOnTrip: boolean, isShared?: boolean }} position
+ * @returns {{ state: 'live' | 'stale' | 'parked' | 'waiting' | 'notShared' | 'unknown', text: string }}
+ */
+export function describePosition({ t, formatAge }, position, now) {
+  const state = getPositionState(position, now);
+  const age = position.recordedAt && formatAge(position.recordedAt, now);
+  return { state, text: t(`map.position.${state}`, { age }) };
+}
+
+function getPositionState({ recordedAt, isOnTrip, isShared }, now) {
+  if (isOnTrip && isShared === false) return 'notShared';
+  if (!recordedAt) return isOnTrip ? 'waiting' : 'unknown';
+  if (isPositionStale({ recordedAt, isOnTrip }, now)) return 'stale';
+  return isOnTrip ? 'live' : 'parked';
+}
+
+/** describePosition's input for a vehicle, or for an item of GET /vehicles/positions. */
+export function getVehiclePosition({ status, lastSeenAt, trip }) {
+  return { recordedAt: lastSeenAt, isOnTrip: status === 'in_use', isShared: trip?.positionShared };
+}

@@ -1,0 +1,94 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { buildBasemapStyle } from '@redlane/common/map/basemapStyle';
+import { Map } from '@vis.gl/react-maplibre';
+import { Asset } from 'expo-asset';
+import * as maplibre from 'maplibre-gl';
+import { Protocol } from 'pmtiles';
+import { useImperativeHandle, useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../../../src/components/Text';
+
+const SERVICES_URL = process.env.EXPO_PUBLIC_DEV_SERVICES_URL;
+const DEMO_TOWN_BOUNDS = { west: -56.22, south: -34.93, east: -56.12, north: -34.86 };
+const ATTRIBUTION = '© OpenStreetMap contributors';
+
+maplibre.setWorkerUrl(`${SERVICES_URL}/maplibre/maplibre-gl-worker.mjs`);
+maplibre.addProtocol('pmtiles', new Protocol().tile);
+
+function convertToArray({ west, south, east, north }) {
+  return [west, south, east, north];
+}
+
+function buildStyle(theme) {
+  const fontUrl = new URL(Asset.fromModule(Inter_500Medium).uri, window.location.href).href;
+  return buildBasemapStyle({ theme, tilesUrl: `${SERVICES_URL}/basemap.pmtiles`, fontUrl });
+}
+
+/** MapLibre on the demo basemap, with the props of src/device/map/MapView.js. */
+export function MapView({
+  ref,
+  theme,
+  initialBounds,
+  padding,
+  isInteractive,
+  onReady,
+  onTilesLoad,
+  onPress,
+  onGesture,
+  onBoundsChange,
+  children,
+}) {
+  const mapRef = useRef(null);
+  const mapStyle = useMemo(() => buildStyle(theme), [theme]);
+
+  useImperativeHandle(ref, () => ({
+    fitBounds(bounds, { isAnimated }) {
+      mapRef.current.fitBounds(convertToArray(bounds), { padding, duration: isAnimated ? 500 : 0 });
+    },
+  }));
+
+  function reportBounds({ target: map }) {
+    const [[west, south], [east, north]] = map.getBounds().toArray();
+    onBoundsChange?.({ west, south, east, north });
+  }
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <Map
+        ref={mapRef}
+        mapLib={maplibre}
+        mapStyle={mapStyle}
+        initialViewState={{ bounds: convertToArray(initialBounds ?? DEMO_TOWN_BOUNDS) }}
+        interactive={isInteractive}
+        dragRotate={false}
+        attributionControl={false}
+        style={{ isolation: 'isolate' }}
+        onLoad={onReady}
+        onSourceData={({ tile, source }) => tile && source.type === 'vector' && onTilesLoad()}
+        onClick={({ lngLat }) => onPress?.({ lat: lngLat.lat, lng: lngLat.lng })}
+        onMoveStart={({ originalEvent }) => originalEvent && onGesture()}
+        onMoveEnd={reportBounds}
+      >
+        {children}
+      </Map>
+      <Text
+        color="textSecondary"
+        style={[styles.attribution, { bottom: padding.bottom + 4, backgroundColor: theme.colors.card }]}
+      >
+        {ATTRIBUTION}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  attribution: {
+    position: 'absolute',
+    left: 16,
+    paddingHorizontal: 4,
+    borderRadius: 4,
+    fontSize: 10,
+    lineHeight: 14,
+  },
+});

@@ -1,0 +1,59 @@
+import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import { useAddressSearch } from '@redlane/common/queries/addresses';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { Sheet } from '../../components/Sheet';
+import { useSearchText } from '../../hooks/useSearchText';
+import { AddressSearch } from './AddressSearch';
+import { PinEditor } from './PinEditor';
+
+const MAX_FRAMED_RESULT_COUNT = 5;
+
+/**
+ * Picks `{ label, lat, lng }` by search, pasted coordinates, the phone's position or a pin. Open while mounted:
+ * the caller unmounts it in `onSelect` and `onClose`.
+ *
+ * @param {'pickup' | 'destination' | 'place'} props.kind Gives the pin its colour.
+ * @param {{ lat: number, lng: number }} [props.near] Such as the trip's other stop. Results near it come first.
+ */
+export function AddressPicker({ title, kind, initialAddress, near = initialAddress, onSelect, onClose }) {
+  const { t } = useLocale();
+  const search = useSearchText();
+  const searchQuery = useAddressSearch(search.q, near);
+  const [pinDraft, setPinDraft] = useState(null);
+
+  function openPinEditor(draft) {
+    Keyboard.dismiss();
+    setPinDraft(draft);
+  }
+
+  /** The map opens on the best guess: what the search found, the current value, or the user's usual places. */
+  function openEmptyPinEditor() {
+    const label = search.text.trim();
+    if (initialAddress && label === '')
+      return openPinEditor({ label: initialAddress.label, point: initialAddress });
+    const results = searchQuery.data?.slice(0, label === '' ? MAX_FRAMED_RESULT_COUNT : 1) ?? [];
+    const isNearPreferred = near && (label === '' || results.length === 0);
+    return openPinEditor({ label, point: null, nearbyPoints: isNearPreferred ? [near] : results });
+  }
+
+  if (pinDraft) {
+    return (
+      <Sheet isTall title={title} subtitle={t('addressPicker.pinHint')} onClose={() => setPinDraft(null)}>
+        <PinEditor kind={kind} draft={pinDraft} onConfirm={onSelect} />
+      </Sheet>
+    );
+  }
+
+  return (
+    <Sheet isTall title={title} onClose={onClose}>
+      <AddressSearch
+        search={search}
+        query={searchQuery}
+        onSelect={onSelect}
+        onPoint={(point) => openPinEditor({ label: '', point })}
+        onChooseOnMap={openEmptyPinEditor}
+      />
+    </Sheet>
+  );
+}

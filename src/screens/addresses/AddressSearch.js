@@ -1,0 +1,142 @@
+import { formatCoordinates, parseCoordinates } from '@redlane/common/format/coordinates';
+import { describeError } from '@redlane/common/format/errors';
+import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import { spacing } from '@redlane/common/theme';
+import Building2 from 'lucide-react-native/icons/building-2';
+import Clock from 'lucide-react-native/icons/clock';
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import MapIcon from 'lucide-react-native/icons/map';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Signpost from 'lucide-react-native/icons/signpost';
+import Star from 'lucide-react-native/icons/star';
+import { ScrollView, View } from 'react-native';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Row';
+import { SearchField } from '../../components/SearchField';
+import { SkeletonBlock } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { useDevice } from '../../hooks/useRuntime';
+import { createStyles } from '../../theme/ThemeProvider';
+import { CurrentPositionRow } from './CurrentPositionRow';
+
+const RESULT_ICONS = { saved: Star, recent: Clock, address: MapPin, street: Signpost, town: Building2 };
+const SKELETON_WIDTHS = ['64%', '48%', '56%'];
+
+function ResultSkeleton() {
+  const { t } = useLocale();
+  const styles = useStyles();
+
+  return (
+    <View accessible role="progressbar" aria-label={t('states.loading')}>
+      {SKELETON_WIDTHS.map((width) => (
+        <Row key={width} gap={spacing.md} style={styles.skeletonRow}>
+          <SkeletonBlock width={36} height={36} />
+          <SkeletonBlock width={width} />
+        </Row>
+      ))}
+    </View>
+  );
+}
+
+function SearchResults({ query, searchedText, onSelect }) {
+  const { t } = useLocale();
+  const styles = useStyles();
+  const { data: results, error } = query;
+
+  if (error) {
+    const message = describeError(t, error);
+    return (
+      <Notice
+        tone="danger"
+        message={message}
+        actionLabel={t('actions.retry')}
+        onAction={query.refetch}
+        style={styles.notice}
+      />
+    );
+  }
+  if (!results || (results.length === 0 && query.isPlaceholderData)) return <ResultSkeleton />;
+  if (results.length === 0) {
+    return (
+      <Text color="textSecondary" style={styles.message}>
+        {searchedText ? t('addressPicker.noMatch', { text: searchedText }) : t('addressPicker.hint')}
+      </Text>
+    );
+  }
+
+  return results.map(({ kind, label, primaryText, secondaryText, lat, lng }) => (
+    <ListRow
+      key={[kind, label, lat, lng].join()}
+      leading={<IconTile icon={RESULT_ICONS[kind]} tone={kind === 'saved' ? 'warning' : 'neutral'} />}
+      title={primaryText}
+      subtitle={secondaryText}
+      trailing={false}
+      onPress={() => onSelect({ label, lat, lng })}
+    />
+  ));
+}
+
+/** The picker's first step. `onPoint` gets a point that still needs a label. */
+export function AddressSearch({ search, query, onSelect, onPoint, onChooseOnMap }) {
+  const { t } = useLocale();
+  const styles = useStyles();
+  const isMapAvailable = useDevice().map.isAvailable();
+  const pastedPoint = parseCoordinates(search.text);
+  const isSearching = search.text.trim() !== '';
+
+  const pointRows = (
+    <View style={isSearching ? styles.rowsBelow : styles.rowsAbove}>
+      <CurrentPositionRow onPoint={onPoint} />
+      {isMapAvailable && (
+        <ListRow
+          leading={<IconTile icon={MapIcon} tone="info" />}
+          title={t('addressPicker.chooseOnMap')}
+          onPress={onChooseOnMap}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <>
+      <SearchField
+        value={search.text}
+        onChangeText={search.setText}
+        placeholder={t('addressPicker.searchPlaceholder')}
+        autoFocus
+        style={styles.search}
+      />
+      <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag" style={styles.list}>
+        {!isSearching && pointRows}
+        {pastedPoint ? (
+          <ListRow
+            leading={<IconTile icon={Crosshair} />}
+            title={t('addressPicker.useCoordinates')}
+            subtitle={formatCoordinates(pastedPoint)}
+            onPress={() => onPoint(pastedPoint)}
+          />
+        ) : (
+          <SearchResults query={query} searchedText={search.q} onSelect={onSelect} />
+        )}
+        {isSearching && pointRows}
+      </ScrollView>
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  search: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  list: { flex: 1 },
+  rowsAbove: {
+    paddingBottom: spacing.xs,
+    marginBottom: spacing.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  rowsBelow: { paddingTop: spacing.xs, marginTop: spacing.xs, borderTopWidth: 1, borderColor: colors.border },
+  skeletonRow: { paddingHorizontal: spacing.lg, paddingVertical: 10 },
+  notice: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
+  message: { padding: spacing.xl, textAlign: 'center' },
+}));
