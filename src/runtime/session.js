@@ -26,6 +26,7 @@ export function createSession({
       apiClient: createClientForToken(() => token),
       device,
       queryClient,
+      sessionStore,
       connectionStore,
     });
     sessionStore.setState({ isRestoring: false, token, account, sync, endReason: null });

@@ -8,7 +8,14 @@ import { createTripSync } from './trips/tripSync';
 const LAST_SYNC_KEY = 'lastSyncAt';
 
 /** One user's persistent queues and the loop that sends them. Another user of the phone never sees them. */
-export async function createUserSync({ userId, apiClient, device, queryClient, connectionStore }) {
+export async function createUserSync({
+  userId,
+  apiClient,
+  device,
+  queryClient,
+  sessionStore,
+  connectionStore,
+}) {
   const entryStorage = createEntryStorage(device.storage, `user:${userId}`);
   const syncStore = createSyncStore(await entryStorage.readEntry(LAST_SYNC_KEY, z.number()));
   let syncLoop = null;
@@ -23,7 +30,16 @@ export async function createUserSync({ userId, apiClient, device, queryClient, c
     await Promise.allSettled([entryStorage.writeEntry(LAST_SYNC_KEY, lastSyncAt)]);
   }
 
-  const dependencies = { userId, apiClient, device, queryClient, connectionStore, entryStorage, requestSync };
+  const dependencies = {
+    userId,
+    apiClient,
+    device,
+    queryClient,
+    sessionStore,
+    connectionStore,
+    entryStorage,
+    requestSync,
+  };
   const trips = await createTripSync(dependencies);
   const reports = await createReportSync(dependencies);
   syncLoop = createSyncLoop({ queues: [trips, reports], syncStore, onPassCompleted: recordSyncTime });
