@@ -75,9 +75,9 @@ export function rankVehicles(vehicles, reservation, timeZone) {
   const windowDates = getWindowDates(reservation, timeZone);
   return vehicles
     .map((vehicle) => ({
+      ...vehicle,
       unavailableReason: getVehicleUnavailableReason(vehicle, reservation.passengers, windowDates),
       distanceKm: vehicle.lat === null ? null : getHaversineDistanceKm(vehicle, pickup),
-      ...vehicle,
     }))
     .sort(compareVehicles);
 }
@@ -86,9 +86,9 @@ export function rankVehicles(vehicles, reservation, timeZone) {
 export function rankDrivers(drivers, reservation) {
   return drivers
     .map((driver) => ({
+      ...driver,
       unavailableReason: getDriverUnavailableReason(driver),
       isMissionRequester: reservation.purpose === 'mission' && driver.id === reservation.requesterId,
-      ...driver,
     }))
     .sort(compareDrivers);
 }

@@ -16,7 +16,7 @@ import { LIMITS } from './limits.js';
 import { tripProgressSchema } from './tripProgress.js';
 
 export const reservationStatusSchema = z.enum(RESERVATION_STATUSES).meta({ id: 'ReservationStatus' });
-export const purposeSchema = z.enum(['pickup', 'mission']).meta({ id: 'Purpose' });
+const purposeSchema = z.enum(['pickup', 'mission']).meta({ id: 'Purpose' });
 const assignModeSchema = z.enum(['auto', 'manual']).meta({ id: 'AssignMode' });
 const actionSchema = z.enum(RESERVATION_ACTIONS).meta({ id: 'ReservationAction' });
 export const unassignedCauseSchema = z.enum(UNASSIGNED_CAUSES).meta({ id: 'UnassignedCause' });

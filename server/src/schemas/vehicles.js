@@ -14,7 +14,7 @@ import {
 } from './common.js';
 import { LIMITS } from './limits.js';
 
-export const fuelSchema = z.enum(['petrol', 'diesel', 'electric', 'hybrid']).meta({ id: 'Fuel' });
+const fuelSchema = z.enum(['petrol', 'diesel', 'electric', 'hybrid']).meta({ id: 'Fuel' });
 
 export const vehicleStatusSchema = z
   .enum(['available', 'in_use', 'maintenance', 'retired'])
