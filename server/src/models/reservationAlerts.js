@@ -2,7 +2,7 @@ import { addHours } from 'date-fns/addHours';
 import { subMinutes } from 'date-fns/subMinutes';
 import sql, { join, raw } from 'sql-template-tag';
 import { getLocalDate } from '../rules/calendar.js';
-import { canViewAllReservations } from '../rules/reservationTransitions.js';
+import { canViewAllReservations, OPEN_STATUSES } from '../rules/reservationTransitions.js';
 import { buildEndsAfterCondition, buildOverlapCondition, getOverrunEndAt } from './reservationWindows.js';
 
 const ASSIGNMENT_DUE_HOURS = 2;
@@ -120,25 +120,38 @@ export function listAttentionRules(context) {
   return [...listAlertRules(context), { condition: sql`reservations.unassigned_cause IS NOT NULL` }];
 }
 
-/** Goes from each source row to its reservations. OFFSET 0 keeps the planner from reading all assigned ones. */
-function buildSourceJoin({ condition, source }) {
+/**
+ * Goes from each source row to its reservations. OFFSET 0 keeps the planner from reading all assigned ones,
+ * and ORDER BY makes it prefer a B-tree index to the slower GiST index of the exclusion constraint.
+ */
+function buildRuleSelect(scope, { condition, source }, ruleIndex) {
+  const columns = sql`reservations.id, reservations.start_at, ${ruleIndex}::integer AS rule_index`;
+  if (!source) return sql`SELECT ${columns} FROM reservations WHERE ${condition} AND ${scope}`;
   return sql`
-    ${source.table}, LATERAL (
-      SELECT * FROM reservations WHERE reservations.status = 'assigned' AND ${source.link} OFFSET 0
+    SELECT ${columns}
+    FROM ${source.table}, LATERAL (
+      SELECT * FROM reservations WHERE reservations.status = 'assigned' AND ${source.link}
+      ORDER BY reservations.start_at OFFSET 0
     ) AS reservations
-    WHERE ${source.filter} AND ${condition}`;
+    WHERE ${source.filter} AND ${condition} AND ${scope}`;
 }
 
-/** Selects `id`, `start_at` and `rule_index` once for each of `rules` that a reservation within `scope` meets. */
+function buildSinglePassSelect(scope, rules) {
+  const ruleCases = rules.map((rule, index) => sql`WHEN ${buildRowCondition(rule)} THEN ${index}::integer`);
+  return sql`
+    SELECT * FROM (
+      SELECT reservations.id, reservations.start_at, CASE ${join(ruleCases, ' ')} END AS rule_index
+      FROM reservations WHERE ${scope} AND reservations.status = ANY(${OPEN_STATUSES}) OFFSET 0
+    ) AS open_reservations
+    WHERE rule_index IS NOT NULL`;
+}
+
+/** Selects `id`, `start_at` and `rule_index`, at least once, of each reservation in `scope` that meets a rule. */
 export function buildMatchesSelect({ actor }, scope, rules) {
-  // One user's reservations are fewer than the sources, and an organization's are many more.
-  const startsFromSource = canViewAllReservations(actor);
-  const branches = rules.map((rule, index) => {
-    const matches =
-      rule.source && startsFromSource
-        ? buildSourceJoin(rule)
-        : sql`reservations WHERE ${buildRowCondition(rule)}`;
-    return sql`SELECT reservations.id, reservations.start_at, ${index}::integer AS rule_index FROM ${matches} AND ${scope}`;
-  });
-  return join(branches, ' UNION ALL ');
+  // One user's open reservations are fewer than the source rows, and an organization's are many more.
+  if (!canViewAllReservations(actor)) return buildSinglePassSelect(scope, rules);
+  return join(
+    rules.map((rule, index) => buildRuleSelect(scope, rule, index)),
+    ' UNION ALL ',
+  );
 }

@@ -90,6 +90,17 @@ describe('alerts', () => {
 
     expect(items.map((reservation) => reservation.number)).toEqual(expectedNumbers);
   });
+
+  it("a requester's list finds their own trips with alerts only", async () => {
+    const { dispatcher, requester, driver } = await createAssignedReservation();
+    await bookReservation(dispatcher, buildWindow('11:00', '12:00'));
+    await bookReservation(requester, buildWindow('09:00', '10:00', '2027-01-13'));
+    await markDriverAbsent(dispatcher, driver);
+
+    const { items } = (await requester.get('/reservations', { hasAlerts: true })).body;
+
+    expect(items).toMatchObject([{ number: 1001 }]);
+  });
 });
 
 describe('POST /reservations/reassign', () => {
