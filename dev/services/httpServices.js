@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { requireServerPackage } from '../environment/serverPackages.js';
 import { renderMailboxPage } from './mailboxPage.js';
 
@@ -7,8 +8,9 @@ const cors = requireServerPackage('cors');
 const express = requireServerPackage('express');
 
 const DEMO_DIRECTORY = path.join(import.meta.dirname, '../demo');
+const MAPLIBRE_DIRECTORY = path.dirname(fileURLToPath(import.meta.resolve('maplibre-gl')));
 
-/** Serves the mailbox and the basemap on the loopback interface. Only the basemap is open to other origins. */
+/** Serves the mailbox and the basemap on the loopback interface. Only the map's files are open to other origins. */
 export async function startHttpServices(port, mailbox) {
   const app = express();
   app.get('/', (request, response) => {
@@ -19,6 +21,8 @@ export async function startHttpServices(port, mailbox) {
   app.get('/basemap.pmtiles', (request, response) => {
     response.sendFile('basemap.pmtiles', { root: DEMO_DIRECTORY });
   });
+  // Metro cannot bundle MapLibre's worker, so the preview loads it from here.
+  app.use('/maplibre', cors(), express.static(MAPLIBRE_DIRECTORY));
 
   const httpServer = app.listen(port, '127.0.0.1');
   await once(httpServer, 'listening');
