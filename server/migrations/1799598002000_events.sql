@@ -11,8 +11,7 @@ CREATE TABLE events (
   created_at timestamptz(3) NOT NULL
 );
 CREATE INDEX events_record_index ON events (record_id, id);
-CREATE INDEX events_time_index ON events (org_id, created_at, id);
-CREATE INDEX events_actor_index ON events (org_id, actor_id, created_at, id);
+CREATE INDEX events_actor_index ON events (org_id, actor_id, record_type, created_at, id);
 CREATE INDEX events_record_type_index ON events (org_id, record_type, created_at, id);
 
 CREATE TABLE idempotency_keys (

@@ -7,6 +7,8 @@ import {
   hasPrivilege,
   PROFILE_READ_PRIVILEGES,
 } from '../rules/privileges.js';
+import { REPORT_READ_ALL_PRIVILEGES } from '../rules/reports.js';
+import { canViewAllReservations } from '../rules/reservationTransitions.js';
 import { buildAbsenceScope } from './absences.js';
 import { buildPage } from './pages.js';
 import { buildReportScope } from './reports.js';
@@ -19,9 +21,19 @@ const EVENT_ABSENCE = sql`
   AS absences`;
 
 /**
+ * Both forms select the same events. The array makes PostgreSQL start from the caller's few records,
+ * where it would otherwise scan the whole log for them.
+ */
+function buildRecordCondition(selectIds, isScopeWide) {
+  return isScopeWide
+    ? sql`events.record_id IN (${selectIds})`
+    : sql`events.record_id = ANY(ARRAY(${selectIds}))`;
+}
+
+/**
  * For each record type, whether the caller may read an event's record: a condition, or a boolean for all of them.
  * A client's user never holds activity.view, so no condition needs to limit a type to one client.
- * The subqueries are scalar because PostgreSQL may answer EXISTS by hashing the whole table.
+ * A record type that is missing here is visible to nobody.
  */
 function buildReadConditions(context) {
   const { actor } = context;
@@ -32,41 +44,41 @@ function buildReadConditions(context) {
     profile: hasAnyPrivilege(actor, PROFILE_READ_PRIVILEGES),
     client: hasAnyPrivilege(actor, CLIENT_READ_PRIVILEGES),
     vehicle: hasAnyPrivilege(actor, FLEET_READ_PRIVILEGES),
-    absence: sql`(SELECT true FROM ${EVENT_ABSENCE} WHERE ${buildAbsenceScope(context)})`,
-    reservation: sql`(
-      SELECT true FROM reservations WHERE reservations.id = events.record_id AND ${buildReservationScope(context)})`,
-    report: sql`(SELECT true FROM reports WHERE reports.id = events.record_id AND ${buildReportScope(context)})`,
+    absence: sql`EXISTS (SELECT FROM ${EVENT_ABSENCE} WHERE ${buildAbsenceScope(context)})`,
+    reservation: buildRecordCondition(
+      sql`SELECT id FROM reservations WHERE ${buildReservationScope(context)}`,
+      canViewAllReservations(actor),
+    ),
+    report: buildRecordCondition(
+      sql`SELECT id FROM reports WHERE ${buildReportScope(context)}`,
+      hasAnyPrivilege(actor, REPORT_READ_ALL_PRIVILEGES),
+    ),
   };
-}
-
-/** A record type without a read condition is visible to nobody. */
-function buildEventScope(context, recordType) {
-  const readConditions = buildReadConditions(context);
-  // On its own, a type's condition can use an index, or end the query at once when it is false.
-  if (recordType) return sql`events.record_type = ${recordType} AND ${readConditions[recordType] ?? false}`;
-
-  const branches = Object.entries(readConditions).map(
-    ([type, condition]) => sql`WHEN ${type} THEN ${condition}`,
-  );
-  return sql`CASE events.record_type ${join(branches, ' ')} ELSE false END`;
 }
 
 export async function findEventPage(context, { actorId, recordType, date, cursor, limit }) {
   const { db, organization } = context;
   const day = date && getDayBounds(date, organization.timeZone);
-  const conditions = joinConditions([
+  const filters = joinConditions([
     sql`events.org_id = ${organization.id}`,
-    buildEventScope(context, recordType),
     actorId && sql`events.actor_id = ${actorId}`,
     day && sql`events.created_at >= ${day.startAt} AND events.created_at < ${day.endAt}`,
     cursor && sql`(events.created_at, events.id) < (${join(cursor)})`,
   ]);
+  const pageClauses = sql`ORDER BY created_at DESC, id DESC LIMIT ${limit + 1}`;
+
+  // Each type is read from its own index range, so a type that the caller may not read is never scanned.
+  const readConditions = buildReadConditions(context);
+  const typeQueries = (recordType ? [recordType] : Object.keys(readConditions)).map(
+    (type) => sql`(
+      SELECT * FROM events WHERE record_type = ${type} AND ${readConditions[type] ?? false} AND ${filters}
+      ${pageClauses})`,
+  );
   const rows = await db.queryRows(sql`
     SELECT
       id, type, record_type, record_id, record_label, previous_values, new_values, created_at, actor_id,
       (SELECT display_name FROM users WHERE users.id = events.actor_id) AS actor_name
-    FROM events WHERE ${conditions}
-    ORDER BY created_at DESC, id DESC LIMIT ${limit + 1}`);
+    FROM (${join(typeQueries, ' UNION ALL ')}) AS events ${pageClauses}`);
   return buildPage(rows, limit, (event) => [event.createdAt, event.id]);
 }
 
