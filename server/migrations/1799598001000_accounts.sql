@@ -67,7 +67,7 @@ CREATE INDEX users_client_index ON users (client_id) WHERE client_id IS NOT NULL
 
 CREATE TABLE sessions (
   token_hash bytea PRIMARY KEY,
-  user_id uuid NOT NULL REFERENCES users,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   last_used_at timestamptz(3) NOT NULL
 );
 CREATE INDEX sessions_user_index ON sessions (user_id);
@@ -75,7 +75,7 @@ CREATE INDEX sessions_user_index ON sessions (user_id);
 -- Invite and reset codes.
 CREATE TABLE password_codes (
   code_hash bytea PRIMARY KEY,
-  user_id uuid NOT NULL REFERENCES users,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   expires_at timestamptz(3) NOT NULL
 );
 CREATE INDEX password_codes_user_index ON password_codes (user_id);

@@ -107,3 +107,7 @@ export async function updateUser(db, userId, changes) {
   await db.executeStatement(sql`UPDATE users SET ${buildAssignments(changes)} WHERE id = ${userId}`);
   return findUser(db, userId);
 }
+
+export async function deleteUserWithoutOrganization(db, email) {
+  await db.executeStatement(sql`DELETE FROM users WHERE email = ${email} AND org_id IS NULL`);
+}

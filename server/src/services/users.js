@@ -4,6 +4,7 @@ import { deleteUserPasswordCodes } from '../models/passwordCodes.js';
 import { findProfile } from '../models/profiles.js';
 import { deleteUserSessions } from '../models/sessions.js';
 import {
+  deleteUserWithoutOrganization,
   findManagedUser,
   findPersonPage,
   findUserPage,
@@ -71,10 +72,12 @@ export async function getUser(context, userId) {
 }
 
 export async function inviteUser(context, values) {
-  const { db, actor, organization, now } = context;
+  const { db, actor, organization, now, config } = context;
   const profile = await getAssignableProfile(context, values.profileId);
   if (values.clientId) await assertClientAssignable(context, values.clientId);
   assertNotClientDriver(values);
+  // With sign-up closed, an account that lost the race to set up the organization would block its address for good.
+  if (!config.allowSignUp) await deleteUserWithoutOrganization(db, values.email);
 
   const user = await insertUser(db, {
     isDriver: profile.marksDriver && !values.clientId,

@@ -4,7 +4,14 @@ import { PRIVILEGES } from '../../src/rules/privileges.js';
 import { requireSuccess } from '../support/apiClient.js';
 import { createTestApp } from '../support/testApp.js';
 import { createTestDatabase } from '../support/testDatabase.js';
-import { generateEmail, getRefusal, listItemValues, listSortedStatuses, NEW_PASSWORD } from './fixtures.js';
+import {
+  buildUser,
+  generateEmail,
+  getRefusal,
+  listItemValues,
+  listSortedStatuses,
+  NEW_PASSWORD,
+} from './fixtures.js';
 
 const ORGANIZATION = { name: 'Acme Transport', mode: 'internal', timeZone: 'Europe/Paris' };
 
@@ -96,6 +103,19 @@ describe('POST /orgs', () => {
     const responses = await Promise.all(founders.map((founder) => founder.post('/orgs', ORGANIZATION)));
 
     expect(listSortedStatuses(responses)).toEqual([201, 403, 403, 403]);
+  });
+
+  it('lets the founder invite someone who signed up too late to found', async () => {
+    const testApp = await createEmptySingleOrganizationApp();
+    const email = generateEmail();
+    const [founder, lateFounder] = [await signUp(testApp), await signUp(testApp, { email })];
+    await requireSuccess(founder.post('/orgs', ORGANIZATION));
+    const [profileId] = listItemValues(await founder.get('/profiles'), 'id');
+
+    const response = await founder.post('/users', buildUser(profileId, { email }));
+
+    expect(response.body).toMatchObject({ email, status: 'invited' });
+    expect((await lateFounder.get('/me')).status).toBe(401);
   });
 
   it('creates one organization for concurrent requests of one founder', async () => {
