@@ -1,26 +1,20 @@
-import { findEntriesByQueries, findKnownPrefixes, findKnownWords } from '../models/addressSearch.js';
+import { findEntriesByQueries } from '../models/addressSearch.js';
+import { listCorrectedReadings } from './corrections.js';
 import {
-  buildFullNameTerm,
   buildLocalTerm,
-  buildPostcodeTerm,
-  buildPrefixTerm,
   buildRegionalTerm,
-  buildWordTerm,
   joinWithAnd,
-  joinWithOr,
   LOCALITY_FIELD,
   MAJOR_TOWN_TERM,
   NAME_FIELD,
   TOWN_TERM,
 } from './lexemes.js';
-import { isPossiblePostcode } from './queryTokens.js';
-import { listEdits } from './typos.js';
+import { buildReadingTerm, getTypedSpelling, listFullNameTerms, listNumberTerms } from './searchTerms.js';
 import { getSynonyms } from './vocabulary.js';
-import { MIN_TYPO_PREFIX_LENGTH } from './wordMatching.js';
 
-const BROAD_CANDIDATE_COUNT = 40;
-const NARROW_CANDIDATE_COUNT = 15;
-const MIN_CORRECTED_KNOWN_LENGTH = 4;
+const MAIN_CANDIDATE_COUNT = 40;
+const EXTRA_CANDIDATE_COUNT = 10;
+const MIN_SELECTIVE_TOKEN_LENGTH = 3;
 
 const ALL_FIELDS = [NAME_FIELD, LOCALITY_FIELD];
 
@@ -30,126 +24,98 @@ function selectRequiredTokens(tokens) {
   return words.length > 0 ? words : tokens.filter(({ role }) => role !== 'number');
 }
 
-/** A spelling lists the whole words and the prefixes that one token may stand for. */
-function getTypedSpelling({ text }) {
-  return { words: getSynonyms(text), prefixes: [text] };
+/** False for `12 rue de la p`, which matches much of the index: street types and initials select little. */
+function hasSelectiveToken(tokens) {
+  return tokens.some(
+    ({ text }) => text.length >= MIN_SELECTIVE_TOKEN_LENGTH && getSynonyms(text).length === 0,
+  );
 }
 
-function buildSpellingsTerm(spellings, fields) {
-  const buildTokenTerm = ({ words, prefixes }) =>
-    joinWithOr(
-      fields.flatMap((field) => [
-        ...words.map((word) => buildWordTerm(field, word)),
-        ...prefixes.map((prefix) => buildPrefixTerm(field, prefix)),
-      ]),
-    );
-  return joinWithAnd(spellings.map(buildTokenTerm));
+function startsWithNumber({ tokens }) {
+  return tokens[0].role === 'number';
 }
 
-/** A reading of the query has one spelling for each required token. */
-function buildReadingsTerm(readings, fields) {
-  return joinWithOr(readings.map((spellings) => buildSpellingsTerm(spellings, fields)));
-}
-
-/** The query's numbers as a postcode, and as part of a name such as `5th Avenue`. */
-function listNumberQueries({ tokens, runs }) {
-  const postcodeTerms = runs.filter(isPossiblePostcode).map(({ key }) => buildPostcodeTerm(key));
-  const nameTerms = tokens
-    .filter(({ role }) => role === 'number')
-    .map(({ text }) => buildWordTerm(NAME_FIELD, text));
-  return [
-    ...postcodeTerms.slice(0, 1),
-    ...[postcodeTerms.slice(1), nameTerms].filter((terms) => terms.length > 0).map(joinWithOr),
-  ];
-}
-
-/** When too many entries match, these subsets hold the ones that can rank first. */
-function listNarrowQueries(query, anyFieldTerm, nameTerm) {
-  const termLists = [
-    [nameTerm, MAJOR_TOWN_TERM],
-    [nameTerm, TOWN_TERM],
-    ...listNumberQueries(query).map((numberTerm) => [anyFieldTerm, numberTerm]),
-  ];
-  if (query.near) {
-    const [localTerm, regionalTerm] = [buildLocalTerm(query.near), buildRegionalTerm(query.near)];
-    termLists.push(
-      [nameTerm, localTerm],
-      [anyFieldTerm, localTerm],
-      [nameTerm, regionalTerm, TOWN_TERM],
-      [anyFieldTerm, regionalTerm],
-    );
-  } else {
-    termLists.push([nameTerm]);
+/** Ever wider sets of matches. Once a set is full, nothing outside it is likely to rank first. */
+function listWideningQueries(query, { nameTerm, anyFieldTerm }) {
+  const townQueries = startsWithNumber(query) ? [] : [[nameTerm, TOWN_TERM]];
+  if (!query.near) {
+    const majorTownQueries = startsWithNumber(query) ? [] : [[nameTerm, MAJOR_TOWN_TERM]];
+    return [...majorTownQueries, ...townQueries, [nameTerm]];
   }
-  return termLists.map(joinWithAnd);
+  const localTerm = buildLocalTerm(query.near);
+  const regionalTerm = buildRegionalTerm(query.near, 'street');
+  return [[nameTerm, localTerm], [anyFieldTerm, localTerm], [anyFieldTerm, regionalTerm], ...townQueries];
 }
 
-async function findByReadings(db, query, readings) {
-  const anyFieldTerm = buildReadingsTerm(readings, ALL_FIELDS);
-  const entries = await findEntriesByQueries(db, [anyFieldTerm], BROAD_CANDIDATE_COUNT);
-  if (entries.length < BROAD_CANDIDATE_COUNT) return entries;
-
-  const narrowQueries = listNarrowQueries(query, anyFieldTerm, buildReadingsTerm(readings, [NAME_FIELD]));
-  return [...entries, ...(await findEntriesByQueries(db, narrowQueries, NARROW_CANDIDATE_COUNT))];
+/** Small sets that can outrank the nearest streets. */
+function listExtraQueries(query, { nameTerm, anyFieldTerm }) {
+  const numberQueries = listNumberTerms(query).map((numberTerm) => [anyFieldTerm, numberTerm]);
+  if (!query.near || startsWithNumber(query)) return numberQueries;
+  return [...numberQueries, [nameTerm, MAJOR_TOWN_TERM], [nameTerm, buildRegionalTerm(query.near, 'town')]];
 }
 
-/** Entries whose whole name occurs in the query, whatever else it holds and wherever its spaces are. */
-function listFullNameQueries({ runs, near }) {
-  const fullNameTerm = joinWithOr(runs.map(({ key }) => buildFullNameTerm(key)));
-  const filterTerms = near ? [TOWN_TERM, buildLocalTerm(near)] : [TOWN_TERM];
-  return [fullNameTerm, ...filterTerms.map((filterTerm) => joinWithAnd([fullNameTerm, filterTerm]))];
+async function findInWideningSets(db, query, terms) {
+  const entries = [];
+  for (const queryTerms of listWideningQueries(query, terms)) {
+    const setEntries = await findEntriesByQueries(db, [joinWithAnd(queryTerms)], MAIN_CANDIDATE_COUNT);
+    entries.push(...setEntries);
+    if (setEntries.length === MAIN_CANDIDATE_COUNT) break;
+  }
+  return entries;
 }
 
-/** Entries that match the query as it is typed. One may occur several times. */
-export async function findCandidates(db, query) {
-  const requiredTokens = selectRequiredTokens(query.tokens);
-  const hasWords = query.tokens.some(({ role }) => role === 'word');
-  const otherQueries = [...listFullNameQueries(query), ...(hasWords ? [] : listNumberQueries(query))];
-
+/** The nearest and most important matches, for a reading that has more than are worth ranking. */
+async function findBestMatches(db, query, reading) {
+  const terms = {
+    nameTerm: buildReadingTerm(reading, [NAME_FIELD]),
+    anyFieldTerm: buildReadingTerm(reading, ALL_FIELDS),
+  };
   const entryLists = await Promise.all([
-    requiredTokens.length > 0 ? findByReadings(db, query, [requiredTokens.map(getTypedSpelling)]) : [],
-    findEntriesByQueries(db, otherQueries, NARROW_CANDIDATE_COUNT),
+    findInWideningSets(db, query, terms),
+    findEntriesByQueries(db, listExtraQueries(query, terms).map(joinWithAnd), EXTRA_CANDIDATE_COUNT),
   ]);
   return entryLists.flat();
 }
 
-async function findCorrectedSpelling(db, { text, isLast }) {
-  const edits = listEdits(text);
-  const isPrefix = isLast && text.length >= MIN_TYPO_PREFIX_LENGTH;
-  if (isPrefix) return { words: [], prefixes: await findKnownPrefixes(db, edits) };
-  return { words: await findKnownWords(db, edits), prefixes: [] };
+function findAnyMatches(db, reading) {
+  return findEntriesByQueries(db, [buildReadingTerm(reading, ALL_FIELDS)], MAIN_CANDIDATE_COUNT);
 }
 
-/** The typo is in the tokens that start no known word. When there is none, it is in any one token. */
-async function listCorrectedReadings(db, tokens) {
-  const knownPrefixes = await findKnownPrefixes(
-    db,
-    tokens.map(({ text }) => text),
-  );
-  const unknownTokens = tokens.filter(
-    ({ text }) => !knownPrefixes.includes(text) && getSynonyms(text).length === 0,
-  );
-  const correctedTokenLists =
-    unknownTokens.length > 0
-      ? [unknownTokens]
-      : tokens.filter(({ text }) => text.length >= MIN_CORRECTED_KNOWN_LENGTH).map((token) => [token]);
+/** All matches of a reading when they are few, else the best ones. */
+async function findMatches(db, query, reading) {
+  const entries = await findAnyMatches(db, reading);
+  if (entries.length < MAIN_CANDIDATE_COUNT) return entries;
+  return [...entries, ...(await findBestMatches(db, query, reading))];
+}
 
-  const readings = [];
-  for (const correctedTokens of correctedTokenLists) {
-    const spellings = [];
-    for (const token of tokens) {
-      spellings.push(
-        correctedTokens.includes(token) ? await findCorrectedSpelling(db, token) : getTypedSpelling(token),
-      );
-    }
-    if (spellings.every(({ words, prefixes }) => words.length + prefixes.length > 0))
-      readings.push(spellings);
-  }
-  return readings;
+async function findTypedMatches(db, query) {
+  const tokens = selectRequiredTokens(query.tokens);
+  if (tokens.length === 0) return [];
+  const reading = tokens.map(getTypedSpelling);
+  if (hasSelectiveToken(tokens)) return findMatches(db, query, reading);
+
+  // The same steps in the other order, because the scan of the whole index is slow here and rarely needed.
+  const entries = await findBestMatches(db, query, reading);
+  if (entries.length >= MAIN_CANDIDATE_COUNT) return entries;
+  return [...entries, ...(await findAnyMatches(db, reading))];
+}
+
+/** Entries that match the query as it is typed. One may occur several times. */
+export async function findCandidates(db, query) {
+  const hasWords = query.tokens.some(({ role }) => role === 'word');
+  const otherQueries = [...listFullNameTerms(query), ...(hasWords ? [] : listNumberTerms(query))];
+  const entryLists = await Promise.all([
+    findTypedMatches(db, query),
+    findEntriesByQueries(db, otherQueries, EXTRA_CANDIDATE_COUNT),
+  ]);
+  return entryLists.flat();
 }
 
 /** Entries that match the query once a typo is corrected. */
 export async function findCorrectedCandidates(db, query) {
-  const readings = await listCorrectedReadings(db, selectRequiredTokens(query.tokens));
-  return readings.length > 0 ? findByReadings(db, query, readings) : [];
+  const entries = [];
+  for (const reading of await listCorrectedReadings(db, selectRequiredTokens(query.tokens))) {
+    entries.push(...(await findMatches(db, query, reading)));
+  }
+  return entries;
 }

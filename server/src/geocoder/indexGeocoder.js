@@ -3,7 +3,7 @@ import { findHouses, findNearestCountryCodes } from '../models/addressSearch.js'
 import { findCandidates, findCorrectedCandidates } from './candidates.js';
 import { formatLocalityLine, formatStreetLine, getCountryName } from './countries.js';
 import { listRuns, parseQuery } from './queryTokens.js';
-import { isBetterThanTypo, rankEntries, rankHouses } from './ranking.js';
+import { rankEntries, rankHouses } from './ranking.js';
 import { buildResult } from './results.js';
 import { selectMatches } from './selection.js';
 import { parseInteger } from './tokens.js';
@@ -29,7 +29,7 @@ async function matchCandidates(db, query, candidates) {
 
 /** A misspelt name is often the correct name of a town on another continent, hence the distance. */
 function isConvincing(match) {
-  return isBetterThanTypo(match) && match.distanceKm < MAX_CONVINCING_DISTANCE_KM;
+  return match.isComplete && match.isLiteral && match.distanceKm < MAX_CONVINCING_DISTANCE_KM;
 }
 
 async function findMatches(db, query) {

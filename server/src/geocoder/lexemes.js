@@ -7,8 +7,8 @@ const LOCAL_CELL_DEGREES = 0.1;
 const REGIONAL_CELL_DEGREES = 1;
 const MAJOR_TOWN_POPULATION = 100_000;
 
-// Short prefixes have lexemes of their own: a prefix scan for "s" would read a tenth of the index.
-const MAX_STORED_PREFIX_LENGTH = 3;
+// Short prefixes have lexemes of their own: a prefix scan reads all its matches, even when another term is rare.
+const MAX_STORED_PREFIX_LENGTH = 5;
 
 export const NAME_FIELD = 'n';
 export const LOCALITY_FIELD = 'l';
@@ -36,7 +36,7 @@ export function addSearchFields(entry) {
     ...entry.postcodeKeys.map((postcodeKey) => `p=${postcodeKey}`),
     `f=${buildCompactKey(entry.name)}`,
     buildCellLexeme(entry, LOCAL_CELL_DEGREES),
-    buildCellLexeme(entry, REGIONAL_CELL_DEGREES),
+    `${entry.kind}/${buildCellLexeme(entry, REGIONAL_CELL_DEGREES)}`,
   ];
   if (entry.kind === 'town') lexemes.push(TOWN_TERM);
   if (entry.kind === 'town' && entry.importance >= MAJOR_TOWN_POPULATION) lexemes.push(MAJOR_TOWN_TERM);
@@ -76,11 +76,13 @@ export function buildFullNameTerm(compactKey) {
   return `'f=${compactKey}'`;
 }
 
-function buildSurroundingsTerm(point, cellDegrees) {
+function buildSurroundingsTerm(point, cellDegrees, lexemePrefix = '') {
   const offsets = [-1, 0, 1];
   return joinWithOr(
     offsets.flatMap((latOffset) =>
-      offsets.map((lngOffset) => `'${buildCellLexeme(point, cellDegrees, latOffset, lngOffset)}'`),
+      offsets.map(
+        (lngOffset) => `'${lexemePrefix}${buildCellLexeme(point, cellDegrees, latOffset, lngOffset)}'`,
+      ),
     ),
   );
 }
@@ -90,7 +92,7 @@ export function buildLocalTerm(point) {
   return buildSurroundingsTerm(point, LOCAL_CELL_DEGREES);
 }
 
-/** Matches entries within roughly 150 km. */
-export function buildRegionalTerm(point) {
-  return buildSurroundingsTerm(point, REGIONAL_CELL_DEGREES);
+/** Matches the entries of one kind within roughly 150 km. */
+export function buildRegionalTerm(point, kind) {
+  return buildSurroundingsTerm(point, REGIONAL_CELL_DEGREES, `${kind}/`);
 }

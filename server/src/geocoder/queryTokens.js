@@ -1,5 +1,5 @@
 import { isNumber, joinIntoKey, splitIntoTokens } from './tokens.js';
-import { isNumberSuffixWord, isStopWord } from './vocabulary.js';
+import { getSynonyms, isNumberSuffixWord, isStopWord } from './vocabulary.js';
 
 const MAX_QUERY_TOKENS = 16;
 const MAX_AFFIX_LENGTH = 2;
@@ -16,12 +16,14 @@ function isNumberAffix(texts, index) {
 function getTokenRole(texts, index) {
   if (isNumber(texts[index])) return 'number';
   if (isNumberAffix(texts, index)) return 'affix';
-  return isStopWord(texts[index]) && index < texts.length - 1 ? 'stopWord' : 'word';
+  const text = texts[index];
+  const isMinorWord = isStopWord(text) || (text.length <= MAX_AFFIX_LENGTH && getSynonyms(text).length === 0);
+  return isMinorWord && index < texts.length - 1 ? 'minorWord' : 'word';
 }
 
 /**
- * The last token is the one that the user may still be typing.
- * @returns {{ text: string, role: 'word' | 'stopWord' | 'number' | 'affix', isLast: boolean }[]}
+ * The last token is the one that the user may still be typing. A minor word is an article or an initial.
+ * @returns {{ text: string, role: 'word' | 'minorWord' | 'number' | 'affix', isLast: boolean }[]}
  */
 export function parseQuery(queryText) {
   const texts = splitIntoTokens(queryText).slice(0, MAX_QUERY_TOKENS);

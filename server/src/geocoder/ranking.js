@@ -1,12 +1,12 @@
 import { getHaversineDistanceKm } from '../rules/travel.js';
-import { listCountryNames } from './countries.js';
+import { listCountryWords } from './countries.js';
 import { listHouseNumberMatches, matchPostcode } from './numberMatching.js';
 import { joinIntoKey, splitIntoTokens } from './tokens.js';
 import { getSynonyms, isStopWord } from './vocabulary.js';
 import { MATCH_COSTS, pairTokensWithWords } from './wordMatching.js';
 
 // On the scale of MATCH_COSTS, where a typo costs 0.5.
-const UNMATCHED_TOKEN_COSTS = { word: 1.2, number: 0.7, affix: 0.4, stopWord: 0.25 };
+const UNMATCHED_TOKEN_COSTS = { word: 1.2, number: 0.7, affix: 0.4, minorWord: 0.25 };
 const INEXACT_NAME_COST = 0.1;
 const OMITTED_NAME_COST = 0.6;
 const DISTANCE_COST_PER_LOG_KM = 0.06;
@@ -25,8 +25,15 @@ function getWordWeight(word) {
 }
 
 function listLocalityWords({ locality, countryCode }) {
-  const countryNames = countryCode ? new Set(listCountryNames(countryCode)) : [];
-  return splitIntoTokens([locality, ...countryNames].join(' '));
+  return [...splitIntoTokens(locality), ...(countryCode ? listCountryWords(countryCode) : [])];
+}
+
+function summarizePairs(pairs) {
+  return {
+    tokens: pairs.map(({ token }) => token),
+    cost: sumBy(pairs, ({ cost }) => cost),
+    isLiteral: pairs.every(({ cost }) => cost <= MATCH_COSTS.lastPrefix),
+  };
 }
 
 /** Pairs tokens with the entry's name and locality. `nameShare` is the part of the name that they cover. */
@@ -37,16 +44,24 @@ function matchWords(query, tokens, entry) {
     (run) => run.key === nameKey && run.tokens.every((token) => tokens.includes(token)),
   );
   if (nameRun) {
-    const pairs = pairTokensWithWords(omitTokens(tokens, nameRun.tokens), listLocalityWords(entry));
-    const matchedTokens = [...nameRun.tokens, ...pairs.map(({ token }) => token)];
-    return { tokens: matchedTokens, cost: sumBy(pairs, ({ cost }) => cost), nameShare: 1, isExactName: true };
+    const match = summarizePairs(
+      pairTokensWithWords(omitTokens(tokens, nameRun.tokens), listLocalityWords(entry)),
+    );
+    return { ...match, tokens: [...nameRun.tokens, ...match.tokens], nameShare: 1, isExactName: true };
   }
 
   const pairs = pairTokensWithWords(tokens, [...nameWords, ...listLocalityWords(entry)]);
   const namePairs = pairs.filter(({ wordIndex }) => wordIndex < nameWords.length);
   const nameShare = sumBy(namePairs, ({ word }) => getWordWeight(word)) / sumBy(nameWords, getWordWeight);
-  const cost = INEXACT_NAME_COST + OMITTED_NAME_COST * (1 - nameShare) + sumBy(pairs, (pair) => pair.cost);
-  return { tokens: pairs.map(({ token }) => token), cost, nameShare, isExactName: false };
+  const match = summarizePairs(pairs);
+  const nameCost = INEXACT_NAME_COST + OMITTED_NAME_COST * (1 - nameShare);
+  return { ...match, cost: match.cost + nameCost, nameShare, isExactName: false };
+}
+
+/** A town named like a street type or an article, such as Rue, is no answer to an unknown street. */
+function isCommonWord(name) {
+  const word = name.toLowerCase();
+  return isStopWord(word) || getSynonyms(word).length > 0;
 }
 
 /** Null when the entry does not answer the query. `houseMatch` holds the tokens that its house number takes. */
@@ -59,17 +74,14 @@ function buildMatch(query, entry, house = null, houseMatch = { tokens: [], cost:
 
   const unmatchedTokens = omitTokens(tokensAfterPostcode, wordMatch.tokens);
   const isComplete = unmatchedTokens.every(({ role }) => role !== 'word');
-  // A town named like a street type, such as Rue, is no answer to an unknown street.
-  const isStreetType = () =>
-    getSynonyms(entry.name.toLowerCase()).length > 0 || isStopWord(entry.name.toLowerCase());
-  if (!isComplete && (!wordMatch.isExactName || isStreetType())) return null;
+  if (!isComplete && (!wordMatch.isExactName || isCommonWord(entry.name))) return null;
 
   const unmatchedCost = sumBy(unmatchedTokens, ({ role }) => UNMATCHED_TOKEN_COSTS[role]);
   const textCost = houseMatch.cost + postcodeMatch.cost + wordMatch.cost + unmatchedCost;
   const distanceKm = query.near ? getHaversineDistanceKm(query.near, house ?? entry) : 0;
   const importanceBonus = IMPORTANCE_BONUS_PER_DECADE[entry.kind] * Math.log10(1 + entry.importance);
   const cost = textCost + DISTANCE_COST_PER_LOG_KM * Math.log1p(distanceKm) - importanceBonus;
-  return { entry, house, isComplete, textCost, distanceKm, cost };
+  return { entry, house, isComplete, isLiteral: wordMatch.isLiteral, textCost, distanceKm, cost };
 }
 
 function sortByCost(matches) {
@@ -94,8 +106,4 @@ export function rankHouses(query, entryMatches, houses) {
       .filter((match) => match && match.textCost < entryMatch.textCost);
     return houseMatches.length > 0 ? houseMatches : [entryMatch];
   });
-}
-
-export function isBetterThanTypo(match) {
-  return match.textCost < MATCH_COSTS.typo + INEXACT_NAME_COST;
 }

@@ -1,4 +1,4 @@
-const MIN_TYPO_WORD_LENGTH = 3;
+const MIN_TYPO_WORD_LENGTH = 2;
 const MAX_CORRECTED_LENGTH = 40;
 
 const ALPHABETS = [

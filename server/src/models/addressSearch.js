@@ -6,7 +6,8 @@ const MAX_READ_MATCH_COUNT = 200;
  * The `limit` most important entries for each tsquery, among the first matches that the index yields.
  * Sorting all matches would make a one-letter search read the whole table.
  */
-export function findEntriesByQueries(db, tsQueries, limit) {
+export async function findEntriesByQueries(db, tsQueries, limit) {
+  if (tsQueries.length === 0) return [];
   // MATERIALIZED hides the LIMIT from the planner, which would otherwise bet on a sequential scan.
   return db.queryRows(
     sql`
@@ -32,8 +33,14 @@ export function findHouses(db, entryIds, numbers) {
 }
 
 export async function findKnownWords(db, words) {
-  const rows = await db.queryRows(sql`SELECT word FROM address_words WHERE word = ANY(${words}::text[])`);
-  return rows.map(({ word }) => word);
+  // The subquery forces one index probe per word; for hundreds of words, ANY() scans the table.
+  const rows = await db.queryRows(
+    sql`
+      SELECT candidate FROM unnest(${words}::text[]) AS candidate
+      WHERE (SELECT true FROM address_words WHERE word = candidate)`,
+    { prepare: true },
+  );
+  return rows.map(({ candidate }) => candidate);
 }
 
 /** Those of `prefixes` with which a word of the index starts. */

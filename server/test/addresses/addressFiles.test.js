@@ -71,6 +71,24 @@ describe('an address file', () => {
     expect(await readRows(content)).toMatchObject([EXPECTED_ROW]);
   });
 
+  it.each([
+    ['1200.0', ['1200']],
+    ['1,200', ['1200']],
+    ['1.000', ['1000']],
+    ['1 200', ['1200']],
+    ['98,100', ['98', '100']],
+  ])('reads the number %s as a spreadsheet writes it', async (number, expectedLabels) => {
+    const rows = await readRows(buildCsv(`2.35,48.85,"${number}",Rue Haute,Valmont,`));
+
+    expect(rows.map((row) => row.numberLabel)).toEqual(expectedLabels);
+  });
+
+  it('restores a French postcode that a spreadsheet saved as a number', async () => {
+    const rows = await readRows(`${BAN_HEADER}\nx;12;;Rue Haute;1100.0;Valmont;2.35;48.85`);
+
+    expect(rows).toMatchObject([{ postcode: '01100' }]);
+  });
+
   it('gives a row for each number of a list', async () => {
     const rows = await readRows(buildFeatureLine({ ...TAGS, 'addr:housenumber': '7, 7a;9' }));
 

@@ -7,6 +7,7 @@ const TOWNS = [
   buildTown('Valmont', { lat: 48.81, lng: 2.31, population: 200_000 }),
   buildTown('Valmont', { lat: 40.05, lng: -105.2, country: 'US', adminCode: 'CO' }),
   buildTown('Brévannes', { lat: 45.11, lng: 5.11 }),
+  buildTown('Roermond', { lat: 51.19, lng: 5.99, country: 'NL' }),
   buildTown('Rue', { lat: 50.27, lng: 1.66 }),
   buildTown('Łąkowo', { lat: 52.5, lng: 19.5, country: 'PL' }),
   buildTown('Zeedorp', { lat: 52.11, lng: 5.11, country: 'NL' }),
@@ -78,6 +79,8 @@ describe('GET /geocode', () => {
     ['a wrong first letter', '12 rue des irables valmont'],
     ['transposed letters', '12 reu des érables valmont'],
     ['a typo in the unfinished word', '12 rue des érables vlamo'],
+    ['a typo in an article', '12 rue ds érables valmont'],
+    ['a typo that starts another word', '12 roe des érables valmont'],
     ['a missing space', '12 rue desérables valmont'],
     ['an unknown extra word', '12 rue des érables valmont cedex'],
   ])('finds an address with %s', async (_, text) => {

@@ -5,6 +5,7 @@ import { AddressFileError } from './AddressFileError.js';
 
 const MAX_CODE_LENGTH = 30;
 const COORDINATE_DECIMAL_COUNT = 7;
+const MAX_NEIGHBOUR_DIFFERENCE = 20;
 const REPLACEMENT_CHARACTER = '\ufffd';
 
 // What exports write in place of an empty value.
@@ -25,6 +26,12 @@ function cleanText(value, lineNumber) {
   return NULL_VALUE_PATTERN.test(text) ? '' : text;
 }
 
+/** A spreadsheet reads a postcode as a number: it may add `.0`, and it drops the leading zero of a French one. */
+function cleanPostcode({ postcode, countryCode }, lineNumber) {
+  const text = cleanText(postcode, lineNumber).replace(/[.,]0+$/, '');
+  return countryCode === 'FR' && /^\d{4}$/.test(text) ? `0${text}` : text;
+}
+
 /** Degrees have no thousands separator, so a comma is always a decimal comma. */
 function parseCoordinate(value, lineNumber) {
   const text = cleanText(value, lineNumber).replace(',', '.').replace('−', '-');
@@ -40,14 +47,26 @@ function getSkipCause({ street, locality, postcode, lat, lng }) {
   return isTooLong ? 'street, town or postcode too long' : null;
 }
 
+/** A spreadsheet may write 1200 as `1200.0` or `1,200`. `98,100` stays a list of two neighbours. */
+function restoreInteger(text) {
+  return text
+    .replace(/^(\d{1,2})[ ,.'’](\d{3})(?!\d)/, (number, thousands, units) => {
+      const isList = number.includes(',') && units >= 100 && units - thousands <= MAX_NEIGHBOUR_DIFFERENCE;
+      return isList ? number : thousands + units;
+    })
+    .replace(/^(\d+)[.,]0+(?!\d)/, '$1');
+}
+
 /** `76, 76a;76b` lists three doors. A part without a number, such as `s/n` or `0`, names none. */
 function listHouseNumbers(text) {
-  return text.split(/[;,]/).flatMap((part) => {
-    const tokens = splitIntoTokens(part);
-    const number = tokens.map(parseInteger).find(Boolean);
-    if (!number || part.length > MAX_CODE_LENGTH) return [];
-    return [{ number, numberKey: tokens.join(' '), numberLabel: part.trim() }];
-  });
+  return restoreInteger(text)
+    .split(/[;,]/)
+    .flatMap((part) => {
+      const tokens = splitIntoTokens(part);
+      const number = tokens.map(parseInteger).find(Boolean);
+      if (!number || part.length > MAX_CODE_LENGTH) return [];
+      return [{ number, numberKey: tokens.join(' '), numberLabel: part.trim() }];
+    });
 }
 
 /** Turns a record of `readAddressFile` into `{ rows }` to import, or `{ skipCause }`. */
@@ -55,7 +74,7 @@ export function convertToRows({ lineNumber, ...record }) {
   const address = {
     street: cleanText(record.street, lineNumber),
     locality: cleanText(record.locality, lineNumber),
-    postcode: cleanText(record.postcode, lineNumber),
+    postcode: cleanPostcode(record, lineNumber),
     lat: parseCoordinate(record.lat, lineNumber),
     lng: parseCoordinate(record.lng, lineNumber),
   };
