@@ -45,7 +45,7 @@ export const REPORTS = [
     photoNames: ['condenser', 'pressureGauge', 'networkRack'],
   },
   {
-    daysAgo: 3,
+    daysAgo: 0,
     author: dispatcher,
     type: 'note',
     title: 'Roadworks on Avenida Italia',

@@ -56,6 +56,13 @@ function listMissingRegularLeads(trips, now) {
   ];
 }
 
+/** Two trips that leave together on one route would show as a single marker. */
+function listUnusedRoutes(trips, now) {
+  const usedRoutes = trips.filter((trip) => getMinutesUntilStart(trip, now) <= NEAR_MINUTES).map(findRoute);
+  const unusedRoutes = LONG_ROUTES.filter((route) => !usedRoutes.includes(route));
+  return unusedRoutes.length > 0 ? unusedRoutes : LONG_ROUTES;
+}
+
 /** The bookings that bring the open trips up to their targets at `now`, whatever the hour. */
 export function planExtraBookings(trips, now) {
   const startableTrips = trips.filter(
@@ -67,12 +74,16 @@ export function planExtraBookings(trips, now) {
     startable: LEAD_MINUTES_BY_KIND.startable.slice(startableTrips.length),
     unassigned: LEAD_MINUTES_BY_KIND.unassigned.slice(unassignedTrips.length),
   };
-  return Object.entries(missingLeadsByKind).flatMap(([kind, leads]) =>
-    leads.map((leadMinutes, index) => {
-      const key = `${kind}/${now.toISOString()}/${index}`;
-      return { ...buildTripRequest(key, getTimeAhead(now, leadMinutes), LONG_ROUTES), kind };
-    }),
-  );
+
+  const bookings = [];
+  for (const [kind, leads] of Object.entries(missingLeadsByKind)) {
+    for (const leadMinutes of leads) {
+      const key = `${kind}/${now.toISOString()}/${bookings.length}`;
+      const routes = listUnusedRoutes([...trips, ...bookings.map(({ fields }) => fields)], now);
+      bookings.push({ ...buildTripRequest(key, getTimeAhead(now, leadMinutes), routes), kind });
+    }
+  }
+  return bookings;
 }
 
 /** The window of a `startable` or `unassigned` trip whose time has come without anybody acting on it. */

@@ -58,6 +58,12 @@ describe('planExtraBookings', () => {
     }
   });
 
+  it('gives each trip its own route', () => {
+    const routes = convertToTrips(planExtraBookings([], NOW)).map(findRoute);
+
+    assert.equal(new Set(routes).size, routes.length);
+  });
+
   it('books nothing when the targets are met', () => {
     assert.deepEqual(planExtraBookings(convertToTrips(planExtraBookings([], NOW)), NOW), []);
   });
