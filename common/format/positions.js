@@ -1,4 +1,4 @@
-import { isPositionStale } from '../map/positions';
+import { isPositionStale, isVehicleStale } from '../map/positions';
 
 /**
  * How current a position is: "Live · 8 s ago", "Last seen 5 min ago", "Position not shared" and so on.
@@ -23,4 +23,10 @@ function getPositionState({ recordedAt, isOnTrip, isShared }, now) {
 /** describePosition's input for a vehicle, or for an item of GET /vehicles/positions. */
 export function getVehiclePosition({ status, lastSeenAt, trip }) {
   return { recordedAt: lastSeenAt, isOnTrip: status === 'in_use', isShared: trip?.positionShared };
+}
+
+/** Why a vehicle's marker is faded: its age, or "Position not shared". Null for a current position. */
+export function getStaleNote({ t, formatAge }, vehicle, now) {
+  if (vehicle.trip?.positionShared === false) return t('map.position.notShared');
+  return isVehicleStale(vehicle, now) ? formatAge(vehicle.lastSeenAt, now) : null;
 }

@@ -18,10 +18,29 @@ function widenRange([min, max], limit) {
   return [center - halfSpan, center + halfSpan].map((value) => Math.min(Math.max(value, -limit), limit));
 }
 
-/** The `{ west, south, east, north }` that shows every `{ lat, lng }` with a margin. Null without points. */
+/** The smallest `{ west, south, east, north }` that holds every `{ lat, lng }`. */
+export function getBoundsOf(points) {
+  const [south, north] = getRange(points.map(({ lat }) => lat));
+  const [west, east] = getRange(points.map(({ lng }) => lng));
+  return { west, south, east, north };
+}
+
+/** The bounds for a map to show `points` with a margin. Null without points. */
 export function getBoundsAround(points) {
   if (points.length === 0) return null;
-  const [south, north] = widenRange(getRange(points.map(({ lat }) => lat)), MAX_LATITUDE);
-  const [west, east] = widenRange(getRange(points.map(({ lng }) => lng)), MAX_LONGITUDE);
+  const bounds = getBoundsOf(points);
+  const [south, north] = widenRange([bounds.south, bounds.north], MAX_LATITUDE);
+  const [west, east] = widenRange([bounds.west, bounds.east], MAX_LONGITUDE);
   return { west, south, east, north };
+}
+
+export function getCorners({ west, south, east, north }) {
+  return [
+    { lat: south, lng: west },
+    { lat: north, lng: east },
+  ];
+}
+
+export function isWithinBounds({ lat, lng }, { west, south, east, north }) {
+  return lat >= south && lat <= north && lng >= west && lng <= east;
 }

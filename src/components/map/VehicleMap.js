@@ -1,6 +1,6 @@
-import { getVehiclePosition } from '@redlane/common/format/positions';
+import { getStaleNote, getVehiclePosition } from '@redlane/common/format/positions';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { getVehiclePoint, isVehicleStale } from '@redlane/common/map/positions';
+import { getVehiclePoint } from '@redlane/common/map/positions';
 import { StyleSheet } from 'react-native';
 import { AppMap } from './AppMap';
 import { PositionFallback, PositionPill } from './PositionStatus';
@@ -9,7 +9,7 @@ import { VehicleMarker } from './VehicleMarker';
 
 /** A vehicle's last position and its age, 160 high unless `style` says otherwise. Nothing without coordinates. */
 export function VehicleMap({ vehicle, style }) {
-  const { formatAge } = useLocale();
+  const locale = useLocale();
   const now = useServerNow();
   const point = getVehiclePoint(vehicle);
   const position = getVehiclePosition(vehicle);
@@ -26,7 +26,7 @@ export function VehicleMap({ vehicle, style }) {
         {...point}
         status={vehicle.status}
         plate={vehicle.plate}
-        staleNote={isVehicleStale(vehicle, now) ? formatAge(vehicle.lastSeenAt, now) : null}
+        staleNote={getStaleNote(locale, vehicle, now)}
         isSelected
         hasTag={false}
       />

@@ -1,3 +1,4 @@
+import { getCorners } from '@redlane/common/map/bounds';
 import { useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import NativeMapView, { PROVIDER_GOOGLE } from 'react-native-maps';
@@ -24,12 +25,8 @@ export function MapView({
   const isGoogle = isGoogleProvider();
 
   useImperativeHandle(ref, () => ({
-    fitBounds({ west, south, east, north }, { isAnimated }) {
-      const corners = [
-        { lat: south, lng: west },
-        { lat: north, lng: east },
-      ];
-      mapRef.current.fitToCoordinates(corners.map(convertToCoordinate), { animated: isAnimated });
+    fitBounds(bounds, { isAnimated }) {
+      mapRef.current.fitToCoordinates(getCorners(bounds).map(convertToCoordinate), { animated: isAnimated });
     },
   }));
 

@@ -1,0 +1,113 @@
+import { useSchemaForm } from '@redlane/common/forms/useSchemaForm';
+import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import {
+  useCreateSavedAddress,
+  useDeleteSavedAddress,
+  useUpdateSavedAddress,
+} from '@redlane/common/queries/addresses';
+import { useClients } from '@redlane/common/queries/clients';
+import { createSavedAddressFormSchema, getSavedAddressFormValues } from '@redlane/common/schemas/addresses';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { Button } from '../../components/Button';
+import { FormScreen } from '../../components/form/FormScreen';
+import { SelectField } from '../../components/form/SelectField';
+import { TextField } from '../../components/form/TextField';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useAccount } from '../../hooks/useAccount';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useDevice, useIsOffline } from '../../hooks/useRuntime';
+import { useSearchText } from '../../hooks/useSearchText';
+import { useToast } from '../../hooks/useToast';
+import { AddressField } from './AddressField';
+
+function ClientField({ initialLabel }) {
+  const { t } = useLocale();
+  const search = useSearchText();
+  const clientsQuery = useClients({ q: search.q, active: true });
+  const clientOptions = (clientsQuery.data ?? []).map(({ id, name }) => ({ value: id, label: name }));
+
+  return (
+    <SelectField
+      name="clientId"
+      label={t('savedAddresses.client')}
+      hint={t('savedAddresses.clientHint')}
+      isOptional
+      initialLabel={initialLabel}
+      options={[{ value: null, label: t('savedAddresses.noClient') }, ...clientOptions]}
+      query={clientsQuery}
+      search={search}
+    />
+  );
+}
+
+function DeleteButton({ savedAddress, onDeleted }) {
+  const { t } = useLocale();
+  const { dialogs } = useDevice();
+  const { showSuccess, showError } = useToast();
+  const isOffline = useIsOffline();
+  const deleteMutation = useDeleteSavedAddress(savedAddress.id);
+  const { name } = savedAddress;
+
+  function handleDeleted() {
+    showSuccess(t('savedAddresses.deleted', { name }));
+    onDeleted();
+  }
+
+  async function confirmDeletion() {
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: t('savedAddresses.deleteTitle', { name }),
+      message: t('savedAddresses.deleteMessage'),
+      confirmLabel: t('actions.delete'),
+      cancelLabel: t('actions.cancel'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteMutation.mutate(undefined, { onSuccess: handleDeleted, onError: showError });
+  }
+
+  return (
+    <Button
+      variant="danger"
+      icon={Trash2}
+      label={t('savedAddresses.delete')}
+      isBusy={deleteMutation.isPending}
+      isDisabled={isOffline}
+      onPress={confirmDeletion}
+    />
+  );
+}
+
+/** Edits `route.params.savedAddress`, or adds an address without it. */
+export function SavedAddressFormScreen({ navigation, route }) {
+  const savedAddress = route.params?.savedAddress;
+  const { t } = useLocale();
+  const { organization } = useAccount();
+  const { showSuccess } = useToast();
+  const createMutation = useCreateSavedAddress();
+  const updateMutation = useUpdateSavedAddress(savedAddress?.id);
+  const schemaForm = useSchemaForm(createSavedAddressFormSchema, getSavedAddressFormValues(savedAddress));
+  const submission = useFormSubmit(schemaForm, async (values) => {
+    const { name } = await (savedAddress ? updateMutation : createMutation).mutateAsync(values);
+    showSuccess(t(savedAddress ? 'savedAddresses.saved' : 'savedAddresses.added', { name }));
+    navigation.goBack();
+  });
+  const { isSubmittingRef } = submission;
+
+  function leaveWithoutConfirmation() {
+    isSubmittingRef.current = true;
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen submission={submission} submitLabel={t(savedAddress ? 'actions.save' : 'savedAddresses.add')}>
+      {savedAddress && <ScreenHeader title={t('savedAddresses.editTitle')} />}
+      <TextField
+        name="name"
+        label={t('savedAddresses.name')}
+        placeholder={t('savedAddresses.namePlaceholder')}
+      />
+      <AddressField name="address" label={t('savedAddresses.address')} />
+      {organization.mode === 'b2b' && <ClientField initialLabel={savedAddress?.clientName} />}
+      {savedAddress && <DeleteButton savedAddress={savedAddress} onDeleted={leaveWithoutConfirmation} />}
+    </FormScreen>
+  );
+}

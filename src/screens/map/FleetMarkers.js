@@ -1,0 +1,49 @@
+import { getStaleNote } from '@redlane/common/format/positions';
+import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import { clusterVehicles, getZoomLevel } from '@redlane/common/map/clusters';
+import { getVehiclePoint } from '@redlane/common/map/positions';
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useServerNow } from '../../components/map/useServerNow';
+import { VehicleMarker } from '../../components/map/VehicleMarker';
+import { ClusterMarker } from './ClusterMarker';
+
+/** The markers within `bounds`. The selected vehicle is never part of a cluster. */
+export function FleetMarkers({ vehicles, selectedVehicle, bounds, onVehiclePress, onClusterPress }) {
+  const locale = useLocale();
+  const now = useServerNow();
+  const zoom = getZoomLevel(bounds, useWindowDimensions().width);
+  const getMarkersWithin = useMemo(
+    () =>
+      clusterVehicles(
+        vehicles.filter((vehicle) => vehicle !== selectedVehicle),
+        zoom,
+      ),
+    [vehicles, selectedVehicle, zoom],
+  );
+  const { vehicles: singleVehicles, clusters } = getMarkersWithin(bounds);
+  const isSelectionPlaced = Boolean(selectedVehicle && getVehiclePoint(selectedVehicle));
+  const drawnVehicles = isSelectionPlaced ? [...singleVehicles, selectedVehicle] : singleVehicles;
+
+  return (
+    <>
+      {clusters.map(({ id, ...cluster }) => (
+        <ClusterMarker key={id} {...cluster} onPress={onClusterPress} />
+      ))}
+      {drawnVehicles.map((vehicle) => (
+        <VehicleMarker
+          key={vehicle.id}
+          vehicleId={vehicle.id}
+          lat={vehicle.lastLat}
+          lng={vehicle.lastLng}
+          status={vehicle.status}
+          plate={vehicle.plate}
+          headingDegrees={vehicle.trip?.headingDegrees}
+          staleNote={getStaleNote(locale, vehicle, now)}
+          isSelected={vehicle === selectedVehicle}
+          onPress={onVehiclePress}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { useVehiclePositions } from '@redlane/common/queries/positions';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { isAccessError } from '../../components/QueryError';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { useIsOffline } from '../../hooks/useRuntime';
+import { FleetMap } from './FleetMap';
+import { LiveMapHeader } from './LiveMapHeader';
+import { useLiveMapFocus } from './useLiveMapFocus';
+import { VehiclePositionList } from './VehiclePositionList';
+
+function filterByStatus(vehicles = [], status) {
+  return status ? vehicles.filter((vehicle) => vehicle.status === status) : vehicles;
+}
+
+/** The list explains a failed load or an empty fleet. The map would only be blank. */
+function hasNothingToMap({ data, error }) {
+  return data ? data.items.length === 0 || isAccessError(error) : Boolean(error);
+}
+
+/** Opens on `route.params.vehicleId` when there is one. */
+export function LiveMapScreen({ route }) {
+  const positionsQuery = useVehiclePositions({ enabled: useIsScreenVisible() });
+  const isOffline = useIsOffline();
+  const mapFocus = useLiveMapFocus(route.params?.vehicleId);
+  const [status, setStatus] = useState(null);
+  const [isListChosen, setIsListChosen] = useState(null);
+  const allVehicles = positionsQuery.data?.items;
+  const vehicles = useMemo(() => filterByStatus(allVehicles, status), [allVehicles, status]);
+  const isListForced = hasNothingToMap(positionsQuery);
+  const isListShown = isListForced || (isListChosen ?? isOffline);
+
+  function changeStatus(newStatus) {
+    setStatus(newStatus);
+    mapFocus.showWholeFleet();
+  }
+
+  function showOnMap(vehicleId) {
+    mapFocus.selectVehicle(vehicleId);
+    setIsListChosen(false);
+  }
+
+  function renderHeader(toggleProps) {
+    return (
+      <LiveMapHeader query={positionsQuery} status={status} onStatusChange={changeStatus} {...toggleProps} />
+    );
+  }
+
+  const listProps = { query: positionsQuery, vehicles, onClearStatus: () => changeStatus(null) };
+
+  return (
+    <View style={styles.screen}>
+      {/* The map stays mounted under the list, so that it keeps its view and its tiles. */}
+      <View aria-hidden={isListShown} style={styles.screen}>
+        <FleetMap
+          query={positionsQuery}
+          vehicles={vehicles}
+          mapFocus={mapFocus}
+          header={renderHeader({ onShowList: () => setIsListChosen(true) })}
+          onShowList={() => setIsListChosen(true)}
+          fallback={
+            !isListShown && <VehiclePositionList {...listProps} header={renderHeader()} hasMapFailed />
+          }
+        />
+      </View>
+      {isListShown && (
+        <VehiclePositionList
+          {...listProps}
+          header={renderHeader({ onShowMap: isListForced ? undefined : () => setIsListChosen(false) })}
+          onShowOnMap={showOnMap}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

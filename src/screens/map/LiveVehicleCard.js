@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { joinDetails } from '@redlane/common/format/names';
+import { describePosition, getVehiclePosition } from '@redlane/common/format/positions';
+import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import CarFront from 'lucide-react-native/icons/car-front';
+import Phone from 'lucide-react-native/icons/phone';
+import Route from 'lucide-react-native/icons/route';
+import { Card, CardSection } from '../../components/Card';
+import { CardAction, CardActions } from '../../components/CardActions';
+import { useServerNow } from '../../components/map/useServerNow';
+import { RouteStops } from '../../components/RouteStops';
+import { TripProgress } from '../../components/TripProgress';
+import { useDevice } from '../../hooks/useRuntime';
+import { useToast } from '../../hooks/useToast';
+import { useTheme } from '../../theme/ThemeProvider';
+import { VehicleSummary } from './VehicleSummary';
+
+/** "Marco Silva · 38 km/h · Live · 8 s ago". The speed is left out unless the position is live. */
+function describeVehicle(locale, vehicle, now) {
+  const { state, text } = describePosition(locale, getVehiclePosition(vehicle), now);
+  const speedKmh = state === 'live' ? (vehicle.trip?.speedKmh ?? null) : null;
+  const speed = speedKmh !== null && locale.t('liveMap.speed', { speed: Math.round(speedKmh) });
+  return joinDetails(vehicle.trip?.driverName, speed, text);
+}
+
+function TripStops({ reservation }) {
+  const { t, formatTime } = useLocale();
+  const { pickupAddress, destAddress, pickupReachedAt } = reservation;
+  const aside = pickupReachedAt && t('liveMap.pickedUp', { time: formatTime(pickupReachedAt) });
+  return <RouteStops pickup={{ address: pickupAddress, aside }} destination={{ address: destAddress }} />;
+}
+
+/** The selected vehicle, with its trip once `reservation` is loaded. */
+export function LiveVehicleCard({ vehicle, reservation }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const { shadow } = useTheme();
+  const navigation = useNavigation();
+  const { links } = useDevice();
+  const { showWarning } = useToast();
+  const now = useServerNow(1000);
+  const reservationId = vehicle.trip?.reservationId;
+  const driverPhone = reservation?.driver?.phone;
+
+  function callDriver() {
+    links.callPhone(driverPhone).catch(() => showWarning(t('liveMap.callFailed'), driverPhone));
+  }
+
+  return (
+    <Card style={{ boxShadow: shadow }}>
+      <CardSection>
+        <VehicleSummary vehicle={vehicle} details={describeVehicle(locale, vehicle, now)} />
+        {reservation && <TripProgress reservation={reservation} />}
+        {reservation && <TripStops reservation={reservation} />}
+      </CardSection>
+      <CardActions>
+        {Boolean(driverPhone) && <CardAction icon={Phone} label={t('liveMap.call')} onPress={callDriver} />}
+        <CardAction
+          icon={CarFront}
+          label={t('liveMap.vehicle')}
+          onPress={() => navigation.push('VehicleDetail', { vehicleId: vehicle.id })}
+        />
+        {Boolean(reservationId) && (
+          <CardAction
+            icon={Route}
+            label={t('liveMap.trip')}
+            onPress={() => navigation.push('ReservationDetail', { reservationId })}
+          />
+        )}
+      </CardActions>
+    </Card>
+  );
+}
