@@ -1,0 +1,46 @@
+import { canZoomIntoCluster, clusterVehicles, getZoomLevel } from './clusters';
+
+const PARIS = { west: 2.25, south: 48.8, east: 2.45, north: 48.9 };
+const CITY_ZOOM = 11;
+
+function buildVehicle(id, lastLat, lastLng) {
+  return { id, lastLat, lastLng };
+}
+
+describe('clusterVehicles', () => {
+  it('groups overlapping vehicles and leaves a distant one alone', () => {
+    const distantVehicle = buildVehicle('c', 48.89, 2.44);
+    const vehicles = [buildVehicle('a', 48.85, 2.3), buildVehicle('b', 48.851, 2.301), distantVehicle];
+
+    expect(clusterVehicles(vehicles, CITY_ZOOM)(PARIS)).toMatchObject({
+      vehicles: [distantVehicle],
+      clusters: [{ count: 2, west: 2.3, south: 48.85, east: 2.301, north: 48.851 }],
+    });
+  });
+
+  it('omits vehicles without a position or far outside the view', () => {
+    const vehicles = [buildVehicle('a', null, null), buildVehicle('b', 45.76, 4.83)];
+
+    expect(clusterVehicles(vehicles, CITY_ZOOM)(PARIS)).toEqual({ vehicles: [], clusters: [] });
+  });
+});
+
+describe('getZoomLevel', () => {
+  it('gives the level of a city on a phone', () => {
+    expect(getZoomLevel(PARIS, 390)).toBe(CITY_ZOOM);
+  });
+
+  it('stays finite for a view without a width', () => {
+    expect(getZoomLevel({ west: 2, east: 2 }, 390)).toBe(20);
+  });
+});
+
+describe('canZoomIntoCluster', () => {
+  it('is false for vehicles in one car park', () => {
+    expect(canZoomIntoCluster({ west: 2.3, south: 48.85, east: 2.3002, north: 48.8501 })).toBe(false);
+  });
+
+  it('is true for vehicles across a city', () => {
+    expect(canZoomIntoCluster(PARIS)).toBe(true);
+  });
+});
