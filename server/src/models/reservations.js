@@ -39,7 +39,8 @@ export function buildReservationSelect(context, source = sql`reservations`) {
       ${buildContactColumn(sql`reservations.requester_id`)} AS requester,
       ${buildContactColumn(sql`reservations.driver_id`)} AS driver,
       (
-        SELECT json_build_object('id', id, 'plate', plate, 'make', make, 'model', model, 'seats', seats)
+        SELECT json_build_object(
+          'id', id, 'plate', plate, 'make', make, 'model', model, 'seats', seats, 'mileageKm', mileage_km)
         FROM vehicles WHERE id = reservations.vehicle_id
       ) AS vehicle,
       ${TRIP_POSITION_COLUMNS},

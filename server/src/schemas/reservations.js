@@ -30,7 +30,14 @@ const contactSchema = z
   .meta({ id: 'ReservationContact' });
 
 const assignedVehicleSchema = z
-  .object({ id: idSchema, plate: z.string(), make: z.string(), model: z.string(), seats: z.int() })
+  .object({
+    id: idSchema,
+    plate: z.string(),
+    make: z.string(),
+    model: z.string(),
+    seats: z.int(),
+    mileageKm: z.int(),
+  })
   .meta({ id: 'ReservationVehicle' });
 
 export const reservationSchema = z
