@@ -10,6 +10,8 @@ const TRANSFORMED_PACKAGES = [
   'make-plural',
   'supercluster',
   'kdbush',
+  'fast-check',
+  'pure-rand',
   'react-error-boundary',
 ];
 
