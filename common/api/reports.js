@@ -1,4 +1,4 @@
-/** @import { Language, Photo, PhotoSize, Report, ReportPage, ReportVersionPage, SaveReport, operations } from './generated/schema' */
+/** @import { Language, Photo, PhotoSize, Report, ReportPage, ReportVersionPage, ReservationMileage, SaveReport, operations } from './generated/schema' */
 import { FILE_TRANSFER_TIMEOUT_MS, withIdempotencyKey } from './client';
 
 function getPhotoPath(reportId, photoId) {
@@ -69,14 +69,29 @@ export function getPhotoUrl(client, { reportId, id }, size = 'full') {
   return client.getUri({ url: getPhotoPath(reportId, id), params: { size } });
 }
 
+/** @returns {Promise<ReservationMileage>} */
+export function getReservationMileage(client, reservationId) {
+  return client.get(`/reservations/${reservationId}/mileage`);
+}
+
+/** A refusal's JSON arrives as bytes too, and the client needs its `code`. */
+function parsePdfResponse(data, headers) {
+  const bytes = new Uint8Array(data);
+  if (headers['content-type']?.includes('application/json'))
+    return JSON.parse(new TextDecoder().decode(bytes));
+  const [, fileName = 'report.pdf'] = /filename="([\w-]+\.pdf)"/.exec(headers['content-disposition']) ?? [];
+  return { bytes, fileName };
+}
+
 /**
  * @param {Language} [language]
- * @returns {Promise<ArrayBuffer>}
+ * @returns {Promise<{ bytes: Uint8Array, fileName: string }>}
  */
 export function downloadReportPdf(client, reportId, language) {
   return client.get(`/reports/${reportId}/pdf`, {
     params: { language },
     responseType: 'arraybuffer',
+    transformResponse: parsePdfResponse,
     timeout: FILE_TRANSFER_TIMEOUT_MS,
   });
 }
