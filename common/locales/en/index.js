@@ -10,6 +10,7 @@ import home from './home.json';
 import map from './map.json';
 import profiles from './profiles.json';
 import reports from './reports.json';
+import reportScreens from './reportScreens.json';
 import reservations from './reservations.json';
 import settings from './settings.json';
 import sync from './sync.json';
@@ -30,6 +31,7 @@ export const ENGLISH_BUNDLES = [
   map,
   profiles,
   reports,
+  reportScreens,
   reservations,
   settings,
   sync,

@@ -1,0 +1,38 @@
+import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import { useReservationMileage } from '@redlane/common/queries/reports';
+import { Button } from '../../components/Button';
+import { QueryErrorNotice } from '../../components/QueryError';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useAccount } from '../../hooks/useAccount';
+import { ReportCard } from './ReportCard';
+import { useMergedReports } from './usePhoneReports';
+
+/** The reservation's reports that the user may read, as siblings for a column of cards. Nothing without any. */
+export function LinkedReports({ reservationId }) {
+  const { t } = useLocale();
+  const { query, reports } = useMergedReports({ reservationId });
+  // Fetched here, so that the form can prefill the mileage after the connection is lost.
+  useReservationMileage(useAccount().hasPrivilege('reports.write') ? reservationId : null);
+  if (reports.length === 0) return null;
+
+  return (
+    <>
+      <SectionHeader
+        title={t('reportList.linkedTitle')}
+        detail={query.hasNextPage ? null : String(reports.length)}
+      />
+      <QueryErrorNotice query={query} />
+      {reports.map((report) => (
+        <ReportCard key={report.id} report={report} showsDate />
+      ))}
+      {query.hasNextPage && (
+        <Button
+          variant="link"
+          label={t('reportList.showMore')}
+          isBusy={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import { useReservation } from '@redlane/common/queries/reservations';
+import { startOfMinute } from 'date-fns/startOfMinute';
+import { useState } from 'react';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { useAccount } from '../../hooks/useAccount';
+import { useRuntime } from '../../hooks/useRuntime';
+import { getFormStart, getNewFormStart } from './getFormStart';
+import { ReportForm } from './ReportForm';
+import { summarizeReservation } from './ReservationField';
+import { isNeverSaved, useMergedReport, useReportEntry } from './usePhoneReports';
+
+function NewReportForm({ reservationId = null }) {
+  const { t } = useLocale();
+  const { device, connectionStore } = useRuntime();
+  const { data: reservation } = useReservation(reservationId, { enabled: reservationId !== null });
+  const [reportId] = useState(() => device.createId());
+  const [start] = useState(() =>
+    getNewFormStart({
+      startedAt: startOfMinute(connectionStore.getState().getServerTimeMs()).toISOString(),
+      reservationId,
+      reservation: reservation ? summarizeReservation(reservation) : null,
+    }),
+  );
+  return <ReportForm reportId={reportId} start={start} title={t('reportList.add')} />;
+}
+
+/** The form is filled once. A later change on the server surfaces as a conflict, not under the user's fingers. */
+function ExistingReportForm({ reportId }) {
+  const { t } = useLocale();
+  const { user } = useAccount();
+  const query = useMergedReport(reportId);
+  const entry = useReportEntry(reportId);
+  const [formProps, setFormProps] = useState(null);
+
+  function getTitle(report) {
+    if (isNeverSaved(report)) return t('reportList.add');
+    return t(report.authorId === user.id ? 'reportForm.editTitle' : 'reportForm.correctTitle');
+  }
+
+  if (formProps) return <ReportForm reportId={reportId} {...formProps} />;
+  if (query.data) {
+    const report = query.data;
+    setFormProps({ report, title: getTitle(report), start: getFormStart(report, entry, query.serverReport) });
+  }
+  return (
+    <Screen>
+      <QueryState query={query}>{() => null}</QueryState>
+    </Screen>
+  );
+}
+
+/** Edits `route.params.reportId`, or starts a report, linked to `route.params.reservationId` if given. */
+export function ReportFormScreen({ route }) {
+  const { reportId, reservationId } = route.params ?? {};
+  return reportId ? (
+    <ExistingReportForm reportId={reportId} />
+  ) : (
+    <NewReportForm reservationId={reservationId} />
+  );
+}

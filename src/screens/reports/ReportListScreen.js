@@ -1,0 +1,122 @@
+import { REPORT_TYPE_VALUES } from '@redlane/common/api/generated/constants';
+import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { EmptyState, NoMatchState } from '../../components/EmptyState';
+import { HeaderButton } from '../../components/HeaderButton';
+import { ListToolbar } from '../../components/ListToolbar';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useAccount, useSync } from '../../hooks/useAccount';
+import { useSearchText } from '../../hooks/useSearchText';
+import { ReportCard } from './ReportCard';
+import { NO_FILTERS, ReportFilterButton } from './ReportFilterButton';
+import { SyncNotice } from './SyncNotice';
+import { useMergedReports } from './usePhoneReports';
+import { usePrefetchedReservations } from './useReservationChoices';
+
+/** `onAddReport` is missing for a user who may not write one. */
+function ReportListEmptyState({ onAddReport }) {
+  const { t } = useLocale();
+  const message = t(onAddReport ? 'reportList.empty.message' : 'reportList.empty.readOnlyMessage');
+
+  return (
+    <EmptyState
+      scene="document"
+      icon={onAddReport && Plus}
+      title={t('reportList.empty.title')}
+      message={message}
+    >
+      {onAddReport && <Button icon={Plus} label={t('reportList.add')} onPress={onAddReport} />}
+    </EmptyState>
+  );
+}
+
+function ReportToolbar({ search, type, onSelectType, filters, onChangeFilters }) {
+  const { t } = useLocale();
+
+  return (
+    <ListToolbar
+      search={search}
+      searchPlaceholder={t('reportList.searchPlaceholder')}
+      filterButton={<ReportFilterButton filters={filters} onChange={onChangeFilters} />}
+    >
+      {[null, ...REPORT_TYPE_VALUES].map((value) => (
+        <Chip
+          key={value ?? 'all'}
+          label={t(value ? `reportList.types.${value}` : 'filters.all')}
+          isSelected={type === value}
+          onPress={() => onSelectType(value)}
+        />
+      ))}
+    </ListToolbar>
+  );
+}
+
+export function ReportListScreen({ navigation }) {
+  const { t, getDate } = useLocale();
+  const canWrite = useAccount().hasPrivilege('reports.write');
+  const queuedCount = useStore(useSync().reports.store, (state) => state.queuedCount);
+  const search = useSearchText();
+  const [type, setType] = useState(null);
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const { query, reports } = useMergedReports({ ...filters, type, q: search.q });
+  const isFiltered = search.text !== '' || [type, ...Object.values(filters)].some((value) => value !== null);
+  const isEmpty = !isFiltered && query.data !== undefined && reports.length === 0;
+  const navigateToNewReport = canWrite ? () => navigation.navigate('ReportForm') : undefined;
+  usePrefetchedReservations(canWrite);
+
+  function clearFilters() {
+    search.setText('');
+    setType(null);
+    setFilters(NO_FILTERS);
+  }
+
+  return (
+    <Screen
+      query={query}
+      offlineMessage={queuedCount > 0 ? t('reportList.willSync', { count: queuedCount }) : null}
+    >
+      <ScreenHeader
+        right={
+          canWrite &&
+          !isEmpty && (
+            <HeaderButton
+              icon={Plus}
+              label={t('actions.new')}
+              accessibilityLabel={t('reportList.add')}
+              onPress={navigateToNewReport}
+            />
+          )
+        }
+      />
+      {!isEmpty && (
+        <ReportToolbar
+          search={search}
+          type={type}
+          onSelectType={setType}
+          filters={filters}
+          onChangeFilters={setFilters}
+        />
+      )}
+      <PagedList
+        query={query}
+        items={reports}
+        header={<SyncNotice />}
+        getItemDate={({ startedAt }) => getDate(startedAt)}
+        renderItem={({ item }) => <ReportCard report={item} />}
+        emptyState={
+          isFiltered ? (
+            <NoMatchState scene="document" onClearFilters={clearFilters} />
+          ) : (
+            <ReportListEmptyState onAddReport={navigateToNewReport} />
+          )
+        }
+      />
+    </Screen>
+  );
+}

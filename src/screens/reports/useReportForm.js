@@ -1,0 +1,85 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useSchemaForm } from '@redlane/common/forms/useSchemaForm';
+import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import { useReservationMileage } from '@redlane/common/queries/reports';
+import { createReportFormSchema } from '@redlane/common/schemas/reports';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useSync } from '../../hooks/useAccount';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useDevice, useIsOffline } from '../../hooks/useRuntime';
+import { useToast } from '../../hooks/useToast';
+import { useReportDraft } from './useReportDraft';
+
+/** Fills the start mileage from the vehicle of `reservationId`, and never replaces what the user has typed. */
+function useMileagePrefill(form, reservationId, prefillValue) {
+  const mileageKm = useReservationMileage(reservationId).data?.mileageKm;
+  const prefilledTextRef = useRef('');
+
+  const prefillMileage = useEffectEvent((text) => {
+    if (form.getValues('mileageStartKm') !== prefilledTextRef.current || text === prefilledTextRef.current)
+      return;
+    prefilledTextRef.current = text;
+    prefillValue('mileageStartKm', text);
+  });
+
+  useEffect(() => prefillMileage(String(mileageKm ?? '')), [mileageKm]);
+}
+
+/** Leaving loses nothing while the draft is stored, so this asks only after a failed write. */
+function useUnstoredInputGuard({ hasFailed, isClosedRef }) {
+  const { t } = useLocale();
+  const { dialogs } = useDevice();
+  const navigation = useNavigation();
+
+  function confirmLeaving() {
+    return dialogs.requestConfirmation({
+      title: t('reportForm.unstoredTitle'),
+      message: t('form.discardMessage'),
+      confirmLabel: t('form.discard'),
+      cancelLabel: t('form.keepEditing'),
+      isDestructive: true,
+    });
+  }
+
+  usePreventRemove(hasFailed, async ({ data }) => {
+    if (isClosedRef.current || (await confirmLeaving())) navigation.dispatch(data.action);
+  });
+}
+
+/** The state of the report form. `start` comes from getFormStart. */
+export function useReportForm(reportId, start) {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const { reports } = useSync();
+  const { showSuccess } = useToast();
+  const isOffline = useIsOffline();
+  const [reservation, setReservation] = useState(start.reservation);
+  const [mileageReservationId, setMileageReservationId] = useState(
+    start.isNew ? start.values.reservationId : null,
+  );
+  const schemaForm = useSchemaForm(createReportFormSchema, start.values);
+  const { form } = schemaForm;
+
+  const buildInput = (values) => ({ values, reservation, baseReport: start.baseReport });
+  const draft = useReportDraft({ form, reportId, savedValues: start.savedValues, buildInput });
+  useMileagePrefill(form, mileageReservationId, draft.prefillValue);
+  useUnstoredInputGuard(draft);
+
+  const showRefusal = useEffectEvent(() => start.refusal && schemaForm.showFieldErrors(start.refusal));
+  useEffect(() => {
+    showRefusal();
+  }, []);
+
+  const submission = useFormSubmit(schemaForm, async (values) => {
+    await draft.closeDraft(() => reports.saveReport(reportId, buildInput(values)));
+    showSuccess(t('reportForm.saved'), isOffline ? t('reportForm.savedOffline') : undefined);
+    navigation.goBack();
+  });
+
+  function selectReservation(selectedReservation) {
+    setReservation(selectedReservation);
+    setMileageReservationId(selectedReservation?.id ?? null);
+  }
+
+  return { submission, draft, selectReservation };
+}
