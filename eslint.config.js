@@ -9,6 +9,7 @@ const BARREL_IMPORTS = ['lucide-react-native', 'date-fns', 'date-fns/locale', '@
 );
 
 const NO_SERVER_OR_DEV = { regex: '^[./]*/(server|dev|web)/', message: 'The apps import only common/.' };
+const NO_PHONE = { regex: '^react-native|^expo|^[./]*/src/', message: 'web/ never imports the phone app.' };
 const NO_DEVICE = {
   regex: '^[./]*/device(/|$)',
   message: 'Only index.js imports src/device/. Call useDevice().',
@@ -34,9 +35,10 @@ module.exports = [
   restrictImports(['index.js'], [NO_SERVER_OR_DEV]),
   restrictImports(['src/**'], [NO_SERVER_OR_DEV, NO_DEVICE]),
   restrictImports(['src/sync/**'], [NO_SERVER_OR_DEV, NO_DEVICE, NO_REACT]),
+  restrictImports(['web/src/**'], [NO_SERVER_OR_DEV, NO_PHONE]),
   restrictImports(['common/**'], [NO_SERVER_OR_DEV, NO_PLATFORM]),
   {
-    files: ['index.js', 'src/**', 'common/**'],
+    files: ['index.js', 'src/**', 'common/**', 'web/src/**'],
     rules: {
       'no-restricted-globals': [
         'error',
@@ -51,7 +53,10 @@ module.exports = [
       ],
     },
   },
-  { files: ['*.config.js', 'dev/**', 'scripts/**', 'test/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['*.config.js', 'dev/**', 'scripts/**', 'test/**', 'web/test/**', 'web/*.js'],
+    languageOptions: { globals: globals.node },
+  },
   {
     files: ['**/*.test.{js,jsx}', 'test/**'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },

@@ -16,6 +16,11 @@ export class ApiError extends Error {
     return this.status === null;
   }
 
+  /** True when the record is gone or the user may no longer read it. A cached copy must then stay hidden. */
+  get isAccessDenied() {
+    return this.status === 403 || this.status === 404;
+  }
+
   /** True when the same request may succeed later. */
   get isRetryable() {
     return this.isUnreachable || this.status >= 500 || RETRYABLE_STATUSES.includes(this.status);

@@ -15,6 +15,12 @@ export function getNoonOfDate(date, timeZone) {
   return new Date(new TZDate(year, month - 1, day, 12, timeZone));
 }
 
+/** The instant of a wall-clock time, YYYY-MM-DDTHH:mm, in `timeZone`. */
+export function parseLocalDateTime(text, timeZone) {
+  const [year, month, day, hours, minutes] = text.split(/\D/).map(Number);
+  return new Date(new TZDate(year, month - 1, day, hours, minutes, timeZone));
+}
+
 export function addDaysToDate(date, dayCount) {
   return getLocalDate(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY, 'UTC');
 }

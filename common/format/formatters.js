@@ -42,7 +42,15 @@ function createCalendarFormatters({ t, language, timeZone }) {
     return `${formatTime(startAt)} – ${formatTime(endAt)}${dayCount > 0 ? ` +${dayCount}` : ''}`;
   }
 
+  /** Good morning, Nora */
+  function formatGreeting(name, now) {
+    const hour = Number(formatInstant(now, 'H'));
+    if (hour >= 5 && hour < 12) return t('greeting.morning', { name });
+    return t(hour >= 12 && hour < 18 ? 'greeting.afternoon' : 'greeting.evening', { name });
+  }
+
   return {
+    formatGreeting,
     getDate,
     formatInstant,
     formatTime,

@@ -15,7 +15,7 @@ async function seedDatabase(settings, databaseUrl) {
   // A mailbox of its own keeps the seed's used invites out of the developer's.
   const mailbox = await startMailbox(0);
   const api = await startApi({
-    publicUrl: settings.urls.server,
+    publicUrl: settings.urls.console,
     databaseUrl,
     port: 0,
     host: '127.0.0.1',
@@ -40,7 +40,7 @@ export async function startBackend(settings) {
   await ensureDatabase(databaseUrl, (stagingUrl) => seedDatabase(settings, stagingUrl));
 
   const api = await startApi({
-    publicUrl: settings.urls.server,
+    publicUrl: settings.urls.console,
     databaseUrl,
     port: ports.api,
     mailbox,

@@ -1,6 +1,7 @@
 import { renderUnicodeCompact } from 'uqr';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../organization/users.js';
 import { startBackend } from './backend.js';
+import { startConsole } from './consoleServer.js';
 import { startBundler, startPreview } from './expoProcesses.js';
 import { requireServerPackage } from './serverPackages.js';
 
@@ -12,6 +13,7 @@ const LABEL_WIDTH = 16;
 /** `start` resolves to a function that stops the component. Its ports are in PORT_OFFSETS_BY_COMPONENT. */
 const COMPONENTS = {
   server: { start: startBackend, listUrls: (urls) => ({ API: urls.api, Mailbox: urls.services }) },
+  console: { start: startConsole, listUrls: (urls) => ({ 'Web console': urls.console }) },
   bundler: { start: startBundler, listUrls: (urls) => ({ 'Expo Go': urls.expoGo }) },
   preview: { start: startPreview, listUrls: (urls) => ({ 'Phone preview': urls.preview }) },
 };

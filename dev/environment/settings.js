@@ -12,6 +12,7 @@ export const PORT_OFFSETS_BY_COMPONENT = {
   server: { api: 0, services: 1, smtp: 2 },
   bundler: { bundler: 3 },
   preview: { preview: 4 },
+  console: { console: 5 },
 };
 const COMPONENT_NAMES = Object.keys(PORT_OFFSETS_BY_COMPONENT);
 
@@ -75,6 +76,7 @@ export function readSettings(environment, args) {
       lanApi: `http://${lanAddress}:${ports.api}/api`,
       services: `http://localhost:${ports.services}`,
       expoGo: `exp://${lanAddress}:${ports.bundler}`,
+      console: `http://localhost:${ports.console}`,
       preview: `http://localhost:${ports.preview}`,
     },
   };

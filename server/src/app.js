@@ -1,12 +1,15 @@
+import path from 'node:path';
 import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
 import { createApiRouter } from './http/apiRouter.js';
+import { createConsoleRouter } from './http/consoleRouter.js';
 import { handleError, handleUnknownRoute } from './middleware/errorHandler.js';
 import { createRequestLogger } from './middleware/requestLogger.js';
 import { routes } from './routes/index.js';
 
+const CONSOLE_DIRECTORY = path.join(import.meta.dirname, '../public');
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
 export function createApp(dependencies) {
@@ -20,6 +23,7 @@ export function createApp(dependencies) {
   // Any origin may call the API: it uses bearer tokens and no cookies. Apps read Date to correct their clock.
   app.use('/api', cors({ exposedHeaders: ['Date', 'Retry-After'], maxAge: PREFLIGHT_MAX_AGE_SECONDS }));
   app.use('/api', createApiRouter(routes, dependencies));
+  app.use(createConsoleRouter(CONSOLE_DIRECTORY));
   app.use(handleUnknownRoute);
   app.use(handleError);
   return app;

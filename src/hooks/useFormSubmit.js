@@ -1,34 +1,10 @@
-import { useRef, useState } from 'react';
+import { useFormSubmit as useSharedFormSubmit } from '@redlane/common/forms/useFormSubmit';
 import { Keyboard } from 'react-native';
 
-/**
- * Validates and saves a form from useSchemaForm, once at a time. A failure keeps the input and appears under
- * its field, or else as `submitError`.
- */
-export function useFormSubmit({ form, showFieldErrors }, saveValues) {
-  const [submitError, setSubmitError] = useState(null);
-  const [isSubmitting, setIsSubmitting] = useState(false);
-  // A ref as well as state, because a second tap and the navigation after a save both precede the next render.
-  const isSubmittingRef = useRef(false);
-
-  async function saveValidValues(values) {
+/** The shared hook, which on the phone also closes the keyboard once the values are valid. */
+export function useFormSubmit(schemaForm, saveValues) {
+  return useSharedFormSubmit(schemaForm, (values) => {
     Keyboard.dismiss();
-    try {
-      await saveValues(values);
-    } catch (error) {
-      if (!showFieldErrors(error)) setSubmitError(error);
-    }
-  }
-
-  async function submitForm() {
-    if (isSubmittingRef.current) return;
-    isSubmittingRef.current = true;
-    setIsSubmitting(true);
-    setSubmitError(null);
-    await form.handleSubmit(saveValidValues)();
-    isSubmittingRef.current = false;
-    setIsSubmitting(false);
-  }
-
-  return { form, submitForm, submitError, isSubmitting, isSubmittingRef };
+    return saveValues(values);
+  });
 }

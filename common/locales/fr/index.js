@@ -5,6 +5,11 @@ import addresses from './addresses.json';
 import assignment from './assignment.json';
 import auth from './auth.json';
 import clients from './clients.json';
+import consoleShell from './console.json';
+import consoleAccounts from './consoleAccounts.json';
+import consoleDispatch from './consoleDispatch.json';
+import consoleOverview from './consoleOverview.json';
+import consoleRecords from './consoleRecords.json';
 import general from './general.json';
 import home from './home.json';
 import map from './map.json';
@@ -26,6 +31,11 @@ export const FRENCH_BUNDLES = [
   assignment,
   auth,
   clients,
+  consoleShell,
+  consoleAccounts,
+  consoleDispatch,
+  consoleOverview,
+  consoleRecords,
   general,
   home,
   map,

@@ -1,22 +1,21 @@
-import { tz } from '@date-fns/tz';
+import { getNoonOfDate, parseLocalDateTime } from '@redlane/common/format/calendar';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { Button } from '../../../src/components/Button';
 import { Sheet } from '../../../src/components/Sheet';
 
 const INPUT_FORMATS = {
-  date: { type: 'date', pattern: 'yyyy-MM-dd' },
-  datetime: { type: 'datetime-local', pattern: "yyyy-MM-dd'T'HH:mm" },
+  date: { type: 'date', pattern: 'yyyy-MM-dd', parseText: getNoonOfDate },
+  datetime: { type: 'datetime-local', pattern: "yyyy-MM-dd'T'HH:mm", parseText: parseLocalDateTime },
 };
 
 export function DateTimePicker({ title, mode, value, onConfirm, onCancel }) {
   const { t, timeZone, formatInstant } = useLocale();
-  const { type, pattern } = INPUT_FORMATS[mode];
+  const { type, pattern, parseText } = INPUT_FORMATS[mode];
   const [text, setText] = useState(formatInstant(value, pattern));
 
   function confirmText() {
-    onConfirm(new Date(parseISO(text, { in: tz(timeZone) })));
+    onConfirm(parseText(text, timeZone));
   }
 
   return (

@@ -1,0 +1,153 @@
+import { Button, Text } from '@mantine/core';
+import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import { ChevronLeft, ChevronRight } from 'lucide-react';
+import { useState } from 'react';
+import { Link, useNavigate } from 'react-router';
+import { LIMITS } from '@redlane/common/api/generated/constants';
+import classes from './DataTable.module.css';
+import { Panel } from './Panel';
+import { QueryState } from './QueryState';
+
+const PAGE_SIZE = LIMITS.defaultPageSize;
+
+function Pager({ query, firstIndex, rowCount, onPageChange }) {
+  const { t } = useLocale();
+  const isNextPageLoaded = query.data.length > firstIndex + PAGE_SIZE;
+
+  async function showNextPage() {
+    const isLoaded = isNextPageLoaded || (await query.fetchNextPage()).isSuccess;
+    if (isLoaded) onPageChange(firstIndex + PAGE_SIZE);
+  }
+
+  return (
+    <div className={classes.pager}>
+      <Text c="var(--color-text-secondary)" flex={1} aria-live="polite">
+        {t('table.range', { first: firstIndex + 1, last: firstIndex + rowCount })}
+      </Text>
+      <Button
+        size="xs"
+        variant="default"
+        leftSection={<ChevronLeft size={14} />}
+        disabled={firstIndex === 0}
+        onClick={() => onPageChange(firstIndex - PAGE_SIZE)}
+      >
+        {t('table.previous')}
+      </Button>
+      <Button
+        size="xs"
+        variant="default"
+        rightSection={<ChevronRight size={14} />}
+        disabled={!isNextPageLoaded && !query.hasNextPage}
+        loading={query.isFetchingNextPage}
+        onClick={showNextPage}
+      >
+        {t('table.next')}
+      </Button>
+    </div>
+  );
+}
+
+/** The first cell is a link, which the keyboard reaches. A click anywhere else on the row follows it too. */
+function TableRow({ record, columns, url, isSelected }) {
+  const navigate = useNavigate();
+
+  function openRecord(event) {
+    // React also passes up the clicks of a dialog that a cell has opened.
+    const isOnRow = event.currentTarget.contains(event.target) && !event.target.closest('a, button');
+    if (url && isOnRow) navigate(url);
+  }
+
+  return (
+    <tr data-selected={isSelected || undefined} data-linked={url ? true : undefined} onClick={openRecord}>
+      {columns.map(({ header, renderCell }, index) => (
+        <td key={header}>
+          {url && index === 0 ? (
+            <Link to={url} className={classes.rowLink}>
+              {renderCell(record)}
+            </Link>
+          ) : (
+            renderCell(record)
+          )}
+        </td>
+      ))}
+    </tr>
+  );
+}
+
+function PagedTable({ label, query, columns, getRecordUrl, selectedId }) {
+  const [requestedIndex, setRequestedIndex] = useState(0);
+  const firstIndex = requestedIndex < query.data.length ? requestedIndex : 0;
+  const records = query.data.slice(firstIndex, firstIndex + PAGE_SIZE);
+
+  return (
+    <>
+      <div key={firstIndex} role="region" aria-label={label} tabIndex={0} className={classes.scroller}>
+        <table className={classes.table}>
+          <thead>
+            <tr>
+              {columns.map(({ header, width }) => (
+                <th key={header} scope="col" style={{ width }}>
+                  {header}
+                </th>
+              ))}
+            </tr>
+          </thead>
+          <tbody>
+            {records.map((record) => (
+              <TableRow
+                key={record.id}
+                record={record}
+                columns={columns}
+                url={getRecordUrl?.(record)}
+                isSelected={record.id === selectedId}
+              />
+            ))}
+          </tbody>
+        </table>
+      </div>
+      <Pager
+        query={query}
+        firstIndex={firstIndex}
+        rowCount={records.length}
+        onPageChange={setRequestedIndex}
+      />
+    </>
+  );
+}
+
+/**
+ * A usePagedQuery as a table in a card, with every state. A change of `filters` returns to the first page.
+ *
+ * @param {{ header: string, width?: number, renderCell: (record) => React.ReactNode }[]} props.columns
+ *   A falsy column is left out.
+ */
+export function DataTable({ filters, chips, emptyState, columns, ...tableProps }) {
+  return (
+    <Panel className={classes.panel}>
+      {chips && <div className={classes.chips}>{chips}</div>}
+      <QueryState query={tableProps.query}>
+        {(records) =>
+          records.length === 0 ? (
+            emptyState
+          ) : (
+            <PagedTable key={JSON.stringify(filters)} columns={columns.filter(Boolean)} {...tableProps} />
+          )
+        }
+      </QueryState>
+    </Panel>
+  );
+}
+
+/** A cell's main text with a second line under it. */
+export function StackedCell({ primary, secondary }) {
+  return (
+    <div className={classes.stackedCell}>
+      <Text component="div" fw={600} truncate>
+        {primary}
+      </Text>
+      <Text component="div" size="xs" c="var(--color-text-secondary)" truncate>
+        {secondary}
+      </Text>
+    </div>
+  );
+}

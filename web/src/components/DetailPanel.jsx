@@ -1,0 +1,69 @@
+import { CloseButton, Title } from '@mantine/core';
+import { useHotkeys } from '@mantine/hooks';
+import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import { useState } from 'react';
+import classes from './DetailPanel.module.css';
+
+function focusElement(element) {
+  element?.focus();
+}
+
+/** The open record, beside its list. It takes the focus, and Escape closes it unless a dialog is above it. */
+export function DetailPanel({ title, badge, footer, onClose, children }) {
+  const { t } = useLocale();
+  const [openerElement] = useState(() => document.activeElement);
+
+  function closePanel() {
+    openerElement?.focus();
+    onClose();
+  }
+
+  useHotkeys([['Escape', () => !document.querySelector('[role=dialog], [role=menu]') && closePanel()]]);
+
+  return (
+    <aside
+      ref={focusElement}
+      tabIndex={-1}
+      aria-label={title ?? t('states.loading')}
+      className={classes.panel}
+    >
+      <div className={classes.header}>
+        {title && (
+          <Title order={2} size="h1" lineClamp={2}>
+            {title}
+          </Title>
+        )}
+        {badge}
+        <CloseButton ml="auto" aria-label={t('actions.close')} onClick={closePanel} />
+      </div>
+      <div tabIndex={0} className={classes.body}>
+        {children}
+      </div>
+      {footer && <div className={classes.footer}>{footer}</div>}
+    </aside>
+  );
+}
+
+/** A part of the panel, under a line. */
+export function DetailSection({ title, children }) {
+  return (
+    <div className={classes.section}>
+      {title && <Title order={3}>{title}</Title>}
+      {children}
+    </div>
+  );
+}
+
+/** Holds DetailRow elements. */
+export function DetailList({ children }) {
+  return <dl className={classes.list}>{children}</dl>;
+}
+
+export function DetailRow({ label, children }) {
+  return (
+    <>
+      <dt>{label}</dt>
+      <dd>{children}</dd>
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import { Stack } from '@mantine/core';
+import { describeError } from '@redlane/common/format/errors';
+import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import { FormProvider } from 'react-hook-form';
+import { Notice } from '../Notice';
+
+/** Gives the fields inside it the form of `submission` (from useFormSubmit), and shows why a save failed. */
+export function Form({ submission: { form, submitForm, submitError }, actions, children }) {
+  const { t } = useLocale();
+
+  function handleSubmit(event) {
+    event.preventDefault();
+    // React passes the event up to a form whose dialog has opened this one.
+    event.stopPropagation();
+    submitForm();
+  }
+
+  return (
+    <FormProvider {...form}>
+      <Stack component="form" noValidate gap="lg" onSubmit={handleSubmit}>
+        {children}
+        {submitError && <Notice tone="danger" message={describeError(t, submitError)} />}
+        {actions}
+      </Stack>
+    </FormProvider>
+  );
+}

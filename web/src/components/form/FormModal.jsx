@@ -1,0 +1,56 @@
+import { Button, Group, Modal } from '@mantine/core';
+import { useWindowEvent } from '@mantine/hooks';
+import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useConfirmation } from '../../hooks/useConfirmation';
+import { Form } from './Form';
+
+/** A form in a dialog, open while mounted. It asks before it discards input. */
+export function FormModal({ title, submission, submitLabel, size = 'lg', onClose, children }) {
+  const { t } = useLocale();
+  const requestConfirmation = useConfirmation();
+  const { isDirty } = useFormState({ control: submission.form.control });
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  useWindowEvent('beforeunload', (event) => isDirty && event.preventDefault());
+
+  async function closeAfterConfirmation() {
+    if (!isDirty) return onClose();
+    setIsConfirming(true);
+    const isConfirmed = await requestConfirmation({
+      title: t('form.discardTitle'),
+      message: t('form.discardMessage'),
+      confirmLabel: t('form.discard'),
+      cancelLabel: t('form.keepEditing'),
+    });
+    setIsConfirming(false);
+    if (isConfirmed) onClose();
+  }
+
+  const actions = (
+    <Group justify="flex-end" gap="sm">
+      <Button variant="default" onClick={closeAfterConfirmation}>
+        {t('actions.cancel')}
+      </Button>
+      <Button type="submit" loading={submission.isSubmitting}>
+        {submitLabel}
+      </Button>
+    </Group>
+  );
+
+  return (
+    <Modal
+      opened
+      title={title}
+      size={size}
+      onClose={closeAfterConfirmation}
+      closeOnEscape={!isConfirming}
+      closeButtonProps={{ 'aria-label': t('actions.close') }}
+    >
+      <Form submission={submission} actions={actions}>
+        {children}
+      </Form>
+    </Modal>
+  );
+}

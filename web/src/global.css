@@ -1,0 +1,27 @@
+body {
+  background: var(--color-page);
+  font-size: var(--mantine-font-size-sm);
+  line-height: var(--mantine-line-height-sm);
+}
+
+.mantine-InputWrapper-label {
+  margin-bottom: 4px;
+  font-weight: 600;
+  color: var(--color-text-secondary);
+}
+
+.mantine-InputWrapper-error,
+.mantine-InputWrapper-description {
+  margin-top: 4px;
+  font-size: var(--mantine-font-size-xs);
+}
+
+/* Red means an error, so a focused input takes the text colour. */
+.mantine-Input-wrapper:not([data-error]) {
+  --input-bd-focus: var(--color-text) !important;
+}
+
+.mantine-Modal-title {
+  font-size: var(--mantine-font-size-xl);
+  font-weight: 700;
+}

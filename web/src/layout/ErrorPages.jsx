@@ -1,0 +1,30 @@
+import { Button } from '@mantine/core';
+import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import { MapPinOff, Wrench } from 'lucide-react';
+import { Link } from 'react-router';
+import { EmptyState } from '../components/EmptyState';
+
+export function NotFoundPage() {
+  const { t } = useLocale();
+
+  return (
+    <EmptyState icon={MapPinOff} title={t('console.notFoundTitle')} message={t('console.notFoundMessage')}>
+      <Button component={Link} to="/" variant="default">
+        {t('actions.goBack')}
+      </Button>
+    </EmptyState>
+  );
+}
+
+/** Also shown when a page's code is gone after an upgrade of the server, which a reload cures. */
+export function CrashPage() {
+  const { t } = useLocale();
+
+  return (
+    <EmptyState icon={Wrench} title={t('states.crashTitle')} message={t('console.crashMessage')}>
+      <Button variant="default" onClick={() => window.location.reload()}>
+        {t('console.reload')}
+      </Button>
+    </EmptyState>
+  );
+}

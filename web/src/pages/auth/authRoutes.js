@@ -1,0 +1,3 @@
+import { SignInPage } from './SignInPage';
+
+export const AUTH_ROUTES = [{ path: '/sign-in', Component: SignInPage }];

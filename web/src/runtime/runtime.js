@@ -1,0 +1,26 @@
+import { createApiClient } from '@redlane/common/api/client';
+import { LANGUAGE_VALUES } from '@redlane/common/api/generated/constants';
+import { createQueryClient } from '@redlane/common/queries/queryClient';
+import { persist } from 'zustand/middleware';
+import { createStore } from 'zustand/vanilla';
+import { createSession } from './session';
+
+function createSettingsStore() {
+  const browserLanguages = navigator.languages.map((languageTag) => languageTag.split('-')[0]);
+  const language = browserLanguages.find((candidate) => LANGUAGE_VALUES.includes(candidate)) ?? 'en';
+  return createStore(persist(() => ({ language }), { name: 'redlane.settings', version: 1 }));
+}
+
+/** Everything that outlives a page. */
+export function createRuntime() {
+  const queryClient = createQueryClient();
+  const apiClient = createApiClient({
+    baseUrl: '/api',
+    getToken: () => session.store.getState().token,
+    onError: (error, token) => session.handleError(error, token),
+  });
+  const session = createSession({ apiClient, queryClient });
+  session.refreshAccount();
+
+  return { apiClient, queryClient, session, settingsStore: createSettingsStore() };
+}
