@@ -1,8 +1,18 @@
 import { hash } from 'node:crypto';
 
-function convertToCamelCase(columnName) {
-  return columnName.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase());
+/** The inputs come from the source code, so the cache is bounded. */
+function memoizeText(convertText) {
+  const results = new Map();
+  return function convertOnce(text) {
+    if (!results.has(text)) results.set(text, convertText(text));
+    return results.get(text);
+  };
 }
+
+const convertToCamelCase = memoizeText((name) =>
+  name.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase()),
+);
+const getStatementName = memoizeText((text) => hash('sha1', text));
 
 function convertToRecords({ fields, rows }) {
   const fieldNames = fields.map((field) => convertToCamelCase(field.name));
@@ -21,7 +31,7 @@ function convertToRecords({ fields, rows }) {
  */
 function createQueryMethods(queryable) {
   function sendQuery({ text, values }, { prepare = false } = {}) {
-    const name = prepare ? hash('sha1', text) : undefined;
+    const name = prepare ? getStatementName(text) : undefined;
     return queryable.query({ name, text, values, rowMode: 'array' });
   }
 

@@ -19,7 +19,6 @@
   min-width: 640px;
   border-spacing: 0;
   table-layout: fixed;
-  font-variant-numeric: tabular-nums;
 }
 
 .table th,
