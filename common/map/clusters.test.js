@@ -1,10 +1,10 @@
-import { canZoomIntoCluster, clusterVehicles, getZoomLevel } from './clusters';
+import { canZoomIntoCluster, clusterVehicles, getZoomLevel, hasRoomForTag } from './clusters';
 
 const PARIS = { west: 2.25, south: 48.8, east: 2.45, north: 48.9 };
 const CITY_ZOOM = 11;
 
 function buildVehicle(id, lastLat, lastLng) {
-  return { id, lastLat, lastLng };
+  return { id, status: 'available', lastLat, lastLng };
 }
 
 describe('clusterVehicles', () => {
@@ -14,7 +14,13 @@ describe('clusterVehicles', () => {
 
     expect(clusterVehicles(vehicles, CITY_ZOOM)(PARIS)).toMatchObject({
       vehicles: [distantVehicle],
-      clusters: [{ count: 2, west: 2.3, south: 48.85, east: 2.301, north: 48.851 }],
+      clusters: [
+        {
+          count: 2,
+          statusCounts: { available: 2, in_use: 0 },
+          bounds: { west: 2.3, south: 48.85, east: 2.301, north: 48.851 },
+        },
+      ],
     });
   });
 
@@ -32,6 +38,20 @@ describe('getZoomLevel', () => {
 
   it('stays finite for a view without a width', () => {
     expect(getZoomLevel({ west: 2, east: 2 }, 390)).toBe(20);
+  });
+});
+
+describe('hasRoomForTag', () => {
+  const view = { bounds: PARIS, viewWidth: 390 };
+  const upperPoint = { lat: 48.86, lng: 2.3 };
+  const lowerPoint = { lat: 48.85, lng: 2.31 };
+
+  it('is false above a close marker', () => {
+    expect(hasRoomForTag(upperPoint, [lowerPoint], view)).toBe(false);
+  });
+
+  it('is true below a close marker', () => {
+    expect(hasRoomForTag(lowerPoint, [upperPoint], view)).toBe(true);
   });
 });
 

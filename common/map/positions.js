@@ -1,7 +1,7 @@
 // A still phone sends a ping every 60 s, so this is three missed pings.
 const TRIP_STALE_AFTER_MS = 3 * 60 * 1000;
-// A parked vehicle sends nothing. Its position is doubtful only after a whole day.
-const PARKED_STALE_AFTER_MS = 24 * 60 * 60 * 1000;
+// A parked vehicle sends nothing. Its position is doubtful only after more than a weekend.
+const PARKED_STALE_AFTER_MS = 3 * 24 * 60 * 60 * 1000;
 
 export function isPositionStale({ recordedAt, isOnTrip }, now) {
   if (!recordedAt) return false;

@@ -1,9 +1,13 @@
-import { spacing } from '@redlane/common/theme';
 import { View } from 'react-native';
 import { createStyles } from '../../theme/ThemeProvider';
 import { Text } from '../Text';
 
-export const MARKER_LABEL_HEIGHT = 22;
+const LINE_HEIGHT = 13;
+const VERTICAL_PADDING = 4;
+
+export function getLabelHeight(detail) {
+  return LINE_HEIGHT * (detail ? 2 : 1) + 2 * VERTICAL_PADDING;
+}
 
 /** The tag under a marker. It ignores the system's text size, because a marker's height is fixed. */
 export function MarkerLabel({ text, detail, isEmphasized }) {
@@ -11,7 +15,7 @@ export function MarkerLabel({ text, detail, isEmphasized }) {
   const textProps = { variant: 'caption', allowFontScaling: false, numberOfLines: 1, style: styles.text };
 
   return (
-    <View style={[styles.label, isEmphasized && styles.emphasized]}>
+    <View style={[styles.label, { height: getLabelHeight(detail) }, isEmphasized && styles.emphasized]}>
       <Text {...textProps} weight="bold" color={isEmphasized ? 'onSolid' : 'text'}>
         {text}
       </Text>
@@ -26,10 +30,8 @@ export function MarkerLabel({ text, detail, isEmphasized }) {
 
 const useStyles = createStyles(({ colors, isDark }) => ({
   label: {
-    height: MARKER_LABEL_HEIGHT,
-    flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    justifyContent: 'center',
     paddingHorizontal: 6,
     borderRadius: 6,
     borderWidth: 1,
@@ -40,5 +42,5 @@ const useStyles = createStyles(({ colors, isDark }) => ({
     borderColor: colors.transparent,
     backgroundColor: isDark ? colors.slateRaised : colors.slate,
   },
-  text: { fontSize: 11 },
+  text: { fontSize: 11, lineHeight: LINE_HEIGHT },
 }));

@@ -2,7 +2,7 @@ import { radii } from '@redlane/common/theme';
 import { View } from 'react-native';
 import { useDevice } from '../../hooks/useRuntime';
 import { createStyles, useTheme } from '../../theme/ThemeProvider';
-import { MARKER_LABEL_HEIGHT, MarkerLabel } from './MarkerLabel';
+import { getLabelHeight, MarkerLabel } from './MarkerLabel';
 
 const DOT_SIZE = 18;
 const LABEL_GAP = 4;
@@ -17,7 +17,7 @@ export function StopMarker({ kind, point, label, tag }) {
     <MapMarker
       point={point}
       label={label}
-      height={tag ? DOT_SIZE + LABEL_GAP + MARKER_LABEL_HEIGHT : DOT_SIZE}
+      height={tag ? DOT_SIZE + LABEL_GAP + getLabelHeight() : DOT_SIZE}
       anchorY={DOT_SIZE / 2}
       zIndex={1}
       appearanceKey={[kind, tag, isDark].join()}

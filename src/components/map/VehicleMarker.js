@@ -8,13 +8,13 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useDevice } from '../../hooks/useRuntime';
 import { createStyles, useTheme } from '../../theme/ThemeProvider';
-import { MARKER_LABEL_HEIGHT, MarkerLabel } from './MarkerLabel';
+import { getLabelHeight, MarkerLabel } from './MarkerLabel';
 
 const AREA_SIZE = 34;
 const SELECTED_AREA_SIZE = 52;
 
 /** A disc in the status's colour, with an arrow when the heading is known. */
-export function VehicleDisc({ status, headingDegrees = null, isFaded, size = 30 }) {
+function VehicleDisc({ status, headingDegrees = null, isFaded, size }) {
   const styles = useStyles();
   const { colors, markerColors } = useTheme();
   const StatusIcon = status === 'maintenance' ? Wrench : CarFront;
@@ -40,7 +40,7 @@ export function VehicleDisc({ status, headingDegrees = null, isFaded, size = 30 
 
 /**
  * Every prop is a primitive or a stable function, so that a poll renders only the markers that changed.
- * `staleNote`, such as an age, fades the marker and follows the plate. `onPress` gets `vehicleId`.
+ * `staleNote`, such as an age, fades the marker and goes under the plate. `onPress` gets `vehicleId`.
  */
 export const VehicleMarker = memo(function VehicleMarker({
   vehicleId,
@@ -65,10 +65,10 @@ export const VehicleMarker = memo(function VehicleMarker({
     <MapMarker
       point={{ lat, lng }}
       label={joinDetails(plate, t(`status.${status}`), staleNote)}
-      height={hasTag ? areaSize + MARKER_LABEL_HEIGHT : areaSize}
+      height={hasTag ? areaSize + getLabelHeight(staleNote) : areaSize}
       anchorY={areaSize / 2}
       zIndex={isSelected ? 4 : 2}
-      appearanceKey={[status, plate, headingDegrees, staleNote, isSelected, isDark].join()}
+      appearanceKey={[status, plate, headingDegrees, staleNote, isSelected, hasTag, isDark].join()}
       onPress={onPress && (() => onPress(vehicleId))}
     >
       <View style={styles.marker}>

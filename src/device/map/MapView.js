@@ -1,5 +1,5 @@
 import { getCorners } from '@redlane/common/map/bounds';
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import NativeMapView, { PROVIDER_GOOGLE } from 'react-native-maps';
 import { convertToBounds, convertToCoordinate, convertToRegion } from './coordinates';
@@ -22,6 +22,8 @@ export function MapView({
 }) {
   const mapRef = useRef(null);
   const [initialRegion] = useState(() => (initialBounds ? convertToRegion(initialBounds) : undefined));
+  const [isMapReady, setIsMapReady] = useState(false);
+  const [hasSize, setHasSize] = useState(false);
   const isGoogle = isGoogleProvider();
 
   useImperativeHandle(ref, () => ({
@@ -30,8 +32,13 @@ export function MapView({
     },
   }));
 
+  // Android throws when bounds are fitted to a map that has no size yet.
+  useEffect(() => {
+    if (isMapReady && hasSize) onReady();
+  }, [isMapReady, hasSize, onReady]);
+
   function handleMapReady() {
-    onReady();
+    setIsMapReady(true);
     // Only Google's map reports its tiles.
     if (!isGoogle) onTilesLoad();
   }
@@ -66,6 +73,7 @@ export function MapView({
       poiClickEnabled={false}
       showsPointsOfInterests={false}
       showsIndoors={false}
+      onLayout={({ nativeEvent: { layout } }) => setHasSize(layout.width > 0 && layout.height > 0)}
       onMapReady={handleMapReady}
       onMapLoaded={onTilesLoad}
       onPress={handlePress}

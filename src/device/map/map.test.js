@@ -96,6 +96,16 @@ describe('the native map', () => {
     expect(onTilesLoad).toHaveBeenCalledTimes(isAndroid ? 0 : 1);
   });
 
+  it('is ready only once it has a size', async () => {
+    const { nativeMap, onReady } = await renderMap();
+    await fireEvent(nativeMap, 'mapReady');
+    expect(onReady).not.toHaveBeenCalled();
+
+    await fireEvent(nativeMap, 'layout', { nativeEvent: { layout: { width: 390, height: 200 } } });
+
+    expect(onReady).toHaveBeenCalled();
+  });
+
   it("reports Google's tiles", async () => {
     const { nativeMap, onTilesLoad } = await renderMap();
 

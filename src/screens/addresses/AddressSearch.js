@@ -5,11 +5,10 @@ import { spacing } from '@redlane/common/theme';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Clock from 'lucide-react-native/icons/clock';
 import Crosshair from 'lucide-react-native/icons/crosshair';
-import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Signpost from 'lucide-react-native/icons/signpost';
 import Star from 'lucide-react-native/icons/star';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -17,16 +16,13 @@ import { Row } from '../../components/Row';
 import { SearchField } from '../../components/SearchField';
 import { SkeletonBlock } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
-import { useDevice } from '../../hooks/useRuntime';
-import { createStyles } from '../../theme/ThemeProvider';
-import { CurrentPositionRow } from './CurrentPositionRow';
+import { PointShortcuts } from './PointShortcuts';
 
 const RESULT_ICONS = { saved: Star, recent: Clock, address: MapPin, street: Signpost, town: Building2 };
 const SKELETON_WIDTHS = ['64%', '48%', '56%'];
 
 function ResultSkeleton() {
   const { t } = useLocale();
-  const styles = useStyles();
 
   return (
     <View accessible role="progressbar" aria-label={t('states.loading')}>
@@ -42,7 +38,6 @@ function ResultSkeleton() {
 
 function SearchResults({ query, searchedText, onSelect }) {
   const { t } = useLocale();
-  const styles = useStyles();
   const { data: results, error } = query;
 
   if (error) {
@@ -81,23 +76,7 @@ function SearchResults({ query, searchedText, onSelect }) {
 /** The picker's first step. `onPoint` gets a point that still needs a label. */
 export function AddressSearch({ search, query, onSelect, onPoint, onChooseOnMap }) {
   const { t } = useLocale();
-  const styles = useStyles();
-  const isMapAvailable = useDevice().map.isAvailable();
   const pastedPoint = parseCoordinates(search.text);
-  const isSearching = search.text.trim() !== '';
-
-  const pointRows = (
-    <View style={isSearching ? styles.rowsBelow : styles.rowsAbove}>
-      <CurrentPositionRow onPoint={onPoint} />
-      {isMapAvailable && (
-        <ListRow
-          leading={<IconTile icon={MapIcon} tone="info" />}
-          title={t('addressPicker.chooseOnMap')}
-          onPress={onChooseOnMap}
-        />
-      )}
-    </View>
-  );
 
   return (
     <>
@@ -108,8 +87,8 @@ export function AddressSearch({ search, query, onSelect, onPoint, onChooseOnMap 
         autoFocus
         style={styles.search}
       />
+      <PointShortcuts onPoint={onPoint} onChooseOnMap={onChooseOnMap} />
       <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag" style={styles.list}>
-        {!isSearching && pointRows}
         {pastedPoint ? (
           <ListRow
             leading={<IconTile icon={Crosshair} />}
@@ -120,23 +99,15 @@ export function AddressSearch({ search, query, onSelect, onPoint, onChooseOnMap 
         ) : (
           <SearchResults query={query} searchedText={search.q} onSelect={onSelect} />
         )}
-        {isSearching && pointRows}
       </ScrollView>
     </>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  search: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
   list: { flex: 1 },
-  rowsAbove: {
-    paddingBottom: spacing.xs,
-    marginBottom: spacing.xs,
-    borderBottomWidth: 1,
-    borderColor: colors.border,
-  },
-  rowsBelow: { paddingTop: spacing.xs, marginTop: spacing.xs, borderTopWidth: 1, borderColor: colors.border },
   skeletonRow: { paddingHorizontal: spacing.lg, paddingVertical: 10 },
   notice: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
   message: { padding: spacing.xl, textAlign: 'center' },
-}));
+});

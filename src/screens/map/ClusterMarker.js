@@ -1,52 +1,76 @@
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { radii } from '@redlane/common/theme';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
 import { Text } from '../../components/Text';
 import { useDevice } from '../../hooks/useRuntime';
-import { createStyles, useTheme } from '../../theme/ThemeProvider';
+import { useTheme } from '../../theme/ThemeProvider';
 
-const MARKER_SIZE = 48;
+const MARKER_SIZE = 42;
+const CENTER = MARKER_SIZE / 2;
+const RING_WIDTH = 5;
+const RING_RADIUS = CENTER - 2 - RING_WIDTH / 2;
+const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 
-/** Takes a cluster's fields one by one, so that it renders only when one changes. `onPress` gets its bounds. */
-export const ClusterMarker = memo(function ClusterMarker({ lat, lng, count, onPress, ...bounds }) {
+/** A ring that each status colours in proportion to its count. */
+function StatusRing({ count, statusCounts }) {
+  const { colors, markerColors } = useTheme();
+  const arcs = Object.entries(statusCounts)
+    .filter(([, statusCount]) => statusCount > 0)
+    .map(([status, statusCount]) => ({ status, length: (statusCount / count) * RING_LENGTH }));
+
+  return (
+    <Svg width={MARKER_SIZE} height={MARKER_SIZE}>
+      <Circle cx={CENTER} cy={CENTER} r={CENTER} fill={colors.card} />
+      {arcs.map(({ status, length }, index) => (
+        <Circle
+          key={status}
+          cx={CENTER}
+          cy={CENTER}
+          r={RING_RADIUS}
+          fill="none"
+          stroke={markerColors[status]}
+          strokeWidth={RING_WIDTH}
+          strokeDasharray={[length, RING_LENGTH - length]}
+          strokeDashoffset={arcs.slice(index).reduce((sum, arc) => sum + arc.length, 0)}
+        />
+      ))}
+    </Svg>
+  );
+}
+
+// Every poll builds new cluster objects.
+function arePropsEqual(previous, next) {
+  return (
+    previous.onPress === next.onPress && JSON.stringify(previous.cluster) === JSON.stringify(next.cluster)
+  );
+}
+
+/** `onPress` gets the bounds of the cluster's vehicles. */
+export const ClusterMarker = memo(function ClusterMarker({ cluster, onPress }) {
   const { MapMarker } = useDevice().map;
   const { t } = useLocale();
-  const styles = useStyles();
   const { isDark } = useTheme();
+  const { lat, lng, count, statusCounts, bounds } = cluster;
 
   return (
     <MapMarker
       point={{ lat, lng }}
       label={t('liveMap.cluster', { count })}
       height={MARKER_SIZE}
-      anchorY={MARKER_SIZE / 2}
+      anchorY={CENTER}
       zIndex={3}
-      appearanceKey={[count, isDark].join()}
+      appearanceKey={[Object.values(statusCounts), isDark].join()}
       onPress={() => onPress(bounds)}
     >
-      <View style={styles.halo}>
-        <View style={styles.disc}>
-          <Text variant="small" weight="bold" color="onSolid" allowFontScaling={false} isTabular>
-            {count}
-          </Text>
-        </View>
+      <StatusRing count={count} statusCounts={statusCounts} />
+      <View style={[StyleSheet.absoluteFill, styles.count]}>
+        <Text variant="caption" weight="bold" allowFontScaling={false}>
+          {count}
+        </Text>
       </View>
     </MapMarker>
   );
-});
+}, arePropsEqual);
 
-const useStyles = createStyles(({ colors, isDark }) => ({
-  halo: { padding: 6, borderRadius: radii.pill, backgroundColor: `${colors.text}22` },
-  disc: {
-    minWidth: MARKER_SIZE - 12,
-    height: MARKER_SIZE - 12,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: 4,
-    borderRadius: radii.pill,
-    borderWidth: 2,
-    borderColor: colors.onSolid,
-    backgroundColor: isDark ? colors.slateRaised : colors.slate,
-  },
-}));
+const styles = StyleSheet.create({ count: { alignItems: 'center', justifyContent: 'center' } });

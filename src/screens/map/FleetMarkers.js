@@ -1,6 +1,6 @@
 import { getStaleNote } from '@redlane/common/format/positions';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { clusterVehicles, getZoomLevel } from '@redlane/common/map/clusters';
+import { clusterVehicles, getZoomLevel, hasRoomForTag } from '@redlane/common/map/clusters';
 import { getVehiclePoint } from '@redlane/common/map/positions';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -12,7 +12,8 @@ import { ClusterMarker } from './ClusterMarker';
 export function FleetMarkers({ vehicles, selectedVehicle, bounds, onVehiclePress, onClusterPress }) {
   const locale = useLocale();
   const now = useServerNow();
-  const zoom = getZoomLevel(bounds, useWindowDimensions().width);
+  const viewWidth = useWindowDimensions().width;
+  const zoom = getZoomLevel(bounds, viewWidth);
   const getMarkersWithin = useMemo(
     () =>
       clusterVehicles(
@@ -25,10 +26,16 @@ export function FleetMarkers({ vehicles, selectedVehicle, bounds, onVehiclePress
   const isSelectionPlaced = Boolean(selectedVehicle && getVehiclePoint(selectedVehicle));
   const drawnVehicles = isSelectionPlaced ? [...singleVehicles, selectedVehicle] : singleVehicles;
 
+  function hasTag(vehicle) {
+    if (vehicle === selectedVehicle) return true;
+    const otherPoints = drawnVehicles.filter((other) => other !== vehicle).map(getVehiclePoint);
+    return hasRoomForTag(getVehiclePoint(vehicle), [...otherPoints, ...clusters], { bounds, viewWidth });
+  }
+
   return (
     <>
-      {clusters.map(({ id, ...cluster }) => (
-        <ClusterMarker key={id} {...cluster} onPress={onClusterPress} />
+      {clusters.map((cluster) => (
+        <ClusterMarker key={cluster.id} cluster={cluster} onPress={onClusterPress} />
       ))}
       {drawnVehicles.map((vehicle) => (
         <VehicleMarker
@@ -41,6 +48,7 @@ export function FleetMarkers({ vehicles, selectedVehicle, bounds, onVehiclePress
           headingDegrees={vehicle.trip?.headingDegrees}
           staleNote={getStaleNote(locale, vehicle, now)}
           isSelected={vehicle === selectedVehicle}
+          hasTag={hasTag(vehicle)}
           onPress={onVehiclePress}
         />
       ))}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { VEHICLE_STATUS_VALUES } from '@redlane/common/api/generated/constants';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import { countByStatus } from '@redlane/common/map/clusters';
 import { radii, spacing } from '@redlane/common/theme';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import List from 'lucide-react-native/icons/list';
@@ -44,8 +44,7 @@ function StatusChips({ vehicles, selectedStatus, onChange }) {
   const styles = useStyles();
   const { markerColors } = useTheme();
 
-  const chips = VEHICLE_STATUS_VALUES.map((status) => {
-    const count = vehicles.filter((vehicle) => vehicle.status === status).length;
+  const chips = Object.entries(countByStatus(vehicles)).map(([status, count]) => {
     if (status === 'retired' && count === 0 && status !== selectedStatus) return null;
     return (
       <Chip

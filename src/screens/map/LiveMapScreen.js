@@ -9,8 +9,9 @@ import { LiveMapHeader } from './LiveMapHeader';
 import { useLiveMapFocus } from './useLiveMapFocus';
 import { VehiclePositionList } from './VehiclePositionList';
 
+/** Retired vehicles appear only under their own chip. */
 function filterByStatus(vehicles = [], status) {
-  return status ? vehicles.filter((vehicle) => vehicle.status === status) : vehicles;
+  return vehicles.filter((vehicle) => (status ? vehicle.status === status : vehicle.status !== 'retired'));
 }
 
 /** The list explains a failed load or an empty fleet. The map would only be blank. */

@@ -1,7 +1,7 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { buildBasemapStyle } from '@redlane/common/map/basemapStyle';
-import { Map } from '@vis.gl/react-maplibre';
+import { Layer, Map, Source } from '@vis.gl/react-maplibre';
 import { Asset } from 'expo-asset';
 import * as maplibre from 'maplibre-gl';
 import { Protocol } from 'pmtiles';
@@ -11,6 +11,19 @@ import { Text } from '../../../../src/components/Text';
 
 const SERVICES_URL = process.env.EXPO_PUBLIC_DEV_SERVICES_URL;
 const DEMO_TOWN_BOUNDS = { west: -56.22, south: -34.93, east: -56.12, north: -34.86 };
+// The demo file ends 3 km off the coast. This continues its sea to the south.
+const OPEN_SEA = {
+  type: 'Polygon',
+  coordinates: [
+    [
+      [-58, -34.957],
+      [-54, -34.957],
+      [-54, -37],
+      [-58, -37],
+      [-58, -34.957],
+    ],
+  ],
+};
 const ATTRIBUTION = '© OpenStreetMap contributors';
 
 maplibre.setWorkerUrl(`${SERVICES_URL}/maplibre/maplibre-gl-worker.mjs`);
@@ -70,6 +83,9 @@ export function MapView({
         onMoveStart={({ originalEvent }) => originalEvent && onGesture()}
         onMoveEnd={reportBounds}
       >
+        <Source type="geojson" data={OPEN_SEA}>
+          <Layer type="fill" beforeId="water" paint={{ 'fill-color': theme.mapColors.water }} />
+        </Source>
         {children}
       </Map>
       <Text
