@@ -26,9 +26,9 @@ const BEHAVIORS = {
     }),
   captivePortal: (_, response) =>
     response.writeHead(200, { 'Content-Type': 'text/html' }).end('<h1>Wi-Fi</h1>'),
-  serverError: (_, response) =>
+  serverError: (_, response, { status }) =>
     response
-      .writeHead(500, { 'Content-Type': 'application/json' })
+      .writeHead(status, { 'Content-Type': 'application/json' })
       .end('{"code":"internal_error","message":"Injected"}'),
 };
 
@@ -42,7 +42,7 @@ export async function startNetworkProxy() {
     requestLines.push(requestLine);
     const isFaulty = fault?.count > 0 && fault.pattern.test(requestLine);
     if (isFaulty) fault.count -= 1;
-    BEHAVIORS[isFaulty ? fault.behavior : 'forward'](request, response);
+    BEHAVIORS[isFaulty ? fault.behavior : 'forward'](request, response, fault);
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
   addCleanup(() => proxy.close().closeAllConnections());
@@ -52,8 +52,8 @@ export async function startNetworkProxy() {
     /** Every request so far, such as "GET /api/me". */
     requestLines,
     /** Applies one of BEHAVIORS to the next `count` requests whose line matches `pattern`. */
-    setFault(behavior, { pattern = /./, count = Infinity } = {}) {
-      fault = { behavior, pattern, count };
+    setFault(behavior, { pattern = /./, count = Infinity, status = 500 } = {}) {
+      fault = { behavior, pattern, count, status };
     },
     clearFault() {
       fault = null;
