@@ -1,4 +1,4 @@
-/** @import { Language, Photo, PhotoSize, Report, ReportPage, ReportVersionPage, ReservationMileage, SaveReport, operations } from './generated/schema' */
+/** @import { Language, Photo, PhotoSize, Report, ReportPage, ReportVersionPage, SaveReport, operations } from './generated/schema' */
 import { FILE_TRANSFER_TIMEOUT_MS, withIdempotencyKey } from './client';
 
 function getPhotoPath(reportId, photoId) {
@@ -67,11 +67,6 @@ export function uploadPhoto(client, reportId, photoId, bytes) {
  */
 export function getPhotoUrl(client, { reportId, id }, size = 'full') {
   return client.getUri({ url: getPhotoPath(reportId, id), params: { size } });
-}
-
-/** @returns {Promise<ReservationMileage>} */
-export function getReservationMileage(client, reservationId) {
-  return client.get(`/reservations/${reservationId}/mileage`);
 }
 
 /** A refusal's JSON arrives as bytes too, and the client needs its `code`. */

@@ -1,13 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApiClient } from '../api/ApiClientContext';
-import {
-  approveReport,
-  getReport,
-  getReservationMileage,
-  listReports,
-  listReportVersions,
-  saveReport,
-} from '../api/reports';
+import { approveReport, getReport, listReports, listReportVersions, saveReport } from '../api/reports';
 import { startFromListedRecord } from './listedRecord';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -28,16 +21,6 @@ export function useReport(reportId, options) {
 export function useReportVersions(reportId, options) {
   const listVersions = (client, query) => listReportVersions(client, reportId, query);
   return usePagedQuery(['reports', reportId, 'versions'], listVersions, {}, options);
-}
-
-/** Runs once `reservationId` is not null. */
-export function useReservationMileage(reservationId) {
-  const client = useApiClient();
-  return useQuery({
-    queryKey: ['reservationMileage', reservationId],
-    queryFn: () => getReservationMileage(client, reservationId),
-    enabled: reservationId !== null,
-  });
 }
 
 /** Saves at once, without a queue. The values include the known `version`. */

@@ -19,7 +19,7 @@ export function findLinkableReservation(context, reservationId) {
 
 export function findReservationVehicle(db, reservationId) {
   return db.queryRow(sql`
-    SELECT plate, make, model, mileage_km FROM vehicles
+    SELECT plate, make, model FROM vehicles
     WHERE id = (SELECT vehicle_id FROM reservations WHERE reservations.id = ${reservationId})`);
 }
 

@@ -9,11 +9,9 @@ import {
   reportPdfQuerySchema,
   reportSchema,
   reportVersionPageSchema,
-  reservationMileageSchema,
   saveReportSchema,
 } from '../schemas/reports.js';
 import { getReportPdfFile } from '../services/reportDocuments.js';
-import { getReservationMileage } from '../services/reportReservations.js';
 import {
   approveReport,
   getReport,
@@ -88,15 +86,5 @@ export const reportRoutes = [
     query: reportPdfQuerySchema,
     fileResponse: { contentType: 'application/pdf' },
     handler: (context, { params, query }) => getReportPdfFile(context, params.id, query.language),
-  }),
-  defineRoute({
-    operationId: 'getReservationMileage',
-    method: 'get',
-    path: '/reservations/:id/mileage',
-    summary: "Get the mileage of a reservation's vehicle, to prefill a report",
-    anyPrivilege: REPORT_EDIT_PRIVILEGES,
-    params: idParamsSchema,
-    response: reservationMileageSchema,
-    handler: (context, { params }) => getReservationMileage(context, params.id),
   }),
 ];

@@ -133,7 +133,3 @@ export const saveReportSchema = z
 export const approveReportSchema = z
   .object({ version: versionNumberSchema.describe('The version that the reviewer has read') })
   .meta({ id: 'ApproveReport' });
-
-export const reservationMileageSchema = z
-  .object({ mileageKm: z.int().nullable().describe('Null when no vehicle is assigned') })
-  .meta({ id: 'ReservationMileage' });

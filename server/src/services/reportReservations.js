@@ -1,8 +1,7 @@
-import { InvalidFieldError, NotFoundError } from '../errors/ApiError.js';
+import { InvalidFieldError } from '../errors/ApiError.js';
 import {
   findAuthorAccess,
   findLinkableReservation,
-  findReservationVehicle,
   lockReservationVehicle,
 } from '../models/reportReservations.js';
 import { updateVehicle } from '../models/vehicles.js';
@@ -25,14 +24,6 @@ export async function assertReservationLinkable(context, reservationId, authorId
   const { clientId, profilePrivileges } = await findAuthorAccess(context.db, authorId);
   const privileges = getEffectivePrivileges(profilePrivileges, clientId);
   await assertActorCanLink({ ...context, actor: { userId: authorId, clientId, privileges } }, reservationId);
-}
-
-/** A driver may not read the fleet, but may read this of any reservation that they can link. */
-export async function getReservationMileage(context, reservationId) {
-  if (!(await findLinkableReservation(context, reservationId)))
-    throw new NotFoundError('reservation', reservationId);
-  const vehicle = await findReservationVehicle(context.db, reservationId);
-  return { mileageKm: vehicle?.mileageKm ?? null };
 }
 
 export async function raiseVehicleMileage(context, { reservationId, mileageEndKm }) {

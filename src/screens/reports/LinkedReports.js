@@ -1,9 +1,7 @@
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useReservationMileage } from '@redlane/common/queries/reports';
 import { Button } from '../../components/Button';
 import { QueryErrorNotice } from '../../components/QueryError';
 import { SectionHeader } from '../../components/SectionHeader';
-import { useAccount } from '../../hooks/useAccount';
 import { ReportCard } from './ReportCard';
 import { useMergedReports } from './usePhoneReports';
 
@@ -11,8 +9,6 @@ import { useMergedReports } from './usePhoneReports';
 export function LinkedReports({ reservationId }) {
   const { t } = useLocale();
   const { query, reports } = useMergedReports({ reservationId });
-  // Fetched here, so that the form can prefill the mileage after the connection is lost.
-  useReservationMileage(useAccount().hasPrivilege('reports.write') ? reservationId : null);
   if (reports.length === 0) return null;
 
   return (

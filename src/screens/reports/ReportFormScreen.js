@@ -8,7 +8,6 @@ import { useAccount } from '../../hooks/useAccount';
 import { useRuntime } from '../../hooks/useRuntime';
 import { getFormStart, getNewFormStart } from './getFormStart';
 import { ReportForm } from './ReportForm';
-import { summarizeReservation } from './ReservationField';
 import { isNeverSaved, useMergedReport, useReportEntry } from './usePhoneReports';
 
 function NewReportForm({ reservationId = null }) {
@@ -20,7 +19,7 @@ function NewReportForm({ reservationId = null }) {
     getNewFormStart({
       startedAt: startOfMinute(connectionStore.getState().getServerTimeMs()).toISOString(),
       reservationId,
-      reservation: reservation ? summarizeReservation(reservation) : null,
+      reservation,
     }),
   );
   return <ReportForm reportId={reportId} start={start} title={t('reportList.add')} />;

@@ -4,12 +4,7 @@ import { SelectField } from '../../components/form/SelectField';
 import { useSearchText } from '../../hooks/useSearchText';
 import { useReservationChoices } from './useReservationChoices';
 
-/** What a report keeps of its reservation. */
-export function summarizeReservation({ id, number, vehicle }) {
-  return { id, number, plate: vehicle?.plate ?? null };
-}
-
-/** `initialReservation` and the argument of `onSelect` are summaries, or null. */
+/** `onSelect` gets the chosen reservation, or null. */
 export function ReservationField({ initialReservation, onSelect }) {
   const { t, formatDateTime } = useLocale();
   const search = useSearchText();
@@ -21,7 +16,7 @@ export function ReservationField({ initialReservation, onSelect }) {
       joinDetails(formatDateTime(reservation.startAt), reservation.vehicle?.plate),
       `${reservation.pickupAddress} → ${reservation.destAddress}`,
     ].join('\n'),
-    reservation: summarizeReservation(reservation),
+    reservation,
   }));
   const noneOption = { value: null, label: t('form.none'), reservation: null };
 

@@ -1,6 +1,11 @@
 import { getReportFormValues } from '@redlane/common/schemas/reports';
 import { isNeverSaved } from './usePhoneReports';
 
+/** What a report keeps of its reservation. */
+export function summarizeReservation({ id, number, vehicle }) {
+  return { id, number, plate: vehicle?.plate ?? null };
+}
+
 /**
  * What the form of an existing report opens with: its draft, else its last saved content.
  *
@@ -22,8 +27,13 @@ export function getFormStart(report, entry, serverReport) {
   };
 }
 
-/** `reservation` is the summary of `reservationId`, or null when it has not been loaded. */
+/** `reservation` is the record of `reservationId`, and is missing when that is null or has not been loaded. */
 export function getNewFormStart({ startedAt, reservationId, reservation }) {
-  const values = getReportFormValues({ startedAt, reservationId });
-  return { isNew: true, values, savedValues: values, reservation, baseReport: null, refusal: null };
+  const values = getReportFormValues({
+    startedAt,
+    reservationId,
+    mileageStartKm: reservation?.vehicle?.mileageKm,
+  });
+  const summary = reservation ? summarizeReservation(reservation) : null;
+  return { isNew: true, values, savedValues: values, reservation: summary, baseReport: null, refusal: null };
 }

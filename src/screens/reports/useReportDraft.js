@@ -16,11 +16,10 @@ const MAX_AUTOSAVE_DELAY_MS = 2000;
 export function useReportDraft({ form, reportId, savedValues, buildInput }) {
   const { reports } = useSync();
   const [hasFailed, setHasFailed] = useState(false);
-  const savedValuesRef = useRef(savedValues);
   const isClosedRef = useRef(false);
 
   function isUnchanged() {
-    return JSON.stringify(form.getValues()) === JSON.stringify(savedValuesRef.current);
+    return JSON.stringify(form.getValues()) === JSON.stringify(savedValues);
   }
 
   /** Never rejects: `hasFailed` reports a failed write. `isForced` stores unchanged input too. */
@@ -51,12 +50,6 @@ export function useReportDraft({ form, reportId, savedValues, buildInput }) {
     };
   }, [form, scheduleAutosave]);
 
-  /** Sets a value that the user did not type, so that it does not make an untouched form a draft. */
-  function prefillValue(name, value) {
-    if (isUnchanged()) savedValuesRef.current = { ...savedValuesRef.current, [name]: value };
-    form.setValue(name, value);
-  }
-
   /** Runs the save or discard that ends the draft. No autosave follows it, unless it rejects. */
   async function closeDraft(writeEntry) {
     isClosedRef.current = true;
@@ -69,5 +62,5 @@ export function useReportDraft({ form, reportId, savedValues, buildInput }) {
     }
   }
 
-  return { hasFailed, isClosedRef, storeDraft, prefillValue, closeDraft };
+  return { hasFailed, isClosedRef, storeDraft, closeDraft };
 }

@@ -1,29 +1,14 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useSchemaForm } from '@redlane/common/forms/useSchemaForm';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useReservationMileage } from '@redlane/common/queries/reports';
 import { createReportFormSchema } from '@redlane/common/schemas/reports';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useSync } from '../../hooks/useAccount';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useDevice, useIsOffline } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
+import { summarizeReservation } from './getFormStart';
 import { useReportDraft } from './useReportDraft';
-
-/** Fills the start mileage from the vehicle of `reservationId`, and never replaces what the user has typed. */
-function useMileagePrefill(form, reservationId, prefillValue) {
-  const mileageKm = useReservationMileage(reservationId).data?.mileageKm;
-  const prefilledTextRef = useRef('');
-
-  const prefillMileage = useEffectEvent((text) => {
-    if (form.getValues('mileageStartKm') !== prefilledTextRef.current || text === prefilledTextRef.current)
-      return;
-    prefilledTextRef.current = text;
-    prefillValue('mileageStartKm', text);
-  });
-
-  useEffect(() => prefillMileage(String(mileageKm ?? '')), [mileageKm]);
-}
 
 /** Leaving loses nothing while the draft is stored, so this asks only after a failed write. */
 function useUnstoredInputGuard({ hasFailed, isClosedRef }) {
@@ -54,15 +39,12 @@ export function useReportForm(reportId, start) {
   const { showSuccess } = useToast();
   const isOffline = useIsOffline();
   const [reservation, setReservation] = useState(start.reservation);
-  const [mileageReservationId, setMileageReservationId] = useState(
-    start.isNew ? start.values.reservationId : null,
-  );
+  const prefilledMileageRef = useRef(start.isNew ? start.values.mileageStartKm : '');
   const schemaForm = useSchemaForm(createReportFormSchema, start.values);
   const { form } = schemaForm;
 
   const buildInput = (values) => ({ values, reservation, baseReport: start.baseReport });
   const draft = useReportDraft({ form, reportId, savedValues: start.savedValues, buildInput });
-  useMileagePrefill(form, mileageReservationId, draft.prefillValue);
   useUnstoredInputGuard(draft);
 
   const showRefusal = useEffectEvent(() => start.refusal && schemaForm.showFieldErrors(start.refusal));
@@ -76,9 +58,12 @@ export function useReportForm(reportId, start) {
     navigation.goBack();
   });
 
+  /** Prefills the start mileage from the vehicle, unless the user has typed one. */
   function selectReservation(selectedReservation) {
-    setReservation(selectedReservation);
-    setMileageReservationId(selectedReservation?.id ?? null);
+    setReservation(selectedReservation && summarizeReservation(selectedReservation));
+    if (!['', prefilledMileageRef.current].includes(form.getValues('mileageStartKm'))) return;
+    prefilledMileageRef.current = String(selectedReservation?.vehicle?.mileageKm ?? '');
+    form.setValue('mileageStartKm', prefilledMileageRef.current);
   }
 
   return { submission, draft, selectReservation };

@@ -20,7 +20,6 @@ export const REPORT_CASES = {
     exemptIdFields: ['photoIds[]'],
   },
   approveReport: { access: ['reports.review'], buildRequest: targetRecord('report', { version: 1 }) },
-  getReservationMileage: { access: EDITORS, buildRequest: targetRecord('reservation') },
   uploadPhoto: { access: EDITORS, caller: 'driver', buildRequest: buildPhotoRequest },
   getPhoto: { access: 'member', buildRequest: buildPhotoRequest },
 };
