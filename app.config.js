@@ -25,9 +25,25 @@ module.exports = {
     ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',
     [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Redlane uses the camera to add photos to your reports.',
+        photosPermission: 'Redlane adds the photos that you choose to your reports.',
+        microphonePermission: false,
+      },
+    ],
+    [
       'react-native-maps',
       { androidGoogleMapsApiKey: googleMapsApiKey, iosGoogleMapsApiKey: googleMapsApiKey },
     ],
   ],
+  locales: {
+    fr: {
+      ios: {
+        NSCameraUsageDescription: 'Redlane utilise l’appareil photo pour ajouter des photos à vos rapports.',
+        NSPhotoLibraryUsageDescription: 'Redlane ajoute à vos rapports les photos que vous choisissez.',
+      },
+    },
+  },
   extra: { apiUrl: process.env.REDLANE_API_URL, hasGoogleMapsKey: Boolean(googleMapsApiKey) },
 };
