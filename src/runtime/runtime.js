@@ -26,6 +26,7 @@ export function createRuntime({ device, apiUrl }) {
     apiClient,
     createClientForToken,
     queryClient,
+    settingsStore,
     sessionStore,
     connectionStore,
   });

@@ -9,6 +9,7 @@ export function createSession({
   apiClient,
   createClientForToken,
   queryClient,
+  settingsStore,
   sessionStore,
   connectionStore,
 }) {
@@ -26,6 +27,7 @@ export function createSession({
       apiClient: createClientForToken(() => token),
       device,
       queryClient,
+      settingsStore,
       sessionStore,
       connectionStore,
     });

@@ -13,6 +13,7 @@ export async function createUserSync({
   apiClient,
   device,
   queryClient,
+  settingsStore,
   sessionStore,
   connectionStore,
 }) {
@@ -35,6 +36,7 @@ export async function createUserSync({
     apiClient,
     device,
     queryClient,
+    settingsStore,
     sessionStore,
     connectionStore,
     entryStorage,
