@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { SignedInContext, useAccount } from '../hooks/useAccount';
 import { useRuntime } from '../hooks/useRuntime';
+import { TripMonitor } from '../screens/trips/TripMonitor';
 import { useTheme } from '../theme/ThemeProvider';
 import { renderAddressScreens } from './addressScreens';
 import { renderAdministrationScreens } from './administrationScreens';
@@ -36,7 +37,7 @@ function renderScreenLayout({ options, children }) {
 }
 
 /** `renderScreens` gets `{ t, getFormOptions, getMapOptions }`. */
-function AppStack({ renderScreens }) {
+function AppStack({ renderScreens, children }) {
   const { t } = useLocale();
   const theme = useTheme();
   const { defaultOptions, ...optionBuilders } = createScreenOptions(t, theme);
@@ -50,6 +51,7 @@ function AppStack({ renderScreens }) {
       <Stack.Navigator screenOptions={defaultOptions} screenLayout={renderScreenLayout}>
         {renderScreens({ t, ...optionBuilders })}
       </Stack.Navigator>
+      {children}
     </NavigationContainer>
   );
 }
@@ -75,7 +77,11 @@ function SignedInStack() {
     );
   }
 
-  return <AppStack renderScreens={account.organization ? renderMemberScreens : renderSetupScreens} />;
+  return (
+    <AppStack renderScreens={account.organization ? renderMemberScreens : renderSetupScreens}>
+      {account.organization && <TripMonitor />}
+    </AppStack>
+  );
 }
 
 export function RootNavigator() {

@@ -1,1 +1,3 @@
-export const positionAdapters = {};
+import { location } from './location';
+
+export const positionAdapters = { location };

@@ -1,0 +1,29 @@
+import { ApiError } from '@redlane/common/api/ApiError';
+
+// A 401 ends the session, and the request is sent again after the next sign-in.
+function isRefusal(error) {
+  return error instanceof ApiError && !error.isRetryable && error.status !== 401;
+}
+
+/**
+ * `callApi(sendRequest, ...args)` resolves to `{ result }` or `{ refusal }`, and rejects when the request has to be
+ * repeated. It also rejects after `stop`, so that a late answer never reaches the next session's cache or queue.
+ */
+export function createApiCaller(apiClient) {
+  let isStopped = false;
+
+  async function callApi(sendRequest, ...requestArguments) {
+    const [{ value: result, reason: error }] = await Promise.allSettled([
+      sendRequest(apiClient, ...requestArguments),
+    ]);
+    if (isStopped) throw new Error(`The session closed before ${sendRequest.name} was answered`);
+    if (error && !isRefusal(error)) throw error;
+    return { result, refusal: error };
+  }
+
+  function stop() {
+    isStopped = true;
+  }
+
+  return { callApi, stop };
+}
