@@ -8,6 +8,8 @@ import { AddressSearch } from './AddressSearch';
 import { PinEditor } from './PinEditor';
 
 const MAX_FRAMED_RESULT_COUNT = 5;
+// The phone stores its cache, where results for half-typed text would only crowd out reservations.
+const SEARCH_OPTIONS = { gcTime: 0, meta: { isPersisted: false } };
 
 /**
  * Picks `{ label, lat, lng }` by search, pasted coordinates, the phone's position or a pin. Open while mounted:
@@ -19,12 +21,13 @@ const MAX_FRAMED_RESULT_COUNT = 5;
 export function AddressPicker({ title, kind, initialAddress, near = initialAddress, onSelect, onClose }) {
   const { t } = useLocale();
   const search = useSearchText();
-  const searchQuery = useAddressSearch(search.q, near);
+  const searchQuery = useAddressSearch(search.q, near, SEARCH_OPTIONS);
   const [pinDraft, setPinDraft] = useState(null);
 
   function openPinEditor(draft) {
     Keyboard.dismiss();
-    setPinDraft(draft);
+    // A slow position fix must not disturb a pin that the user is already placing.
+    setPinDraft((currentDraft) => currentDraft ?? draft);
   }
 
   /** The map opens on the best guess: what the search found, the current value, or the user's usual places. */
