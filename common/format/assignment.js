@@ -1,0 +1,41 @@
+import { countDaysBetween } from './calendar';
+import { joinDetails } from './names';
+
+// `locale` comes from useLocale.
+
+const DUE_DATE_FIELDS = { insurance_due: 'insuranceExpiry', service_due: 'nextServiceDate' };
+
+/** One of the `warnings` of a vehicle or of a candidate, such as "Insurance expires in 5 days". */
+export function describeWarning({ t, getDate }, candidate, warning) {
+  const dueDateField = DUE_DATE_FIELDS[warning];
+  if (!dueDateField) return t(`warnings.${warning}`);
+  const dayCount = countDaysBetween(getDate(), candidate[dueDateField]);
+  return dayCount === 0 ? t(`warnings.${warning}_today`) : t(`warnings.${warning}`, { count: dayCount });
+}
+
+/** The time, with its day when that is not the day on which `reservation` starts. */
+function formatTimeNear({ getDate, formatDay, formatTime }, instant, reservation) {
+  const date = getDate(instant);
+  const time = formatTime(instant);
+  return date === getDate(reservation.startAt) ? time : `${time} (${formatDay(date)})`;
+}
+
+/** @param {'vehicle' | 'driver'} candidateType */
+export function describeUnavailableReason(locale, candidateType, candidate, reservation) {
+  const { unavailableReason, bookedUntil, absentUntil } = candidate;
+  return locale.t(`${candidateType}UnavailableReasons.${unavailableReason}`, {
+    time: bookedUntil && formatTimeNear(locale, bookedUntil, reservation),
+    date: absentUntil && locale.formatDay(absentUntil),
+  });
+}
+
+/** An available driver's day: "2 h booked that day · Free until 13:00". */
+export function describeDriverSchedule(locale, { bookedMinutes, freeUntil }, reservation) {
+  const { t, formatDuration } = locale;
+  return joinDetails(
+    bookedMinutes === 0
+      ? t('assignmentSheet.noOtherTrip')
+      : t('assignmentSheet.bookedThatDay', { duration: formatDuration(bookedMinutes) }),
+    freeUntil && t('assignmentSheet.freeUntil', { time: formatTimeNear(locale, freeUntil, reservation) }),
+  );
+}

@@ -1,0 +1,20 @@
+import { formatReservationNumber, joinDetails } from '@redlane/common/format/names';
+import { describeWindow } from '@redlane/common/format/reservations';
+import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import { StatusBadge } from '../../components/Badge';
+import { ListRow } from '../../components/ListRow';
+
+/** A reservation as one row of a Card, with its day. `onPress` gets the reservation. */
+export function ReservationRow({ reservation, onPress }) {
+  const locale = useLocale();
+  const route = `${reservation.pickupAddress} → ${reservation.destAddress}`;
+
+  return (
+    <ListRow
+      title={describeWindow(locale, reservation)}
+      subtitle={joinDetails(formatReservationNumber(reservation), route)}
+      trailing={<StatusBadge status={reservation.status} />}
+      onPress={() => onPress(reservation)}
+    />
+  );
+}
