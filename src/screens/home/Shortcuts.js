@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import { radii, spacing } from '@redlane/common/theme';
+import Building from 'lucide-react-native/icons/building';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import CarFront from 'lucide-react-native/icons/car-front';
+import FileText from 'lucide-react-native/icons/file-text';
+import Logs from 'lucide-react-native/icons/logs';
+import MapIcon from 'lucide-react-native/icons/map';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
+import Route from 'lucide-react-native/icons/route';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Users from 'lucide-react-native/icons/users';
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useAccount } from '../../hooks/useAccount';
+import { useCanOpenScreen } from '../../hooks/useCanOpenScreen';
+import { createStyles, useTheme } from '../../theme/ThemeProvider';
+
+const MAX_COLUMN_COUNT = 4;
+
+const SCREEN_ICONS = {
+  ReservationList: CalendarDays,
+  MyTrips: Route,
+  LiveMap: MapIcon,
+  VehicleList: CarFront,
+  ReportList: FileText,
+  Absences: CalendarOff,
+  SavedAddressList: MapPinned,
+  UserList: Users,
+  ProfileList: ShieldCheck,
+  ClientList: Building,
+  Activity: Logs,
+};
+
+function useShortcutScreenNames() {
+  const { user, hasPrivilege } = useAccount();
+  const canOpenScreen = useCanOpenScreen();
+  const hiddenScreens = {
+    MyTrips: !user.isDriver,
+    ReportList: !hasPrivilege('reports.write', 'reports.viewAll', 'reports.review'),
+  };
+  return Object.keys(SCREEN_ICONS).filter((name) => canOpenScreen(name) && !hiddenScreens[name]);
+}
+
+export function Shortcuts() {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const screenNames = useShortcutScreenNames();
+  // Rows of nearly equal length: six shortcuts make two rows of three.
+  const columnCount = Math.ceil(screenNames.length / Math.ceil(screenNames.length / MAX_COLUMN_COUNT));
+
+  function renderShortcut(screenName) {
+    const Icon = SCREEN_ICONS[screenName];
+    const label = t(`home.shortcuts.${screenName}`);
+    return (
+      <Touchable
+        key={screenName}
+        aria-label={label}
+        onPress={() => navigation.navigate(screenName)}
+        style={[styles.shortcut, { width: `${Math.floor(100 / columnCount)}%` }]}
+        pressedStyle={styles.pressed}
+      >
+        <Icon size={22} color={colors.text} strokeWidth={1.75} />
+        <Text variant="caption" weight="medium" maxFontSizeMultiplier={1.3} style={styles.label}>
+          {label}
+        </Text>
+      </Touchable>
+    );
+  }
+
+  return (
+    <Card>
+      <View style={styles.grid}>{screenNames.map(renderShortcut)}</View>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.xs },
+  shortcut: { alignItems: 'center', gap: 6, paddingVertical: spacing.sm, borderRadius: radii.small },
+  pressed: { backgroundColor: colors.fill },
+  label: { textAlign: 'center' },
+}));
