@@ -14,8 +14,12 @@ function isLongToken({ text }) {
 async function findCorrectedSpelling(db, { text, isLast }) {
   const edits = listEdits(text);
   const isPrefix = isLast && text.length >= MIN_TYPO_PREFIX_LENGTH;
-  if (isPrefix) return { words: [], prefixes: await findKnownPrefixes(db, edits) };
-  return { words: await findKnownWords(db, edits), prefixes: [] };
+  if (!isPrefix) return { words: await findKnownWords(db, edits), prefixes: [] };
+
+  // The token without its last letter is a prefix of every edit at its end.
+  const shortestEdit = text.slice(0, -1);
+  const distinctEdits = edits.filter((edit) => edit === shortestEdit || !edit.startsWith(shortestEdit));
+  return { words: [], prefixes: await findKnownPrefixes(db, distinctEdits) };
 }
 
 /** Null when one of `correctedTokens` is near no word of the index. */

@@ -9,6 +9,7 @@ import { MATCH_COSTS, pairTokensWithWords } from './wordMatching.js';
 const UNMATCHED_TOKEN_COSTS = { word: 1.2, number: 0.7, affix: 0.4, minorWord: 0.25 };
 const INEXACT_NAME_COST = 0.1;
 const OMITTED_NAME_COST = 0.6;
+const STREET_TYPE_WEIGHT = 3;
 const DISTANCE_COST_PER_LOG_KM = 0.06;
 const IMPORTANCE_BONUS_PER_DECADE = { town: 0.05, street: 0.02 };
 
@@ -20,8 +21,10 @@ function sumBy(items, getValue) {
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
+/** Omitting an article or a street type matters less than omitting a proper name. */
 function getWordWeight(word) {
-  return isStopWord(word) ? 1 : word.length;
+  if (isStopWord(word)) return 1;
+  return getSynonyms(word).length > 0 ? STREET_TYPE_WEIGHT : word.length;
 }
 
 function listLocalityWords({ locality, countryCode }) {

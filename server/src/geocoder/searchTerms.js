@@ -50,6 +50,6 @@ export function listNumberTerms({ tokens, runs }) {
 /** Match entries whose whole name occurs in the query, whatever else it holds and wherever its spaces are. */
 export function listFullNameTerms({ runs, near }) {
   const fullNameTerm = joinWithOr(runs.map(({ key }) => buildFullNameTerm(key)));
-  const filterTerms = near ? [TOWN_TERM, buildLocalTerm(near)] : [TOWN_TERM];
-  return [fullNameTerm, ...filterTerms.map((filterTerm) => joinWithAnd([fullNameTerm, filterTerm]))];
+  const filterTerms = [TOWN_TERM, `!${TOWN_TERM}`, ...(near ? [buildLocalTerm(near)] : [])];
+  return filterTerms.map((filterTerm) => joinWithAnd([fullNameTerm, filterTerm]));
 }

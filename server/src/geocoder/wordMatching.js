@@ -28,6 +28,11 @@ function getMatchCost({ text, isLast }, word) {
   return Infinity;
 }
 
+/** In `39 b bouelvard`, the `b` must not take `boulevard` from the misspelt word. */
+function getPairingOrder({ token, cost }) {
+  return token.role === 'affix' && cost >= MATCH_COSTS.lastPrefix ? cost + 1 : cost;
+}
+
 /** Pairs query tokens with words, cheapest pair first, using each token and each word at most once. */
 export function pairTokensWithWords(tokens, words) {
   const possiblePairs = [];
@@ -39,7 +44,9 @@ export function pairTokensWithWords(tokens, words) {
   }
 
   const pairs = [];
-  for (const pair of possiblePairs.sort((first, second) => first.cost - second.cost)) {
+  for (const pair of possiblePairs.sort(
+    (first, second) => getPairingOrder(first) - getPairingOrder(second),
+  )) {
     const isTaken = pairs.some(
       ({ token, wordIndex }) => token === pair.token || wordIndex === pair.wordIndex,
     );
@@ -49,7 +56,13 @@ export function pairTokensWithWords(tokens, words) {
 }
 
 function getLabelCost(tokens, label) {
-  const pairs = pairTokensWithWords(tokens, splitIntoTokens(label));
+  const words = splitIntoTokens(label);
+  const canMatch = (token) =>
+    isStopWord(token.text) || words.some((word) => getMatchCost(token, word) < Infinity);
+  // Most labels fail on the first token, which is far cheaper to find out than their pairs.
+  if (!tokens.every(canMatch)) return Infinity;
+
+  const pairs = pairTokensWithWords(tokens, words);
   const typoPairs = pairs.filter(({ cost }) => cost >= MATCH_COSTS.typo);
   const isMatch =
     pairs.length > typoPairs.filter(({ token }) => token.text.length < MIN_TYPO_PREFIX_LENGTH).length &&

@@ -52,13 +52,6 @@ export async function countSavedAddresses({ db, organization }) {
   return count;
 }
 
-export async function hasClient({ db, organization }, clientId) {
-  const client = await db.queryRow(
-    sql`SELECT id FROM clients WHERE org_id = ${organization.id} AND id = ${clientId}`,
-  );
-  return client !== null;
-}
-
 /** Returns the new address's id. */
 export async function insertSavedAddress(db, values) {
   const { id } = await db.queryRow(

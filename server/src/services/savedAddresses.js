@@ -1,11 +1,11 @@
 import { ApiError, InvalidFieldError, NotFoundError } from '../errors/ApiError.js';
+import { findClient } from '../models/clients.js';
 import { acquireTransactionLock } from '../models/locks.js';
 import {
   countSavedAddresses,
   deleteSavedAddress,
   findSavedAddress,
   findSavedAddressPage,
-  hasClient,
   insertSavedAddress,
   updateSavedAddress,
 } from '../models/savedAddresses.js';
@@ -19,8 +19,8 @@ function lockSavedAddresses({ db, organization }) {
 }
 
 async function assertClientExists(context, clientId) {
-  if (!clientId || (await hasClient(context, clientId))) return;
-  throw new InvalidFieldError('clientId', 'invalid', `No client with id ${clientId}`);
+  if (!clientId || (await findClient(context, clientId))) return;
+  throw new InvalidFieldError('clientId', 'unknown_client', `No client with id ${clientId}`);
 }
 
 async function assertBelowLimit(context) {

@@ -2,6 +2,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { onTestFinished } from 'vitest';
+import { updateTownLoadProgress } from '../../src/models/addressEntries.js';
 import { importAddressFile } from '../../src/services/addressImport.js';
 import { requireSuccess } from '../support/apiClient.js';
 import { createTestDatabase } from '../support/testDatabase.js';
@@ -45,6 +46,7 @@ export async function searchLabels(caller, q, point) {
 export async function createEmptyIndex() {
   const database = await createTestDatabase();
   const testOrganization = await createTestOrganization({ database });
+  await updateTownLoadProgress(testOrganization.db, { loadedCount: 0, isComplete: false });
   return {
     ...testOrganization,
     database,

@@ -91,6 +91,7 @@ describe('GET /geocode', () => {
     ['12 bis rue des érables', '12 bis Rue des Érables, 91100 Valmont'],
     ['12B rue des érables', '12 bis Rue des Érables, 91100 Valmont'],
     ['16bis rue des érables', '16 b Rue des Érables, 91100 Valmont'],
+    ['3 b bouelvard saint-aubin', '3 Boulevard Saint-Aubin, 91200 Valmont'],
     ['rue des érables 14 a', '14A Rue des Érables, 91100 Valmont'],
     ['14 rue des érables', '14A Rue des Érables, 91100 Valmont'],
     ['duinstrasse 4/2', 'Duinstraße 4-2, 1234 AB Zeedorp'],
