@@ -4,10 +4,11 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { View } from 'react-native';
 import { useNow } from '../hooks/useNow';
 import { createStyles, useTheme } from '../theme/ThemeProvider';
+import { Row } from './Row';
 import { Text } from './Text';
 
-/** `message` replaces the line that tells the age of the data, which `dataUpdatedAt` gives. */
-export function OfflineBanner({ dataUpdatedAt, message }) {
+/** `message` replaces the line that tells the age of the data, which `dataUpdatedAt` gives. `aside` faces the title. */
+export function OfflineBanner({ dataUpdatedAt, message, aside }) {
   const { t, formatAge } = useLocale();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -20,9 +21,16 @@ export function OfflineBanner({ dataUpdatedAt, message }) {
     <View accessible role="alert" style={styles.banner}>
       <CloudOff size={20} color={colors.offlineIcon} />
       <View style={styles.texts}>
-        <Text weight="semibold" color="onSolid">
-          {t('states.offlineTitle')}
-        </Text>
+        <Row isSpread gap={0} style={styles.titleRow}>
+          <Text weight="semibold" color="onSolid">
+            {t('states.offlineTitle')}
+          </Text>
+          {Boolean(aside) && (
+            <Text variant="caption" color="onSolidSecondary">
+              {aside}
+            </Text>
+          )}
+        </Row>
         <Text variant="small" color="onSolidSecondary">
           {message ?? ageMessage}
         </Text>
@@ -41,4 +49,5 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.slate,
   },
   texts: { flex: 1 },
+  titleRow: { flexWrap: 'wrap' },
 }));

@@ -12,12 +12,14 @@ import { SkeletonCards } from './Skeleton';
  *
  * @param {object[]} [props.items] In place of the query's items, for a list that merges in others.
  * @param {(item: object) => string} [props.getItemDate] Groups the items under a header for each date.
+ * @param {(date: string) => string | null} [props.getDayAside] The text at the right edge of a date's header.
  */
 export function PagedList({
   query,
   items = query.data,
   renderItem,
   getItemDate,
+  getDayAside,
   emptyState,
   header,
   skeleton = <SkeletonCards />,
@@ -30,7 +32,7 @@ export function PagedList({
     const startsDay = date && (index === 0 || date !== getItemDate(visibleItems[index - 1]));
     return (
       <View style={styles.stack}>
-        {startsDay && <DayHeader date={date} />}
+        {startsDay && <DayHeader date={date} aside={getDayAside?.(date)} />}
         {renderItem({ item, index })}
       </View>
     );

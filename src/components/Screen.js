@@ -7,13 +7,15 @@ import { createStyles } from '../theme/ThemeProvider';
 import { OfflineBanner } from './OfflineBanner';
 
 /** The page under a header. While offline it shows the banner, with the age of `query`'s data. */
-export function Screen({ query, offlineMessage, style, children }) {
+export function Screen({ query, offlineMessage, offlineAside, style, children }) {
   const styles = useStyles();
   const isOffline = useIsOffline();
 
   return (
     <View style={[styles.screen, style]}>
-      {isOffline && <OfflineBanner dataUpdatedAt={query?.dataUpdatedAt} message={offlineMessage} />}
+      {isOffline && (
+        <OfflineBanner dataUpdatedAt={query?.dataUpdatedAt} message={offlineMessage} aside={offlineAside} />
+      )}
       {children}
     </View>
   );
