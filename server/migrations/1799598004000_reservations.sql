@@ -1,3 +1,12 @@
+CREATE FUNCTION split_search_words(value text) RETURNS text[]
+  LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
+  RETURN array_remove(regexp_split_to_array(normalize_search_text(value), '[[:punct:][:space:]]+'), '');
+
+-- Matches every word of `value` in any order, the last one as a prefix. Null when `value` has no word.
+CREATE FUNCTION build_search_query(value text) RETURNS tsquery
+  LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
+  RETURN (nullif(array_to_string(split_search_words(value), ' & '), '') || ':*')::tsquery;
+
 CREATE TABLE reservations (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   org_id uuid NOT NULL REFERENCES organizations,
@@ -30,9 +39,8 @@ CREATE TABLE reservations (
   created_at timestamptz(3) NOT NULL,
   updated_at timestamptz(3) NOT NULL,
   version integer NOT NULL DEFAULT 1,
-  -- A space precedes each address, so that the pattern '% ab%' finds the start of any word.
-  search_text text NOT NULL
-    GENERATED ALWAYS AS (normalize_search_text(' ' || pickup_address || E'\n ' || dest_address)) STORED,
+  search_words tsvector NOT NULL
+    GENERATED ALWAYS AS (array_to_tsvector(split_search_words(pickup_address || ' ' || dest_address))) STORED,
   UNIQUE (org_id, id),
   UNIQUE (org_id, number),
   FOREIGN KEY (org_id, client_id) REFERENCES clients (org_id, id),
@@ -62,7 +70,7 @@ CREATE INDEX reservations_client_index ON reservations (client_id, start_at, id)
 CREATE INDEX reservations_requester_index ON reservations (requester_id, start_at, id);
 CREATE INDEX reservations_driver_index ON reservations (driver_id, start_at, id);
 CREATE INDEX reservations_vehicle_index ON reservations (vehicle_id, start_at, id);
-CREATE INDEX reservations_search_index ON reservations USING gin (search_text gin_trgm_ops);
+CREATE INDEX reservations_search_index ON reservations USING gin (search_words);
 
 -- These find the few reservations that need attention among many open ones.
 CREATE INDEX reservations_assigned_vehicle_index ON reservations (vehicle_id, start_at) WHERE status = 'assigned';
@@ -70,9 +78,9 @@ CREATE INDEX reservations_assigned_driver_index ON reservations (driver_id, star
 CREATE INDEX reservations_passengers_index ON reservations (vehicle_id, passengers) WHERE status = 'assigned';
 CREATE INDEX reservations_unassigned_index ON reservations (org_id) WHERE unassigned_cause IS NOT NULL;
 
--- The planner reads a rare word through the trigram index and a frequent one in start order. It tells them apart
+-- The planner reads a rare word through the GIN index and a frequent one in start order. It tells them apart
 -- by this sample.
-ALTER TABLE reservations ALTER search_text SET STATISTICS 1000;
+ALTER TABLE reservations ALTER search_words SET STATISTICS 1000;
 
 -- Every driver that a reservation has had: a former driver may still file a report on it or send a queued action.
 CREATE TABLE reservation_drivers (

@@ -1,9 +1,8 @@
 import sql, { join } from 'sql-template-tag';
-import { buildContainsPattern, buildTextMatch } from './sqlFragments.js';
+import { buildTextMatch } from './sqlFragments.js';
 import { buildPlateMatch } from './vehicles.js';
 
 const NUMBER_PATTERN = /^(?:r[-\s]?)?(\d{1,9})$/i;
-const TRIGRAM_LENGTH = 3;
 
 function findMatchingIds({ db, organization }, searchText) {
   return db.queryRow(sql`
@@ -25,13 +24,9 @@ function findMatchingIds({ db, organization }, searchText) {
 export async function findSearchCondition(context, searchText) {
   const { clientIds, userIds, vehicleIds } = await findMatchingIds(context, searchText);
   const number = NUMBER_PATTERN.exec(searchText)?.[1];
-  // The trigram index serves one or two characters only at the start of a word.
-  const addressPattern = buildContainsPattern(
-    searchText.length < TRIGRAM_LENGTH ? ` ${searchText}` : searchText,
-  );
 
   const conditions = [
-    sql`reservations.search_text LIKE normalize_search_text(${addressPattern})`,
+    sql`reservations.search_words @@ build_search_query(${searchText})`,
     number && sql`reservations.number = ${number}`,
     clientIds.length > 0 && sql`reservations.client_id = ANY(${clientIds})`,
     userIds.length > 0 && sql`reservations.driver_id = ANY(${userIds})`,
