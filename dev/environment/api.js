@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { readConfig } from '../../server/src/config.js';
 import { createLogger } from '../../server/src/logger.js';
 import { startServer } from '../../server/src/server.js';
@@ -9,6 +10,7 @@ import { openLedger } from '../simulator/ledger.js';
 export async function startApi({ publicUrl, databaseUrl, port, host, mailbox, clock }) {
   const config = readConfig({
     LOG_LEVEL: 'warn',
+    BASEMAP_FILE: path.join(import.meta.dirname, '../demo/basemap.pmtiles'),
     ...process.env,
     DATABASE_URL: databaseUrl,
     PUBLIC_URL: publicUrl,

@@ -4,6 +4,7 @@ import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
 import { createApiRouter } from './http/apiRouter.js';
+import { createBasemapFileHandler } from './http/basemapFile.js';
 import { createConsoleRouter } from './http/consoleRouter.js';
 import { handleError, handleUnknownRoute } from './middleware/errorHandler.js';
 import { createRequestLogger } from './middleware/requestLogger.js';
@@ -22,6 +23,7 @@ export function createApp(dependencies) {
   app.use(compression());
   // Any origin may call the API: it uses bearer tokens and no cookies. Apps read Date to correct their clock.
   app.use('/api', cors({ exposedHeaders: ['Date', 'Retry-After'], maxAge: PREFLIGHT_MAX_AGE_SECONDS }));
+  app.get('/api/basemap.pmtiles', createBasemapFileHandler(dependencies.config));
   app.use('/api', createApiRouter(routes, dependencies));
   app.use(createConsoleRouter(CONSOLE_DIRECTORY));
   app.use(handleUnknownRoute);

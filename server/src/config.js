@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { readBasemap } from './basemap.js';
 
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
@@ -8,6 +9,7 @@ const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   HOST: z.string().optional(),
   ALLOW_SIGN_UP: z.stringbool().default(false),
+  BASEMAP_FILE: z.string().optional(),
   TRUST_PROXY: z.string().optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
@@ -18,6 +20,15 @@ export class ConfigurationError extends Error {}
 function parseTrustProxy(value) {
   if (value === undefined) return false;
   return /^\d+$/.test(value) ? Number(value) : value;
+}
+
+function parseBasemap(file) {
+  if (file === undefined) return null;
+  try {
+    return readBasemap(file);
+  } catch (error) {
+    throw new ConfigurationError(`Invalid configuration. BASEMAP_FILE: ${error.message}`);
+  }
 }
 
 /** Validates the named variables. An empty variable counts as unset; the error never repeats a value. */
@@ -42,6 +53,7 @@ export function readConfig(environment) {
     port: variables.PORT,
     host: variables.HOST,
     allowSignUp: variables.ALLOW_SIGN_UP,
+    basemap: parseBasemap(variables.BASEMAP_FILE),
     trustProxy: parseTrustProxy(variables.TRUST_PROXY),
     logLevel: variables.LOG_LEVEL,
   };

@@ -2,6 +2,7 @@ import { absenceRoutes } from './absenceRoutes.js';
 import { addressRoutes } from './addressRoutes.js';
 import { assignmentRoutes } from './assignmentRoutes.js';
 import { authRoutes } from './authRoutes.js';
+import { basemapRoutes } from './basemapRoutes.js';
 import { clientRoutes } from './clientRoutes.js';
 import { dashboardRoutes } from './dashboardRoutes.js';
 import { eventRoutes } from './eventRoutes.js';
@@ -37,4 +38,5 @@ export const routes = [
   ...photoRoutes,
   ...addressRoutes,
   ...savedAddressRoutes,
+  ...basemapRoutes,
 ];

@@ -1,5 +1,6 @@
 import { ACCOUNT_CASES } from './accounts.js';
 import { ADDRESS_CASES } from './addresses.js';
+import { CONSOLE_CASES } from './console.js';
 import { FLEET_CASES } from './fleet.js';
 import { PEOPLE_CASES } from './people.js';
 import { REPORT_CASES } from './reports.js';
@@ -26,4 +27,5 @@ export const ACCESS_CASES = {
   ...TRIP_CASES,
   ...REPORT_CASES,
   ...ADDRESS_CASES,
+  ...CONSOLE_CASES,
 };

@@ -1,0 +1,3 @@
+export const CONSOLE_CASES = {
+  getBasemap: { access: 'public' },
+};
