@@ -5,13 +5,13 @@ import { getTrack, listVehiclePositions } from '../api/positions';
 export const POSITION_POLL_INTERVAL_MS = 10_000;
 
 /** Polls while `enabled`. A map that is not visible passes false and keeps the last positions. */
-export function useVehiclePositions({ enabled = true } = {}) {
+export function useVehiclePositions(options) {
   const client = useApiClient();
   return useQuery({
     queryKey: ['vehiclePositions'],
     queryFn: () => listVehiclePositions(client),
-    enabled,
     refetchInterval: POSITION_POLL_INTERVAL_MS,
+    ...options,
   });
 }
 

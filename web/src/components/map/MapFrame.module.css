@@ -1,0 +1,63 @@
+.frame {
+  position: relative;
+  min-width: 0;
+  overflow: hidden;
+  background: var(--color-fill);
+}
+
+.card {
+  flex: none;
+  overflow: hidden;
+  border: 1px solid var(--color-border);
+  border-radius: 12px;
+}
+
+.footer {
+  padding: 12px 16px;
+  font-variant-numeric: tabular-nums;
+}
+
+.controls,
+.pill {
+  position: absolute;
+  top: 10px;
+  background: var(--color-card);
+  box-shadow: var(--shadow-floating);
+}
+
+.controls {
+  right: 10px;
+  border-radius: 8px;
+}
+
+.pill {
+  left: 10px;
+  display: flex;
+  align-items: center;
+  gap: 6px;
+  max-width: calc(100% - 64px);
+  padding: 3px 10px;
+  border-radius: 12px;
+  font-size: var(--mantine-font-size-xs);
+  font-weight: 600;
+  font-variant-numeric: tabular-nums;
+  pointer-events: none;
+}
+
+.attribution {
+  position: absolute;
+  bottom: 6px;
+  left: 8px;
+  padding: 0 4px;
+  border-radius: 4px;
+  background: var(--color-card);
+  color: var(--color-text-secondary);
+  font-size: 10px;
+  line-height: 14px;
+  text-decoration: none;
+}
+
+.frame canvas:focus-visible {
+  outline: 2px solid var(--color-primary);
+  outline-offset: -2px;
+}
