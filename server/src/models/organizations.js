@@ -22,12 +22,3 @@ export function updateOrganization(db, organizationId, changes) {
     UPDATE organizations SET ${buildAssignments(changes)} WHERE id = ${organizationId}
     RETURNING ${ORGANIZATION_COLUMNS}`);
 }
-
-/** The first of `candidateNames` that PostgreSQL knows, in its official spelling. */
-export async function findTimeZoneName(db, candidateNames) {
-  const lowerCaseNames = candidateNames.map((name) => name.toLowerCase());
-  const timeZone = await db.queryRow(sql`
-    SELECT name FROM pg_timezone_names WHERE lower(name) = ANY(${lowerCaseNames})
-    ORDER BY array_position(${lowerCaseNames}::text[], lower(name)) LIMIT 1`);
-  return timeZone?.name ?? null;
-}

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { AUDITED_RECORDS } from '../rules/auditedRecords.js';
+import { EVENT_TYPES } from '../rules/eventTypes.js';
 import {
   createPageQuerySchema,
   createPageSchema,
@@ -10,22 +11,26 @@ import {
 } from './common.js';
 
 const recordTypeSchema = z.enum(Object.keys(AUDITED_RECORDS)).meta({ id: 'RecordType' });
+const auditedFields = new Set(Object.values(AUDITED_RECORDS).flatMap(({ fields }) => fields));
+const auditedFieldSchema = z.enum([...auditedFields]).meta({ id: 'AuditedField' });
+const eventTypeSchema = z.enum(EVENT_TYPES).meta({ id: 'EventType' });
 const valueSchema = z.union([z.string(), z.number(), z.boolean(), z.array(z.string())]).nullable();
 
 const changeSchema = z
   .object({
-    field: z
-      .string()
-      .describe("For a field such as profileId, the values are the record's name, never its id"),
+    field: auditedFieldSchema,
     previousValue: valueSchema,
     newValue: valueSchema,
   })
-  .meta({ id: 'ActivityChange' });
+  .meta({
+    id: 'ActivityChange',
+    description: "For a field such as profileId, the values are the record's name, never its id",
+  });
 
 const eventSchema = z
   .object({
     id: z.int(),
-    type: z.string().describe('The record type and what happened, such as vehicle.updated'),
+    type: eventTypeSchema,
     recordType: recordTypeSchema,
     recordId: idSchema,
     recordLabel: z.string().describe("The record's name at the time"),

@@ -1,31 +1,13 @@
-import { ApiError, InvalidFieldError, NotFoundError } from '../errors/ApiError.js';
+import { ApiError, NotFoundError } from '../errors/ApiError.js';
 import { hasActiveClient } from '../models/clients.js';
 import { acquireTransactionLock } from '../models/locks.js';
-import {
-  findOrganization,
-  findTimeZoneName,
-  insertOrganization,
-  updateOrganization,
-} from '../models/organizations.js';
+import { findOrganization, insertOrganization, updateOrganization } from '../models/organizations.js';
 import { insertProfile } from '../models/profiles.js';
 import { findUser, updateUser } from '../models/users.js';
 import { DEFAULT_PROFILES } from '../rules/defaultProfiles.js';
 import { assertSignUpOpen } from './auth.js';
 import { recordEvent, recordUpdateEvent } from './events.js';
-
-/**
- * Returns a name that PostgreSQL and Intl read alike. PostgreSQL takes a name without an area, such as CET,
- * for a fixed offset, so Intl's equivalent (Europe/Brussels) replaces it.
- */
-async function resolveTimeZone(db, name) {
-  const intlName = new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
-  const candidateNames = [name, intlName].filter(
-    (candidate) => candidate.includes('/') || candidate === 'UTC',
-  );
-  const timeZone = await findTimeZoneName(db, candidateNames);
-  if (!timeZone) throw new InvalidFieldError('timeZone', 'invalid', `PostgreSQL has no time zone "${name}"`);
-  return timeZone;
-}
+import { resolveTimeZone } from './timeZones.js';
 
 async function createDefaultProfiles(db, orgId, language) {
   const profiles = [];
@@ -37,7 +19,7 @@ async function createDefaultProfiles(db, orgId, language) {
 
 export async function createOrganization(context, values) {
   const { db, actor, now } = context;
-  const timeZone = await resolveTimeZone(db, values.timeZone);
+  const timeZone = await resolveTimeZone(context, values.timeZone);
   await acquireTransactionLock(db, 'organization-setup');
   await assertSignUpOpen(context);
   const founder = await findUser(db, actor.userId);
@@ -63,7 +45,7 @@ export async function editOrganization(context, organizationId, changes) {
   }
 
   const organization = await findOrganization(db, organizationId);
-  const timeZone = changes.timeZone && (await resolveTimeZone(db, changes.timeZone));
+  const timeZone = changes.timeZone && (await resolveTimeZone(context, changes.timeZone));
   const updatedOrganization = await updateOrganization(db, organizationId, { ...changes, timeZone });
   await recordUpdateEvent(context, 'organization', organization, updatedOrganization);
   return updatedOrganization;

@@ -31,7 +31,7 @@ describe('PATCH /orgs/:id', () => {
   it.each([
     ['europe/paris', 'Europe/Paris'],
     ['Asia/Kolkata', 'Asia/Kolkata'],
-    ['CET', 'Europe/Brussels'],
+    ['Etc/GMT+3', 'Etc/GMT+3'],
     ['utc', 'UTC'],
   ])('stores the time zone %s as %s', async (timeZone, expectedName) => {
     const { editSettings } = await createSettingsTest();
@@ -42,6 +42,10 @@ describe('PATCH /orgs/:id', () => {
   it.each([
     ['timeZone', '+01:00'],
     ['timeZone', 'Europe/Atlantis'],
+    ['timeZone', 'CET'],
+    ['timeZone', 'BST'],
+    ['timeZone', 'UTC+3'],
+    ['timeZone', 'SystemV/EST5EDT'],
     ['averageSpeedKmh', 0],
     ['positionRetentionDays', 3651],
   ])('refuses the %s %s', async (field, value) => {

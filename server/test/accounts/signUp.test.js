@@ -96,6 +96,14 @@ describe('POST /orgs', () => {
     expect(listItemValues(await founder.get('/profiles'), 'name')).toEqual(expectedNames);
   });
 
+  it.each(['CET', '+01:00', 'SystemV/EST5EDT'])('refuses the time zone %s', async (timeZone) => {
+    const founder = await signUp(await createTestApp());
+
+    const response = await founder.post('/orgs', { ...ORGANIZATION, timeZone });
+
+    expect([response.status, Object.keys(response.body.fieldErrors)]).toEqual([422, ['timeZone']]);
+  });
+
   it('lets one of several concurrent founders through, without ALLOW_SIGN_UP', async () => {
     const testApp = await createEmptySingleOrganizationApp();
     const founders = await Promise.all([1, 2, 3, 4].map(() => signUp(testApp)));

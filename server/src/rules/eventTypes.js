@@ -1,0 +1,16 @@
+const ACTIONS_BY_RECORD_TYPE = {
+  organization: ['created', 'updated'],
+  user: ['invited', 'reinvited', 'joined', 'updated', 'passwordReset', 'passwordChanged'],
+  profile: ['created', 'updated', 'deleted'],
+  client: ['created', 'updated'],
+  vehicle: ['created', 'updated'],
+  absence: ['created', 'deleted'],
+  reservation: ['created', 'updated', 'assigned', 'unassigned', 'started', 'completed', 'cancelled'],
+  report: ['created', 'updated', 'approved'],
+  savedAddress: ['created', 'updated', 'deleted'],
+};
+
+/** Part of the API's contract, so that the apps can prove that they have a text for each. */
+export const EVENT_TYPES = Object.entries(ACTIONS_BY_RECORD_TYPE).flatMap(([recordType, actions]) =>
+  actions.map((action) => `${recordType}.${action}`),
+);
