@@ -1,6 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useApiClient } from '../api/ApiClientContext';
-import { changePassword, requestPasswordReset, setPassword, updateAccount } from '../api/auth';
+import {
+  changePassword,
+  getSignUpStatus,
+  requestPasswordReset,
+  setPassword,
+  updateAccount,
+} from '../api/auth';
 import { updateOrganization } from '../api/organizations';
 
 // The account and its organization live in each app's session store: the caller passes these results to it.
@@ -28,4 +34,9 @@ export function useSetPassword() {
 export function useChangePassword() {
   const client = useApiClient();
   return useMutation({ mutationFn: (values) => changePassword(client, values) });
+}
+
+export function useSignUpStatus() {
+  const client = useApiClient();
+  return useQuery({ queryKey: ['signUpStatus'], queryFn: () => getSignUpStatus(client) });
 }
