@@ -7,10 +7,12 @@ const TILE_SIZE = 256;
 // A small fleet is grouped only where discs would hide each other. A large one is thinned out.
 const MAX_SMALL_FLEET_SIZE = 40;
 const SMALL_FLEET_RADIUS = 20;
-const LARGE_FLEET_RADIUS = 50;
+const LARGE_FLEET_RADIUS = 80;
 // The area under a disc that its tag takes, measured to the centre of a neighbouring marker.
 const TAG_CLEARANCE = { horizontal: 62, vertical: 48 };
 const MAX_ZOOM = 20;
+// The level at which a phone shows MIN_SPAN_DEGREES, which is the closest that a map zooms by itself.
+const MAX_FITTED_ZOOM = 16;
 // Markers just outside the view are drawn too, so that a short pan shows no gap.
 const OVERSCAN_RATIO = 0.3;
 
@@ -35,6 +37,11 @@ export function countByStatus(vehicles) {
   return counts;
 }
 
+/** False for vehicles in one car park: they still overlap when the map zooms to their bounds. */
+function isSeparable({ west, south, east, north }, zoom) {
+  return zoom < MAX_FITTED_ZOOM && Math.max(east - west, north - south) > MIN_SPAN_DEGREES / 4;
+}
+
 function getOverscanBox({ west, south, east, north }) {
   const lngMargin = (east - west) * OVERSCAN_RATIO;
   const latMargin = (north - south) * OVERSCAN_RATIO;
@@ -53,13 +60,15 @@ export function clusterVehicles(vehicles, zoom) {
   function describeCluster({ id, geometry }) {
     const [lng, lat] = geometry.coordinates;
     const members = index.getLeaves(id, Infinity).map(({ properties }) => properties.vehicle);
+    const bounds = getBoundsOf(members.map(getVehiclePoint));
     return {
       id,
       lat,
       lng,
       count: members.length,
       statusCounts: countByStatus(members),
-      bounds: getBoundsOf(members.map(getVehiclePoint)),
+      bounds,
+      isSeparable: isSeparable(bounds, zoom),
     };
   }
 
@@ -84,9 +93,4 @@ export function hasRoomForTag(point, otherPoints, { bounds, viewWidth }) {
     const isInTagRows = distanceBelow >= 0 && distanceBelow < TAG_CLEARANCE.vertical;
     return !isInTagRows || Math.abs(point.lng - lng) * lngScale >= TAG_CLEARANCE.horizontal;
   });
-}
-
-/** False for vehicles in one car park: they still overlap when the map zooms to their bounds. */
-export function canZoomIntoCluster({ west, south, east, north }) {
-  return Math.max(east - west, north - south) > MIN_SPAN_DEGREES / 4;
 }

@@ -1,4 +1,4 @@
-import { canZoomIntoCluster, clusterVehicles, getZoomLevel, hasRoomForTag } from './clusters';
+import { clusterVehicles, getZoomLevel, hasRoomForTag } from './clusters';
 
 const PARIS = { west: 2.25, south: 48.8, east: 2.45, north: 48.9 };
 const CITY_ZOOM = 11;
@@ -55,12 +55,17 @@ describe('hasRoomForTag', () => {
   });
 });
 
-describe('canZoomIntoCluster', () => {
+describe("a cluster's isSeparable", () => {
+  function getCluster(lngDistance, zoom) {
+    const vehicles = [buildVehicle('a', 48.85, 2.3), buildVehicle('b', 48.85, 2.3 + lngDistance)];
+    return clusterVehicles(vehicles, zoom)(PARIS).clusters[0];
+  }
+
   it('is false for vehicles in one car park', () => {
-    expect(canZoomIntoCluster({ west: 2.3, south: 48.85, east: 2.3002, north: 48.8501 })).toBe(false);
+    expect(getCluster(0.0002, CITY_ZOOM).isSeparable).toBe(false);
   });
 
-  it('is true for vehicles across a city', () => {
-    expect(canZoomIntoCluster(PARIS)).toBe(true);
+  it('is true for vehicles a few streets apart', () => {
+    expect(getCluster(0.005, CITY_ZOOM).isSeparable).toBe(true);
   });
 });

@@ -3,6 +3,9 @@ import { View } from 'react-native';
 import { createStyles } from '../../theme/ThemeProvider';
 import { Text } from '../Text';
 
+/** The height that a map keeps free for the pill. */
+export const MAP_PILL_INSET = 28;
+
 export function StatusDot({ color }) {
   const styles = useStyles();
   return <View style={[styles.dot, { backgroundColor: color }]} />;
@@ -33,6 +36,8 @@ const useStyles = createStyles(({ colors, shadow }) => ({
     paddingVertical: 5,
     borderRadius: radii.pill,
     backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.border,
     boxShadow: shadow,
   },
   dot: { width: 8, height: 8, borderRadius: radii.pill },

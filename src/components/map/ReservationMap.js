@@ -3,6 +3,7 @@ import { isPositionStale } from '@redlane/common/map/positions';
 import { StyleSheet } from 'react-native';
 import { AppMap } from './AppMap';
 import { MapFallback } from './MapFallback';
+import { MAP_PILL_INSET } from './MapPill';
 import { PositionFallback, PositionPill } from './PositionStatus';
 import { TripLayer } from './TripLayer';
 import { useServerNow } from './useServerNow';
@@ -41,17 +42,17 @@ export function ReservationMap({ reservation, localTrackPoints, isDriverView, pa
   const geometry = useTripGeometry(reservation, localTrackPoints);
   const { pickup, destination, track, position, nextLeg } = geometry;
   const isOnTrip = reservation.status === 'in_progress';
+  const hasPill = isOnTrip && !isDriverView;
+  const topInset = padding?.top ?? 0;
   const positionStatus = { isOnTrip, recordedAt: position?.recordedAt, isShared: reservation.positionShared };
 
   return (
     <AppMap
       {...mapProps}
       points={isDriverView && nextLeg ? nextLeg : [pickup, destination, ...track]}
-      padding={padding}
+      padding={{ ...padding, top: hasPill ? topInset + MAP_PILL_INSET : topInset }}
       style={style ?? styles.map}
-      overlay={
-        isOnTrip && !isDriverView && <PositionPill position={positionStatus} topInset={padding?.top} />
-      }
+      overlay={hasPill && <PositionPill position={positionStatus} topInset={topInset} />}
       fallback={
         isOnTrip ? (
           <PositionFallback position={positionStatus} padding={padding} />

@@ -1,20 +1,21 @@
+import { formatCoordinates } from '@redlane/common/format/coordinates';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { radii } from '@redlane/common/theme';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { Field } from '../../components/form/Field';
 import { PickerButton } from '../../components/form/PickerButton';
 import { useFormField } from '../../components/form/useFormField';
 import { AppMap } from '../../components/map/AppMap';
 import { MapFallback } from '../../components/map/MapFallback';
-import { formatCoordinates } from '@redlane/common/format/coordinates';
+import { createStyles } from '../../theme/ThemeProvider';
 import { AddressPicker } from './AddressPicker';
 import { PinMarker } from './PinMarker';
 
 /** A form's `{ label, lat, lng }`, picked with AddressPicker and shown on a small map. */
 export function AddressField({ name, label }) {
   const { t } = useLocale();
+  const styles = useStyles();
   const { value: address, setValue, errorMessage, containerRef } = useFormField(name);
   const [isOpen, setIsOpen] = useState(false);
 
@@ -59,4 +60,6 @@ export function AddressField({ name, label }) {
   );
 }
 
-const styles = StyleSheet.create({ map: { height: 180, borderRadius: radii.input } });
+const useStyles = createStyles(({ colors }) => ({
+  map: { height: 180, borderRadius: radii.input, borderWidth: 1, borderColor: colors.inputBorder },
+}));

@@ -3,12 +3,13 @@ import { formatCoordinates } from '@redlane/common/format/coordinates';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { spacing } from '@redlane/common/theme';
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Field, useInputFrameStyle } from '../../components/form/Field';
 import { AppMap } from '../../components/map/AppMap';
 import { MapFallback } from '../../components/map/MapFallback';
 import { TextInput } from '../../components/TextInput';
+import { createStyles } from '../../theme/ThemeProvider';
 import { PinMarker } from './PinMarker';
 
 /**
@@ -17,6 +18,7 @@ import { PinMarker } from './PinMarker';
  */
 export function PinEditor({ kind, draft, onConfirm }) {
   const { t } = useLocale();
+  const styles = useStyles();
   const [point, setPoint] = useState(draft.point);
   const [label, setLabel] = useState(draft.label);
   const [isFocused, setIsFocused] = useState(false);
@@ -64,4 +66,7 @@ export function PinEditor({ kind, draft, onConfirm }) {
   );
 }
 
-const styles = StyleSheet.create({ map: { flex: 1 }, panel: { gap: spacing.md, padding: spacing.lg } });
+const useStyles = createStyles(({ colors }) => ({
+  map: { flex: 1, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.border },
+  panel: { gap: spacing.md, padding: spacing.lg },
+}));

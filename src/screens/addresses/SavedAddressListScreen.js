@@ -1,8 +1,8 @@
+import { joinDetails } from '@redlane/common/format/names';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useSavedAddresses } from '@redlane/common/queries/addresses';
 import Plus from 'lucide-react-native/icons/plus';
 import Star from 'lucide-react-native/icons/star';
-import { joinDetails } from '@redlane/common/format/names';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState, NoMatchState } from '../../components/EmptyState';

@@ -46,12 +46,12 @@ function arePropsEqual(previous, next) {
   );
 }
 
-/** `onPress` gets the bounds of the cluster's vehicles. */
+/** `onPress` gets the cluster. */
 export const ClusterMarker = memo(function ClusterMarker({ cluster, onPress }) {
   const { MapMarker } = useDevice().map;
   const { t } = useLocale();
   const { isDark } = useTheme();
-  const { lat, lng, count, statusCounts, bounds } = cluster;
+  const { lat, lng, count, statusCounts } = cluster;
 
   return (
     <MapMarker
@@ -61,7 +61,7 @@ export const ClusterMarker = memo(function ClusterMarker({ cluster, onPress }) {
       anchorY={CENTER}
       zIndex={3}
       appearanceKey={[Object.values(statusCounts), isDark].join()}
-      onPress={() => onPress(bounds)}
+      onPress={() => onPress(cluster)}
     >
       <StatusRing count={count} statusCounts={statusCounts} />
       <View style={[StyleSheet.absoluteFill, styles.count]}>

@@ -95,6 +95,8 @@ const useStyles = createStyles(({ colors, shadow }) => ({
     marginHorizontal: spacing.lg,
     borderRadius: radii.pill,
     backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.border,
     boxShadow: shadow,
   },
   barWithoutToggle: { paddingRight: spacing.lg },

@@ -9,9 +9,10 @@ import { LiveMapHeader } from './LiveMapHeader';
 import { useLiveMapFocus } from './useLiveMapFocus';
 import { VehiclePositionList } from './VehiclePositionList';
 
-/** Retired vehicles appear only under their own chip. */
-function filterByStatus(vehicles = [], status) {
-  return vehicles.filter((vehicle) => (status ? vehicle.status === status : vehicle.status !== 'retired'));
+/** Retired vehicles appear only under their own chip, or when the map was opened on one. */
+function filterByStatus(vehicles = [], status, initialVehicleId) {
+  if (status) return vehicles.filter((vehicle) => vehicle.status === status);
+  return vehicles.filter((vehicle) => vehicle.status !== 'retired' || vehicle.id === initialVehicleId);
 }
 
 /** The list explains a failed load or an empty fleet. The map would only be blank. */
@@ -21,13 +22,17 @@ function hasNothingToMap({ data, error }) {
 
 /** Opens on `route.params.vehicleId` when there is one. */
 export function LiveMapScreen({ route }) {
+  const initialVehicleId = route.params?.vehicleId;
   const positionsQuery = useVehiclePositions({ enabled: useIsScreenVisible() });
   const isOffline = useIsOffline();
-  const mapFocus = useLiveMapFocus(route.params?.vehicleId);
+  const mapFocus = useLiveMapFocus(initialVehicleId);
   const [status, setStatus] = useState(null);
   const [isListChosen, setIsListChosen] = useState(null);
   const allVehicles = positionsQuery.data?.items;
-  const vehicles = useMemo(() => filterByStatus(allVehicles, status), [allVehicles, status]);
+  const vehicles = useMemo(
+    () => filterByStatus(allVehicles, status, initialVehicleId),
+    [allVehicles, status, initialVehicleId],
+  );
   const isListForced = hasNothingToMap(positionsQuery);
   const isListShown = isListForced || (isListChosen ?? isOffline);
 

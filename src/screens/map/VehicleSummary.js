@@ -11,7 +11,7 @@ export function VehicleSummary({ vehicle, details }) {
     <>
       <Row>
         <PlateChip plate={vehicle.plate} />
-        <Text variant="control" weight="semibold" numberOfLines={1} style={styles.name}>
+        <Text variant="control" weight="semibold" numberOfLines={2} style={styles.name}>
           {formatVehicleName(vehicle)}
         </Text>
         <StatusBadge status={vehicle.status} />

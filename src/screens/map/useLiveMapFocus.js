@@ -1,5 +1,4 @@
 import { getCorners } from '@redlane/common/map/bounds';
-import { canZoomIntoCluster } from '@redlane/common/map/clusters';
 import { useCallback, useState } from 'react';
 
 const WHOLE_FLEET = { vehicleId: null, points: null, listedBounds: null };
@@ -15,8 +14,8 @@ export function useLiveMapFocus(initialVehicleId = null) {
 
   // These two are stable, because every marker receives one of them.
   const selectVehicle = useCallback((vehicleId) => setFocus({ ...WHOLE_FLEET, vehicleId }), []);
-  const openCluster = useCallback((bounds) => {
-    if (canZoomIntoCluster(bounds)) setFocus({ ...WHOLE_FLEET, points: getCorners(bounds) });
+  const openCluster = useCallback(({ bounds, isSeparable }) => {
+    if (isSeparable) setFocus({ ...WHOLE_FLEET, points: getCorners(bounds) });
     else setFocus({ ...CURRENT_VIEW, listedBounds: bounds });
   }, []);
 
