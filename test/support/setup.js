@@ -1,3 +1,4 @@
+import http from 'node:http';
 import { configure } from '@testing-library/react-native';
 import { runCleanups } from './cleanups';
 
@@ -5,6 +6,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// A first render can block for longer than a server keeps an idle connection, which then fails when reused.
+http.globalAgent = new http.Agent({ keepAlive: false });
 
 configure({ asyncUtilTimeout: 30_000 });
 
