@@ -3,16 +3,13 @@ import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { radii, spacing } from '@redlane/common/theme';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import { useState } from 'react';
-import { useFormContext } from 'react-hook-form';
-import { ActivityIndicator, Keyboard } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { Field } from '../../components/form/Field';
 import { useFormField } from '../../components/form/useFormField';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useSync } from '../../hooks/useAccount';
 import { useDevice } from '../../hooks/useRuntime';
 import { createStyles, useTheme } from '../../theme/ThemeProvider';
 import { PhotoGrid } from './PhotoGrid';
@@ -55,38 +52,13 @@ function ImportErrorNotice({ error }) {
   );
 }
 
-function usePhotoImport(reportId, storeDraft) {
-  const { reports } = useSync();
-  const { getValues, setValue } = useFormContext();
-  const [busySource, setBusySource] = useState(null);
-  const [importError, setImportError] = useState(null);
-
-  async function addPhotos(source) {
-    Keyboard.dismiss();
-    setBusySource(source);
-    setImportError(null);
-    // Android may end the app while the picker is open, and the photo then needs a draft to return to.
-    await storeDraft({ isForced: true });
-    try {
-      const maxCount = LIMITS.maxPhotosPerReport - getValues('photoIds').length;
-      const newPhotoIds = await reports.importPhotos(reportId, source, maxCount);
-      setValue('photoIds', [...getValues('photoIds'), ...newPhotoIds]);
-    } catch (error) {
-      setImportError(error);
-    }
-    await storeDraft();
-    setBusySource(null);
-  }
-
-  return { addPhotos, busySource, importError };
-}
-
-export function PhotoField({ reportId, serverPhotos, storeDraft }) {
+/** `photoImport` comes from usePhotoImport. */
+export function PhotoField({ reportId, serverPhotos, photoImport }) {
   const { t } = useLocale();
   const { dialogs } = useDevice();
   const { value: photoIds, setValue, errorMessage, containerRef } = useFormField('photoIds');
   const photos = usePhotoSources(reportId, photoIds, serverPhotos);
-  const { addPhotos, busySource, importError } = usePhotoImport(reportId, storeDraft);
+  const { addPhotos, busySource, importError } = photoImport;
   const sources = photoIds.length < LIMITS.maxPhotosPerReport ? Object.keys(SOURCE_ICONS) : [];
 
   async function removePhoto(photoId) {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { joinDetails } from '@redlane/common/format/names';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { heights, spacing } from '@redlane/common/theme';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ImageIcon from 'lucide-react-native/icons/image';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, CardSection } from '../../components/Card';
 import { Row } from '../../components/Row';
@@ -52,16 +52,17 @@ function NextStepRow({ reportId, message, actionLabel, screenName, tone }) {
 }
 
 function ReportFacts({ report, showsDate }) {
-  const { t, formatDateTime, formatTime } = useLocale();
+  const { t, getDate, formatRelativeDay, formatTime } = useLocale();
   const { colors } = useTheme();
   const photoCount = report.photoIds.length;
-  const time = (showsDate ? formatDateTime : formatTime)(report.startedAt);
 
   return (
-    <Row gap={spacing.xs} style={styles.grow}>
+    <Row gap={spacing.xs} style={styles.facts}>
       <Text variant="small" color="textTertiary" numberOfLines={1} style={styles.shrink}>
-        {joinDetails(t(`reportType.${report.type}`), time)}
-        {photoCount > 0 ? ' ·' : null}
+        {showsDate ? formatRelativeDay(getDate(report.startedAt)) : t(`reportType.${report.type}`)}
+      </Text>
+      <Text variant="small" color="textTertiary">
+        {`· ${formatTime(report.startedAt)}${photoCount > 0 ? ' ·' : ''}`}
       </Text>
       {photoCount > 0 && (
         <>
@@ -80,7 +81,7 @@ function ReportFacts({ report, showsDate }) {
 }
 
 /** A report of the server or of useMergedReports. `showsDate` is for a list without day headers. */
-export function ReportCard({ report, showsDate }) {
+export const ReportCard = memo(function ReportCard({ report, showsDate }) {
   const { t } = useLocale();
   const { tones } = useTheme();
   const { user } = useAccount();
@@ -107,7 +108,7 @@ export function ReportCard({ report, showsDate }) {
               {report.authorName}
             </Text>
           )}
-          <Row>
+          <Row gap={2} style={styles.lastLine}>
             <ReportFacts report={report} showsDate={showsDate} />
             <SyncBadge syncState={report.syncState} />
           </Row>
@@ -116,11 +117,14 @@ export function ReportCard({ report, showsDate }) {
       {nextStep && <NextStepRow reportId={report.id} {...nextStep} />}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   nextStep: { minHeight: heights.control, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  // With large text or a long badge, the badge moves to a line of its own.
+  lastLine: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  facts: { flexShrink: 1 },
   author: { marginTop: 2 },
   grow: { flex: 1 },
   shrink: { flexShrink: 1 },

@@ -53,7 +53,7 @@ function SyncStateNotice({ report }) {
     return <Notice tone="info" icon={Smartphone} message={t('reportList.unsavedChanges')} {...action} />;
   }
   if (report.syncState === 'synced') return null;
-  const message = t(report.hasUnsentEdit ? 'reportDetail.pdfNeedsSync' : 'reportDetail.photosOnTheirWay');
+  const message = t(report.hasUnsentEdit ? 'reportDetail.waitingToSync' : 'reportDetail.photosOnTheirWay');
   return <Notice icon={Clock} message={message} />;
 }
 

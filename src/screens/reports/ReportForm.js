@@ -16,6 +16,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { DeleteDraftButton, DraftStatus } from './DraftControls';
 import { PhotoField } from './PhotoField';
 import { ReservationField } from './ReservationField';
+import { usePhotoImport } from './usePhotoImport';
 import { useReportEntry } from './usePhoneReports';
 import { useReportForm } from './useReportForm';
 
@@ -47,6 +48,7 @@ export function ReportForm({ reportId, report, start, title }) {
   const { t } = useLocale();
   const { user } = useAccount();
   const { submission, draft, selectReservation } = useReportForm(reportId, start);
+  const photoImport = usePhotoImport({ form: submission.form, reportId, storeDraft: draft.storeDraft });
   const hasDraft = Boolean(useReportEntry(reportId)?.draft);
 
   const footer = (
@@ -55,7 +57,11 @@ export function ReportForm({ reportId, report, start, title }) {
       {draft.hasFailed && !submission.submitError && (
         <Notice tone="danger" message={t('errors.storage_write_failed')} />
       )}
-      <Button label={t('reportForm.save')} onPress={submission.submitForm} isBusy={submission.isSubmitting} />
+      <Button
+        label={t('reportForm.save')}
+        onPress={submission.submitForm}
+        isBusy={submission.isSubmitting || photoImport.busySource !== null}
+      />
     </>
   );
 
@@ -69,7 +75,7 @@ export function ReportForm({ reportId, report, start, title }) {
         <Notice message={t('reportForm.approvalWarning')} />
       )}
       <ContentFields />
-      <PhotoField reportId={reportId} serverPhotos={report?.photos} storeDraft={draft.storeDraft} />
+      <PhotoField reportId={reportId} serverPhotos={report?.photos} photoImport={photoImport} />
       <FieldRow>
         <ReservationField initialReservation={start.reservation} onSelect={selectReservation} />
         <TextField

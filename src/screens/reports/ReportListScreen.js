@@ -57,10 +57,32 @@ function ReportToolbar({ search, type, onSelectType, filters, onChangeFilters })
   );
 }
 
+/** The last day of a list with more pages may be incomplete, so it has no count. */
+function countReportsByDate(reports, getDate, hasNextPage) {
+  const countsByDate = new Map();
+  const dates = reports.map(({ startedAt }) => getDate(startedAt));
+  for (const date of dates) countsByDate.set(date, (countsByDate.get(date) ?? 0) + 1);
+  if (hasNextPage) countsByDate.delete(dates.at(-1));
+  return countsByDate;
+}
+
+/** The props of Screen that make its offline banner count what will sync. */
+function useOfflineBannerProps() {
+  const { t, getDate, formatDay, formatTime } = useLocale();
+  const { reports, syncStore } = useSync();
+  const count = useStore(reports.store, (state) => state.queuedCount);
+  const lastSyncAt = useStore(syncStore, (state) => state.lastSyncAt);
+  const offlineMessage = count > 0 ? t('reportList.willSync', { count }) : null;
+  if (lastSyncAt === null) return { offlineMessage };
+
+  const time = getDate(lastSyncAt) === getDate() ? formatTime(lastSyncAt) : formatDay(getDate(lastSyncAt));
+  return { offlineMessage, offlineAside: t('reportList.lastSync', { time }) };
+}
+
 export function ReportListScreen({ navigation }) {
   const { t, getDate } = useLocale();
   const canWrite = useAccount().hasPrivilege('reports.write');
-  const queuedCount = useStore(useSync().reports.store, (state) => state.queuedCount);
+  const offlineBannerProps = useOfflineBannerProps();
   const search = useSearchText();
   const [type, setType] = useState(null);
   const [filters, setFilters] = useState(NO_FILTERS);
@@ -68,6 +90,7 @@ export function ReportListScreen({ navigation }) {
   const isFiltered = search.text !== '' || [type, ...Object.values(filters)].some((value) => value !== null);
   const isEmpty = !isFiltered && query.data !== undefined && reports.length === 0;
   const navigateToNewReport = canWrite ? () => navigation.navigate('ReportForm') : undefined;
+  const countsByDate = countReportsByDate(reports, getDate, query.hasNextPage);
   usePrefetchedReservations(canWrite);
 
   function clearFilters() {
@@ -77,10 +100,7 @@ export function ReportListScreen({ navigation }) {
   }
 
   return (
-    <Screen
-      query={query}
-      offlineMessage={queuedCount > 0 ? t('reportList.willSync', { count: queuedCount }) : null}
-    >
+    <Screen query={query} {...offlineBannerProps}>
       <ScreenHeader
         right={
           canWrite &&
@@ -108,6 +128,9 @@ export function ReportListScreen({ navigation }) {
         items={reports}
         header={<SyncNotice />}
         getItemDate={({ startedAt }) => getDate(startedAt)}
+        getDayAside={(date) =>
+          countsByDate.has(date) && t('reportList.reportCount', { count: countsByDate.get(date) })
+        }
         renderItem={({ item }) => <ReportCard report={item} />}
         emptyState={
           isFiltered ? (

@@ -64,9 +64,9 @@ export function ReportSummaryCard({ report }) {
         <Row gap={spacing.md}>
           <ReportTypeTile type={report.type} />
           <View style={styles.grow}>
-            <Text weight="semibold">{t(`reportType.${report.type}`)}</Text>
+            <Text weight="semibold">{report.authorName}</Text>
             <Text variant="small" color="textTertiary">
-              {joinDetails(report.authorName, formatDateTime(report.startedAt))}
+              {t(`reportType.${report.type}`)}
             </Text>
           </View>
           <SyncBadge syncState={report.syncState} />

@@ -1,14 +1,13 @@
-import { addDaysToDate } from '@redlane/common/format/calendar';
 import { formatReservationNumber } from '@redlane/common/format/names';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useReservations } from '@redlane/common/queries/reservations';
 import { useQueryClient } from '@tanstack/react-query';
 import { containsWords } from '../../sync/reports/mergeReports';
 
-/** A report is about a trip that has taken place or is about to, so only a search looks past tomorrow. */
+/** A report is about a trip that has taken place or is about to, so only a search looks past today. */
 function useRecentReservations(q, options) {
   const { getDate } = useLocale();
-  return useReservations({ q, toDate: q ? null : addDaysToDate(getDate(), 1), order: 'desc' }, options);
+  return useReservations({ q, toDate: q ? null : getDate(), order: 'desc' }, options);
 }
 
 /** Fills the read cache, so that the form can offer reservations after the connection is lost. */

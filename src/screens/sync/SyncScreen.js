@@ -47,8 +47,9 @@ function renderReport({ item: { entry, report }, section }) {
 
 function SyncProblems() {
   const { t } = useLocale();
-  const { reports, syncStore } = useSync();
-  const { unreadableCount, hasStorageError } = useStore(reports.store);
+  const { reports, trips, syncStore } = useSync();
+  const { unreadableCount, hasStorageError: hasReportStorageError } = useStore(reports.store);
+  const hasStorageError = useStore(trips.store, (state) => state.hasStorageError) || hasReportStorageError;
   const lastError = useStore(syncStore, (state) => state.lastError);
   const isOffline = useIsOffline();
 
