@@ -29,7 +29,7 @@ export function MyTripsScreen() {
   }
 
   return (
-    <Screen query={query} offlineMessage={isUpcoming && query.data ? t('myTrips.offline') : undefined}>
+    <Screen query={query}>
       <ListToolbar>
         {TABS.map((value) => (
           <Chip

@@ -15,7 +15,9 @@ import { describeActualDuration, describePassengers } from './describeTrip';
 import { TripButton } from './TripButton';
 
 function describeOutcome(locale, reservation) {
-  if (reservation.status !== 'completed') return describePassengers(reservation);
+  if (reservation.status !== 'completed') {
+    return joinDetails(locale.t(`purposes.${reservation.purpose}`), describePassengers(reservation));
+  }
   const distance = reservation.distanceKm !== null && locale.formatKilometers(reservation.distanceKm);
   return joinDetails(describeActualDuration(locale, reservation), distance);
 }
@@ -48,8 +50,8 @@ export function TripCard({ reservation, heading, hasButton }) {
           <StatusBadge status={status} />
         </Row>
         <RouteStops
-          pickup={{ address: reservation.pickupAddress, aside: reservation.clientName }}
-          destination={{ address: reservation.destAddress, aside: t(`purposes.${reservation.purpose}`) }}
+          pickup={{ address: reservation.pickupAddress }}
+          destination={{ address: reservation.destAddress }}
         />
         <Row>
           {vehicle && <PlateChip plate={vehicle.plate} isMuted={status === 'cancelled'} />}

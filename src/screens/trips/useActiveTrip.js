@@ -24,7 +24,7 @@ export function useActiveTrip(reservationId) {
   );
   const isActive = trip?.isOver === false;
   const trackPoints = useStore(trips.positionStore, (state) =>
-    isActive ? state.trackPoints : NO_TRACK_POINTS,
+    state.reservationId === reservationId ? state.trackPoints : NO_TRACK_POINTS,
   );
   const isPolled = useIsScreenVisible() && isActive;
   const query = useReservation(reservationId, { refetchInterval: isPolled && POSITION_POLL_INTERVAL_MS });
@@ -36,8 +36,15 @@ export function useActiveTrip(reservationId) {
     if (isRunning !== isActive) trips.requestServerCheck();
   }, [trips, isRunning, isActive]);
 
-  const position = trackPoints.at(-1);
-  if (!isRunning || !position) return { query, trip, reservation, trackPoints };
-  const progress = estimateProgress(reservation, position, { averageSpeedKmh, now });
-  return { query, trip, reservation: { ...reservation, progress }, trackPoints };
+  function getProgress() {
+    // An estimate from the last position before sharing stopped would never change.
+    if (!reservation.positionShared) return null;
+    const position = trackPoints.at(-1);
+    return position
+      ? estimateProgress(reservation, position, { averageSpeedKmh, now })
+      : reservation.progress;
+  }
+
+  const shownReservation = isRunning ? { ...reservation, progress: getProgress() } : reservation;
+  return { query, trip, reservation: shownReservation, trackPoints };
 }

@@ -9,7 +9,9 @@ function createPositionStore() {
   return createStore(() => ({
     /** @type {'idle' | 'sharing' | 'askable' | 'denied' | 'servicesOff' | 'failed'} */
     sharingStatus: 'idle',
-    /** The active trip's pings from this phone, oldest first, and then its newest fix. */
+    /** The trip of `trackPoints`: the active one, or the last one, whose summary still draws them. */
+    reservationId: null,
+    /** The trip's pings from this phone, oldest first, and then its newest fix. */
     trackPoints: [],
   }));
 }
@@ -60,7 +62,7 @@ export function createPositionSharing({ device, tripQueue, settingsStore, connec
   function followActiveTrip() {
     const reservationId = tripQueue.store.getState().activeTrip?.reservation.id;
     clearInterval(accessTimer);
-    positionStore.setState({ sharingStatus: 'idle', trackPoints: [] });
+    positionStore.setState({ sharingStatus: 'idle' });
     recorder = null;
     if (reservationId) {
       recorder = createTripRecorder(reservationId, {

@@ -15,7 +15,7 @@ export function createTripRecorder(
   let trackPoints = pingQueue.listPings(reservationId).slice(-MAX_TRACK_POINTS);
   let lastFix = null;
   let lastPingFix = null;
-  positionStore.setState({ trackPoints });
+  positionStore.setState({ reservationId, trackPoints });
 
   function convertToPoint({ lat, lng, speedKmh, headingDegrees, timestampMs }) {
     const recordedAt = new Date(connectionStore.getState().getServerTimeMs(timestampMs)).toISOString();
