@@ -14,8 +14,10 @@ export function createTripSender({ tripQueue, callApi, queryClient, requestServe
 
   /** The server's state wins: what is queued for the trip is dropped, and the driver is told. */
   async function dropTrip(reservationId, noticeCode) {
-    await updateTrip(reservationId, { startRequest: null, endRequest: null, isOver: true, noticeCode });
-    await pingQueue.removePings(reservationId);
+    await Promise.all([
+      pingQueue.removePings(reservationId),
+      updateTrip(reservationId, { startRequest: null, endRequest: null, isOver: true, noticeCode }),
+    ]);
     queryClient.invalidateQueries();
   }
 
