@@ -8,14 +8,16 @@ import {
 } from '../api/assignment';
 import { useReservationMutation, useReservations } from './reservations';
 
-/** `query` takes `q` and `limit`. Availability changes by the minute, so nothing is kept once the sheet closes. */
-export function useCandidates(reservationId, query = {}, options) {
+/** Availability changes by the minute, so nothing is kept once the sheet closes. */
+export function useCandidates(reservationId, { q, limit } = {}, options) {
   const client = useApiClient();
+  const query = { q: q || undefined, limit };
   return useQuery({
     queryKey: ['candidates', reservationId, query],
     queryFn: () => listCandidates(client, reservationId, query),
     placeholderData: keepPreviousData,
     gcTime: 0,
+    meta: { isPersisted: false },
     ...options,
   });
 }

@@ -4,13 +4,12 @@ import { LIMITS } from '../api/generated/constants';
 import {
   cancelReservation,
   countReservations,
-  createReservation,
   getReservation,
   getTimeline,
   getTravelEstimate,
   listReservations,
-  updateReservation,
 } from '../api/reservations';
+import { completeTrip } from '../api/trips';
 import { startFromListedRecord } from './listedRecord';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -77,17 +76,18 @@ export function useReservationMutation(sendRequest) {
   });
 }
 
-/** Keep one `idempotencyKey` for as long as the form is open: a retry after a timeout then books once. */
-export function useCreateReservation(idempotencyKey) {
-  return useReservationMutation((client, values) => createReservation(client, values, idempotencyKey));
-}
-
-export function useUpdateReservation(reservationId, idempotencyKey) {
-  return useReservationMutation((client, changes) =>
-    updateReservation(client, reservationId, changes, idempotencyKey),
-  );
+/** `saver` comes from createReservationSaver, and lives as long as the form. */
+export function useSaveReservation(saver) {
+  return useReservationMutation(saver.saveReservation);
 }
 
 export function useCancelReservation(reservationId) {
   return useReservationMutation((client, values) => cancelReservation(client, reservationId, values));
+}
+
+/** A dispatcher's completion. A driver's End goes through the phone's queue instead. */
+export function useCompleteReservation(reservationId) {
+  return useReservationMutation((client, { version }) =>
+    completeTrip(client, reservationId, {}, `version-${version}`),
+  );
 }

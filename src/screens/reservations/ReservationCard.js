@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatReservationNumber, joinDetails } from '@redlane/common/format/names';
+import { formatReservationNumber } from '@redlane/common/format/names';
 import { describeProblems } from '@redlane/common/format/reservations';
 import { describeTripProgress } from '@redlane/common/format/tripProgress';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { spacing } from '@redlane/common/theme';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Users from 'lucide-react-native/icons/users';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { StatusBadge } from '../../components/Badge';
 import { Card, CardSection } from '../../components/Card';
 import { CardAction, CardActions } from '../../components/CardActions';
@@ -15,7 +16,41 @@ import { PlateChip } from '../../components/PlateChip';
 import { RouteStops } from '../../components/RouteStops';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { useTheme } from '../../theme/ThemeProvider';
 import { WarningStrip } from './WarningStrip';
+
+function CardRoute({ reservation }) {
+  const { t } = useLocale();
+  const { colors } = useTheme();
+  const { pickupAddress, destAddress, clientName, requester, purpose, passengers } = reservation;
+
+  return (
+    <Row>
+      <View style={styles.grow}>
+        <RouteStops pickup={{ address: pickupAddress }} destination={{ address: destAddress }} />
+      </View>
+      <View style={styles.facts}>
+        <Text variant="small" color="textTertiary" numberOfLines={1}>
+          {clientName ?? requester.displayName}
+        </Text>
+        <Row gap={spacing.xs}>
+          <Text variant="small" color="textTertiary" numberOfLines={1} style={styles.shrink}>
+            {`${t(`purposes.${purpose}`)} ·`}
+          </Text>
+          <Users size={14} color={colors.textTertiary} />
+          <Text
+            aria-label={t('reservation.passengerCount', { count: passengers })}
+            variant="small"
+            color="textTertiary"
+            isTabular
+          >
+            {passengers}
+          </Text>
+        </Row>
+      </View>
+    </Row>
+  );
+}
 
 function AssignmentFooter({ reservation: { vehicle, driver, progress, distanceKm }, onPress }) {
   const locale = useLocale();
@@ -66,8 +101,8 @@ function RequestActions({ reservation }) {
 /** `onPress` gets the reservation. The card shows times only, so it belongs under a day's header. */
 export const ReservationCard = memo(function ReservationCard({ reservation, onPress }) {
   const locale = useLocale();
-  const { t, formatTimeRange } = locale;
-  const { status, purpose, passengers, allowedActions } = reservation;
+  const { formatTimeRange } = locale;
+  const { status, allowedActions } = reservation;
   const [problem] = describeProblems(locale, reservation);
   const openReservation = () => onPress(reservation);
 
@@ -81,19 +116,7 @@ export const ReservationCard = memo(function ReservationCard({ reservation, onPr
           </Text>
           <StatusBadge status={status} />
         </Row>
-        <RouteStops
-          pickup={{
-            address: reservation.pickupAddress,
-            aside: reservation.clientName ?? reservation.requester.displayName,
-          }}
-          destination={{
-            address: reservation.destAddress,
-            aside: joinDetails(
-              t(`purposes.${purpose}`),
-              t('reservation.passengerCountShort', { count: passengers }),
-            ),
-          }}
-        />
+        <CardRoute reservation={reservation} />
       </CardSection>
       {problem && <WarningStrip tone={problem.tone} text={problem.title} />}
       {reservation.vehicle && <AssignmentFooter reservation={reservation} onPress={openReservation} />}
@@ -106,6 +129,8 @@ export const ReservationCard = memo(function ReservationCard({ reservation, onPr
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  facts: { maxWidth: '40%', alignItems: 'flex-end', gap: spacing.sm },
   aside: { maxWidth: '45%', textAlign: 'right' },
   footer: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md + 1 },
 });

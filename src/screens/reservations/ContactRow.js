@@ -1,0 +1,46 @@
+import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import { spacing } from '@redlane/common/theme';
+import Phone from 'lucide-react-native/icons/phone';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../components/Avatar';
+import { CardSection } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { useAccount } from '../../hooks/useAccount';
+import { useDevice } from '../../hooks/useRuntime';
+import { useToast } from '../../hooks/useToast';
+
+/** The driver or the requester, with a call button. The children go under the name. */
+export function ContactRow({ contact: { id, displayName, phone }, children }) {
+  const { t } = useLocale();
+  const { links } = useDevice();
+  const { showWarning } = useToast();
+  const { user } = useAccount();
+
+  function callContact() {
+    links.callPhone(phone).catch(() => showWarning(t('liveMap.callFailed'), phone));
+  }
+
+  return (
+    <CardSection style={styles.row}>
+      <Avatar name={displayName} />
+      <View style={styles.texts}>
+        <Text weight="semibold">{displayName}</Text>
+        {children}
+      </View>
+      {Boolean(phone) && id !== user.id && (
+        <IconButton
+          variant="filled"
+          icon={Phone}
+          label={t('reservationDetail.call', { name: displayName })}
+          onPress={callContact}
+        />
+      )}
+    </CardSection>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,89 @@
+import { describeProblems } from '@redlane/common/format/reservations';
+import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import { POSITION_POLL_INTERVAL_MS } from '@redlane/common/queries/positions';
+import { useReservation } from '@redlane/common/queries/reservations';
+import { spacing } from '@redlane/common/theme';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { StyleSheet } from 'react-native';
+import { ReservationMap } from '../../components/map/ReservationMap';
+import { useServerNow } from '../../components/map/useServerNow';
+import { Notice } from '../../components/Notice';
+import { QueryErrorNotice } from '../../components/QueryError';
+import { QueryState } from '../../components/QueryState';
+import { Screen, ScrollContent } from '../../components/Screen';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { useReservationWithQueuedActions } from '../../hooks/useReservationWithQueuedActions';
+import { useIsOffline } from '../../hooks/useRuntime';
+import { LinkedReports } from '../reports/LinkedReports';
+import { DetailMenu } from './DetailMenu';
+import { DriverCard } from './DriverCard';
+import { FactsCard } from './FactsCard';
+import { MainActionBar } from './MainActionBar';
+import { SummaryCard } from './SummaryCard';
+import { TimelineCard } from './TimelineCard';
+
+const MAP_OVERLAP = spacing.lg;
+const MAP_PADDING = { top: 0, right: 0, bottom: MAP_OVERLAP, left: 0 };
+
+function ReservationNotices({ reservation, now }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const isOffline = useIsOffline();
+  const problems = describeProblems(locale, reservation, now);
+
+  return (
+    <>
+      {problems.map(({ code, tone, title, detail }) => (
+        <Notice key={code} tone={tone} title={title} message={detail} />
+      ))}
+      {reservation.status === 'requested' && problems.length === 0 && (
+        <Notice icon={Clock} message={t('reservationDetail.awaitingDispatcher')} />
+      )}
+      {isOffline && reservation.allowedActions.includes('cancel') && (
+        <Notice tone="info" icon={CloudOff} message={t('reservationDetail.offline')} />
+      )}
+    </>
+  );
+}
+
+function ReservationContent({ query, refetchInterval }) {
+  const reservation = useReservationWithQueuedActions(query.data);
+  const now = useServerNow();
+
+  return (
+    <>
+      <DetailMenu reservation={reservation} />
+      <ScrollContent style={styles.content}>
+        <ReservationMap reservation={reservation} padding={MAP_PADDING} style={styles.map} />
+        <SummaryCard reservation={reservation} now={now} />
+        <QueryErrorNotice query={query} />
+        <ReservationNotices reservation={reservation} now={now} />
+        {reservation.vehicle && <DriverCard reservation={reservation} />}
+        <TimelineCard reservation={reservation} refetchInterval={refetchInterval} />
+        <FactsCard reservation={reservation} />
+        <LinkedReports reservationId={reservation.id} />
+      </ScrollContent>
+      <MainActionBar reservation={reservation} />
+    </>
+  );
+}
+
+export function ReservationDetailScreen({ route }) {
+  const refetchInterval = useIsScreenVisible() && POSITION_POLL_INTERVAL_MS;
+  const reservationQuery = useReservation(route.params.reservationId, { refetchInterval });
+
+  return (
+    <Screen query={reservationQuery}>
+      <QueryState query={reservationQuery}>
+        {() => <ReservationContent query={reservationQuery} refetchInterval={refetchInterval} />}
+      </QueryState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 0 },
+  // The map reaches the screen's edges, and the first card overlaps it.
+  map: { height: 204, marginHorizontal: -spacing.lg, marginBottom: -MAP_OVERLAP - spacing.sm },
+});

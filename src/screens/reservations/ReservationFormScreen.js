@@ -1,0 +1,115 @@
+import { LIMITS } from '@redlane/common/api/generated/constants';
+import { formatReservationNumber, joinDetails } from '@redlane/common/format/names';
+import { useReservationForm } from '@redlane/common/forms/useReservationForm';
+import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import Users from 'lucide-react-native/icons/users';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { FormScreen } from '../../components/form/FormScreen';
+import { RadioField } from '../../components/form/RadioField';
+import { SegmentedField } from '../../components/form/SegmentedField';
+import { StepperField } from '../../components/form/StepperField';
+import { TextField } from '../../components/form/TextField';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useAccount } from '../../hooks/useAccount';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useDevice } from '../../hooks/useRuntime';
+import { useToast } from '../../hooks/useToast';
+import { ConflictNotice } from './ConflictNotice';
+import { PartyFields } from './PartyFields';
+import { RouteField } from './RouteField';
+import { WindowFields } from './WindowFields';
+
+function PurposeField() {
+  const { t } = useLocale();
+  const options = [
+    { value: 'pickup', label: t('purposes.pickup'), icon: Users },
+    { value: 'mission', label: t('purposes.mission'), icon: Wrench },
+  ];
+  return (
+    <SegmentedField name="purpose" label={t('reservation.fields.purpose')} isLabelHidden options={options} />
+  );
+}
+
+function AssignModeField({ canAssign }) {
+  const { t } = useLocale();
+  const manualHint = t(canAssign ? 'reservationForm.manualHint' : 'reservationForm.manualRequesterHint');
+  const options = [
+    { value: 'auto', label: t('assignModes.auto'), description: t('reservationForm.autoHint') },
+    { value: 'manual', label: t('assignModes.manual'), description: manualHint },
+  ];
+  return (
+    <RadioField name="assignMode" label={t('reservation.fields.assignMode')} options={options} isHorizontal />
+  );
+}
+
+/** Returns to the detail that opened the form, or else puts the detail in the form's place. */
+function navigateToDetail(navigation, reservationId) {
+  const previousRoute = navigation.getState().routes.at(-2);
+  if (previousRoute?.name === 'ReservationDetail' && previousRoute.params.reservationId === reservationId)
+    navigation.goBack();
+  else navigation.replace('ReservationDetail', { reservationId });
+}
+
+/** Edits `route.params.reservation`, books `route.params.template` again, or starts a new reservation. */
+export function ReservationFormScreen({ navigation, route }) {
+  const { reservation, template } = route.params ?? {};
+  const { t } = useLocale();
+  const { showSuccess } = useToast();
+  const { createId, haptics } = useDevice();
+  const { user, hasPrivilege } = useAccount();
+  const canAssign = hasPrivilege('reservations.assign');
+  const { schemaForm, saveValues, conflict } = useReservationForm({
+    reservation,
+    template,
+    userId: user.id,
+    canBookForOthers: canAssign,
+    createId,
+  });
+  const sourceReservation = conflict?.currentReservation ?? reservation ?? template;
+
+  const submission = useFormSubmit(schemaForm, async (values) => {
+    const savedReservation = await saveValues(values);
+    if (!savedReservation) return haptics.signalError();
+    const { id, vehicle, driver } = savedReservation;
+    showSuccess(
+      t(reservation ? 'reservationForm.saved' : 'reservationForm.created', {
+        number: formatReservationNumber(savedReservation),
+      }),
+      joinDetails(vehicle?.plate, driver?.displayName),
+    );
+    return navigateToDetail(navigation, id);
+  });
+
+  return (
+    <FormScreen
+      submission={submission}
+      submitLabel={t(reservation ? 'actions.save' : 'reservationForm.create')}
+    >
+      {reservation && (
+        <ScreenHeader
+          title={t('reservationForm.editTitle', { number: formatReservationNumber(reservation) })}
+        />
+      )}
+      {conflict && <ConflictNotice key={conflict.currentReservation.version} conflict={conflict} />}
+      <PurposeField />
+      <PartyFields reservation={sourceReservation} />
+      <RouteField />
+      <WindowFields hasChosenEnd={Boolean(sourceReservation)} />
+      <StepperField
+        name="passengers"
+        label={t('reservation.fields.passengers')}
+        hint={t('reservationForm.passengersHint')}
+        min={1}
+        max={LIMITS.maxSeats - 1}
+      />
+      <AssignModeField canAssign={canAssign} />
+      <TextField
+        name="notes"
+        label={t('reservation.fields.notes')}
+        placeholder={t('reservationForm.notesPlaceholder')}
+        isOptional
+        multiline
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,41 @@
+import { useClients } from '@redlane/common/queries/clients';
+import { usePeople } from '@redlane/common/queries/users';
+import { useAccount } from '../../hooks/useAccount';
+import { useSearchText } from '../../hooks/useSearchText';
+
+// Each hook returns a SelectField's `options`, `query` and `search`. `firstOptions` lead the list outside a search.
+
+function buildChoices({ query, search, firstOptions, buildOption }) {
+  const leadingOptions = search.q ? [] : firstOptions;
+  const options = [...leadingOptions, ...(query.data ?? []).map(buildOption)];
+  const optionsByValue = new Map();
+  for (const option of options)
+    if (!optionsByValue.has(option.value)) optionsByValue.set(option.value, option);
+  return { query, search, options: [...optionsByValue.values()] };
+}
+
+/** A client's own user never chooses: the server limits them to their client. */
+export function useCanChooseClient() {
+  const { organization, user, hasPrivilege } = useAccount();
+  const canListClients = hasPrivilege('reservations.create', 'reservations.assign', 'reservations.viewAll');
+  return organization.mode === 'b2b' && !user.clientId && canListClients;
+}
+
+export function useClientChoices(filters, firstOptions) {
+  const search = useSearchText();
+  const query = useClients({ ...filters, q: search.q });
+  const buildOption = (client) => ({ value: client.id, label: client.name });
+  return buildChoices({ query, search, firstOptions, buildOption });
+}
+
+export function usePersonChoices(filters, firstOptions) {
+  const search = useSearchText();
+  const query = usePeople({ ...filters, q: search.q });
+  const buildOption = ({ id, displayName, clientId, clientName }) => ({
+    value: id,
+    label: displayName,
+    description: clientName,
+    client: clientId && { value: clientId, label: clientName },
+  });
+  return buildChoices({ query, search, firstOptions, buildOption });
+}
