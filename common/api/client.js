@@ -1,4 +1,4 @@
-import { create as createAxiosInstance } from 'axios';
+import { create as createAxiosInstance, isCancel } from 'axios';
 import { ApiError } from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -65,7 +65,8 @@ export function createApiClient({ baseUrl, getToken, onSuccess, onError }) {
       onSuccess?.(response);
       return response.data;
     },
-    (error) => rejectCall(convertToApiError(error), error.config),
+    // A call that its caller cancelled says nothing about the connection.
+    (error) => (isCancel(error) ? Promise.reject(error) : rejectCall(convertToApiError(error), error.config)),
   );
 
   return client;

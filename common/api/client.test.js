@@ -3,13 +3,14 @@ import http from 'node:http';
 import { addCleanup } from '../../test/support/cleanups';
 import { createApiClient } from './client';
 
-async function createClientOfServer(handleRequest) {
+async function createClientOfServer(handleRequest, onError) {
   const server = http.createServer(handleRequest);
   await once(server.listen(0, '127.0.0.1'), 'listening');
   addCleanup(() => server.close().closeAllConnections());
   return createApiClient({
     baseUrl: `http://127.0.0.1:${server.address().port}/api`,
     getToken: () => 'token-1',
+    onError,
   });
 }
 
@@ -37,6 +38,16 @@ describe('the API client', () => {
       code: 'timeout',
       isRetryable: true,
     });
+  });
+
+  it('does not report a cancelled call as a failure', async () => {
+    const abortController = new AbortController();
+    const onError = jest.fn();
+    const client = await createClientOfServer(() => abortController.abort(), onError);
+
+    await expect(client.get('/geocode', { signal: abortController.signal })).rejects.toThrow('canceled');
+
+    expect(onError).not.toHaveBeenCalled();
   });
 
   it("rejects with the server's code and field errors", async () => {
