@@ -1,4 +1,6 @@
 import { runOnce } from 'graphile-worker';
+import sql from 'sql-template-tag';
+import { expect } from 'vitest';
 import { createApp } from '../../src/app.js';
 import { readConfig } from '../../src/config.js';
 import { createDatabase } from '../../src/database/database.js';
@@ -9,6 +11,8 @@ import { createApiClient } from './apiClient.js';
 import { buildEnvironment } from './environment.js';
 import { createTestClock } from './testClock.js';
 import { getFileDatabase } from './testDatabase.js';
+
+const LOCKED_JOBS_QUERY = sql`SELECT id FROM graphile_worker.jobs WHERE locked_at IS NOT NULL`;
 
 /** The real app on a real database, with a clock that moves only when the test moves it. */
 export async function createTestApp({
@@ -22,18 +26,25 @@ export async function createTestApp({
   const dependencies = { config, logger, clock, pool };
   const app = createApp(dependencies);
 
+  async function runPendingJobs() {
+    await runOnce({
+      pgPool: pool,
+      logger: createJobLogger(logger),
+      taskList: buildTaskList(dependencies),
+      noHandleSignals: true,
+    });
+    // runOnce resolves before the outcome of its last job is stored.
+    await expect
+      .poll(() => createDatabase(pool).queryRows(LOCKED_JOBS_QUERY), { timeout: 20_000 })
+      .toEqual([]);
+  }
+
   return {
     dependencies,
     clock,
     db: createDatabase(pool),
     anonymous: createApiClient(app),
     createCaller: (token) => createApiClient(app, token),
-    runPendingJobs: () =>
-      runOnce({
-        pgPool: pool,
-        logger: createJobLogger(logger),
-        taskList: buildTaskList(dependencies),
-        noHandleSignals: true,
-      }),
+    runPendingJobs,
   };
 }
