@@ -1,4 +1,4 @@
-import { editReport } from '../support/reports';
+import { buildReportInput, editReport } from '../support/reports';
 import { launchReportPhone } from './reportPhone';
 
 async function createConflict(values) {
@@ -29,6 +29,18 @@ describe('a conflict', () => {
       title: 'Phone',
       photos: [{ isUploaded: true }],
     });
+  });
+
+  it('does not arise when the report syncs while its form is open', async () => {
+    const phone = await launchReportPhone();
+    const id = await phone.saveReport({ title: 'First' });
+    const baseReport = phone.getEntry(id).serverReport;
+    await phone.saveReport({ id, title: 'Second' });
+
+    await phone.getQueue().saveReport(id, buildReportInput({ title: 'Third' }, baseReport));
+    await phone.runSync();
+
+    expect(phone.getReport(id)).toMatchObject({ version: 3, syncState: 'synced' });
   });
 
   it('can conflict again', async () => {

@@ -1,8 +1,8 @@
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { Button } from '../../components/Button';
 import { QueryErrorNotice } from '../../components/QueryError';
 import { SectionHeader } from '../../components/SectionHeader';
 import { ReportCard } from './ReportCard';
+import { ShowMoreButton } from './ShowMoreButton';
 import { useMergedReports } from './usePhoneReports';
 
 /** The reservation's reports that the user may read, as siblings for a column of cards. Nothing without any. */
@@ -21,14 +21,7 @@ export function LinkedReports({ reservationId }) {
       {reports.map((report) => (
         <ReportCard key={report.id} report={report} showsDate />
       ))}
-      {query.hasNextPage && (
-        <Button
-          variant="link"
-          label={t('reportList.showMore')}
-          isBusy={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <ShowMoreButton query={query} />
     </>
   );
 }

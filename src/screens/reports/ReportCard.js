@@ -123,8 +123,8 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   nextStep: { minHeight: heights.control, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   // With large text or a long badge, the badge moves to a line of its own.
-  lastLine: { flexWrap: 'wrap', justifyContent: 'space-between' },
-  facts: { flexShrink: 1 },
+  lastLine: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  facts: { flexGrow: 1, flexShrink: 1 },
   author: { marginTop: 2 },
   grow: { flex: 1 },
   shrink: { flexShrink: 1 },

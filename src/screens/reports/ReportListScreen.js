@@ -16,6 +16,7 @@ import { useSearchText } from '../../hooks/useSearchText';
 import { ReportCard } from './ReportCard';
 import { NO_FILTERS, ReportFilterButton } from './ReportFilterButton';
 import { SyncNotice } from './SyncNotice';
+import { useDayGroupProps } from './useDayGroupProps';
 import { useMergedReports } from './usePhoneReports';
 import { usePrefetchedReservations } from './useReservationChoices';
 
@@ -57,15 +58,6 @@ function ReportToolbar({ search, type, onSelectType, filters, onChangeFilters })
   );
 }
 
-/** The last day of a list with more pages may be incomplete, so it has no count. */
-function countReportsByDate(reports, getDate, hasNextPage) {
-  const countsByDate = new Map();
-  const dates = reports.map(({ startedAt }) => getDate(startedAt));
-  for (const date of dates) countsByDate.set(date, (countsByDate.get(date) ?? 0) + 1);
-  if (hasNextPage) countsByDate.delete(dates.at(-1));
-  return countsByDate;
-}
-
 /** The props of Screen that make its offline banner count what will sync. */
 function useOfflineBannerProps() {
   const { t, getDate, formatDay, formatTime } = useLocale();
@@ -80,7 +72,7 @@ function useOfflineBannerProps() {
 }
 
 export function ReportListScreen({ navigation }) {
-  const { t, getDate } = useLocale();
+  const { t } = useLocale();
   const canWrite = useAccount().hasPrivilege('reports.write');
   const offlineBannerProps = useOfflineBannerProps();
   const search = useSearchText();
@@ -90,7 +82,7 @@ export function ReportListScreen({ navigation }) {
   const isFiltered = search.text !== '' || [type, ...Object.values(filters)].some((value) => value !== null);
   const isEmpty = !isFiltered && query.data !== undefined && reports.length === 0;
   const navigateToNewReport = canWrite ? () => navigation.navigate('ReportForm') : undefined;
-  const countsByDate = countReportsByDate(reports, getDate, query.hasNextPage);
+  const dayGroupProps = useDayGroupProps(reports, query.hasNextPage);
   usePrefetchedReservations(canWrite);
 
   function clearFilters() {
@@ -127,10 +119,7 @@ export function ReportListScreen({ navigation }) {
         query={query}
         items={reports}
         header={<SyncNotice />}
-        getItemDate={({ startedAt }) => getDate(startedAt)}
-        getDayAside={(date) =>
-          countsByDate.has(date) && t('reportList.reportCount', { count: countsByDate.get(date) })
-        }
+        {...dayGroupProps}
         renderItem={({ item }) => <ReportCard report={item} />}
         emptyState={
           isFiltered ? (

@@ -10,7 +10,6 @@ import { spacing } from '@redlane/common/theme';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { QueryErrorNotice } from '../../components/QueryError';
@@ -19,6 +18,7 @@ import { Sheet } from '../../components/Sheet';
 import { SkeletonCards } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { ComparedFields } from './ComparedFields';
+import { ShowMoreButton } from './ShowMoreButton';
 
 function describeEditor({ editorName, updatedAt }, formatDateTime) {
   return joinDetails(editorName, formatDateTime(updatedAt));
@@ -85,14 +85,7 @@ export function ReportVersions({ reportId }) {
           ))}
         </Card>
       )}
-      {query.hasNextPage && (
-        <Button
-          variant="link"
-          label={t('reportList.showMore')}
-          isBusy={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <ShowMoreButton query={query} />
       {sheetProps && <VersionSheet reportId={reportId} {...sheetProps} onClose={() => setSheetProps(null)} />}
     </>
   );

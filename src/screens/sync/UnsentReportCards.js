@@ -8,6 +8,7 @@ import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 import { Card, CardSection } from '../../components/Card';
 import { CardAction, CardActions } from '../../components/CardActions';
+import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useSync } from '../../hooks/useAccount';
@@ -56,7 +57,6 @@ export function RefusedReportCard({ report }) {
   const { dialogs } = useDevice();
   const { reports } = useSync();
   const { showError } = useToast();
-  const openReport = useOpenReport();
 
   async function discardReport() {
     const isConfirmed = await dialogs.requestConfirmation({
@@ -74,7 +74,9 @@ export function RefusedReportCard({ report }) {
       <ListRow
         leading={<ReportTypeTile type={report.type} />}
         title={report.title}
-        onPress={() => openReport(report)}
+        trailing={
+          <IconButton icon={Trash} label={t('sync.discard')} color="primaryText" onPress={discardReport} />
+        }
       />
       <CardSection>
         <Text variant="small" tone="danger">
@@ -92,7 +94,6 @@ export function RefusedReportCard({ report }) {
           label={t('actions.retry')}
           onPress={() => reports.retryReport(report.id).catch(showError)}
         />
-        <CardAction icon={Trash} label={t('sync.discard')} isEmphasized onPress={discardReport} />
       </CardActions>
     </Card>
   );

@@ -71,12 +71,12 @@ function matchesSearch({ title, body, signatureName, authorName, reservation }, 
 }
 
 /** Applies the filters of GET /reports on the phone. One that is null or missing matches everything. */
-export function matchesFilters(report, { q, ...filters }, getDate) {
-  const actualValues = { ...report, date: getDate(report.startedAt), approved: Boolean(report.approval) };
+export function matchesFilters(report, { q, date, ...filters }, getDate) {
+  const actualValues = { ...report, approved: Boolean(report.approval) };
   const hasEqualValues = Object.entries(filters).every(
     ([name, value]) => value === null || actualValues[name] === value,
   );
-  return hasEqualValues && (!q || matchesSearch(report, q));
+  return hasEqualValues && (!date || getDate(report.startedAt) === date) && (!q || matchesSearch(report, q));
 }
 
 /**
