@@ -6,6 +6,7 @@ import {
   reassignReservations,
   unassignReservation,
 } from '../api/assignment';
+import { listReservations } from '../api/reservations';
 import { useReservationMutation, useReservations } from './reservations';
 
 /** Availability changes by the minute, so nothing is kept once the sheet closes. */
@@ -30,10 +31,23 @@ export function useUnassignReservation(reservationId) {
   return useReservationMutation((client, values) => unassignReservation(client, reservationId, values));
 }
 
+function buildAffectedFilters(resource) {
+  return { ...resource, alert: resource.vehicleId ? 'vehicle_unavailable' : 'driver_unavailable' };
+}
+
 /** The trips that `{ vehicleId }` or `{ driverId }` can no longer take: those that useReassignReservations tries. */
 export function useAffectedReservations(resource, options) {
-  const alert = resource.vehicleId ? 'vehicle_unavailable' : 'driver_unavailable';
-  return useReservations({ ...resource, alert }, options);
+  return useReservations(buildAffectedFilters(resource), options);
+}
+
+/** Returns a function that asks the server whether `{ vehicleId }` or `{ driverId }` has any such trip. */
+export function useCheckAffectedReservations() {
+  const client = useApiClient();
+
+  return async function checkAffectedReservations(resource) {
+    const { items } = await listReservations(client, { ...buildAffectedFilters(resource), limit: 1 });
+    return items.length > 0;
+  };
 }
 
 export function useReassignReservations() {

@@ -8,12 +8,13 @@ export function useVehicles(filters, options) {
   return usePagedQuery(['vehicles'], listVehicles, filters, options);
 }
 
-export function useVehicle(vehicleId) {
+export function useVehicle(vehicleId, options) {
   const client = useApiClient();
   return useQuery({
     queryKey: ['vehicles', vehicleId],
     queryFn: () => getVehicle(client, vehicleId),
     ...startFromListedRecord(useQueryClient(), ['vehicles'], vehicleId),
+    ...options,
   });
 }
 

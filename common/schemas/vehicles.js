@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../api/generated/constants';
+import { selectChangedValues } from '../forms/selectChangedValues';
 import { createIntegerSchema, createRequiredChoiceSchema, createRequiredTextSchema } from './fields';
 
 /** Parses the form's values to the body of POST or PATCH /vehicles. */
@@ -35,4 +36,15 @@ export function getVehicleFormValues(vehicle) {
     status: vehicle?.baseStatus ?? 'available',
     parkedAt: null,
   };
+}
+
+/** The parsed `values` that differ from `vehicle`, so that an edit keeps what others changed in the meantime. */
+export function getVehicleChanges(vehicle, { lastLat, lastLng, ...values }) {
+  const changes = selectChangedValues({ ...vehicle, status: vehicle.baseStatus }, values);
+  return lastLat === undefined ? changes : { ...changes, lastLat, lastLng };
+}
+
+/** Whether saving `changes` can leave the vehicle unable to take a trip that it is assigned to. */
+export function canChangesAffectTrips(changes) {
+  return ['status', 'seats', 'nextServiceDate'].some((fieldName) => fieldName in changes);
 }

@@ -1,12 +1,20 @@
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { NeedsAttentionScreen } from '../screens/home/NeedsAttentionScreen';
 import { Stack } from './Stack';
 
 export function renderHomeScreens({ t }) {
   return (
-    <Stack.Screen
-      name="Home"
-      component={HomeScreen}
-      options={{ title: t('home.title'), headerShown: false }}
-    />
+    <Stack.Group>
+      <Stack.Screen
+        name="Home"
+        component={HomeScreen}
+        options={{ title: t('home.title'), headerShown: false }}
+      />
+      <Stack.Screen
+        name="NeedsAttention"
+        component={NeedsAttentionScreen}
+        options={{ title: t('attention.title') }}
+      />
+    </Stack.Group>
   );
 }

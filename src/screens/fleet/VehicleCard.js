@@ -1,4 +1,5 @@
 import { formatVehicleName, joinDetails } from '@redlane/common/format/names';
+import { describeVehicleWarnings } from '@redlane/common/format/vehicles';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,9 +8,12 @@ import { Card, CardSection } from '../../components/Card';
 import { PlateChip } from '../../components/PlateChip';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { WarningStrip } from '../reservations/WarningStrip';
 
-export const VehicleCard = memo(function VehicleCard({ vehicle, onPress }) {
-  const { t, formatAge, formatKilometers } = useLocale();
+export const VehicleCard = memo(function VehicleCard({ vehicle, now, onPress }) {
+  const locale = useLocale();
+  const { t, formatAge, formatKilometers } = locale;
+  const warnings = describeVehicleWarnings(locale, vehicle);
 
   return (
     <Card>
@@ -31,11 +35,14 @@ export const VehicleCard = memo(function VehicleCard({ vehicle, onPress }) {
           </Text>
           <Text variant="small" color="textTertiary">
             {vehicle.lastSeenAt
-              ? t('fleet.lastSeen', { age: formatAge(vehicle.lastSeenAt) })
+              ? t('fleet.lastSeen', { age: formatAge(vehicle.lastSeenAt, now) })
               : t('fleet.neverSeen')}
           </Text>
         </Row>
       </CardSection>
+      {warnings.length > 0 && (
+        <WarningStrip tone={warnings[0].tone} text={joinDetails(...warnings.map(({ title }) => title))} />
+      )}
     </Card>
   );
 });

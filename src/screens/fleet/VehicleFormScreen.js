@@ -2,7 +2,12 @@ import { FUEL_VALUES, LIMITS, VEHICLE_BASE_STATUS_VALUES } from '@redlane/common
 import { useSchemaForm } from '@redlane/common/forms/useSchemaForm';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useCreateVehicle, useUpdateVehicle } from '@redlane/common/queries/vehicles';
-import { createVehicleFormSchema, getVehicleFormValues } from '@redlane/common/schemas/vehicles';
+import {
+  canChangesAffectTrips,
+  createVehicleFormSchema,
+  getVehicleChanges,
+  getVehicleFormValues,
+} from '@redlane/common/schemas/vehicles';
 import { DateField } from '../../components/form/DateField';
 import { FieldRow } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -13,20 +18,39 @@ import { TextField } from '../../components/form/TextField';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useToast } from '../../hooks/useToast';
+import { ParkedAtField } from './ParkedAtField';
+import { useOpenAffectedTrips } from './useOpenAffectedTrips';
+
+function useVehicleSubmission(navigation, vehicle) {
+  const { t } = useLocale();
+  const { showSuccess } = useToast();
+  const openAffectedTrips = useOpenAffectedTrips();
+  const createMutation = useCreateVehicle();
+  const updateMutation = useUpdateVehicle(vehicle?.id);
+  const schemaForm = useSchemaForm(createVehicleFormSchema, getVehicleFormValues(vehicle));
+
+  async function addVehicle(values) {
+    const { plate } = await createMutation.mutateAsync(values);
+    showSuccess(t('vehicleForm.added', { plate }));
+    navigation.goBack();
+  }
+
+  async function saveChanges(values) {
+    const changes = getVehicleChanges(vehicle, values);
+    const { plate } = await updateMutation.mutateAsync(changes);
+    showSuccess(t('vehicleForm.saved', { plate }));
+    navigation.goBack();
+    if (canChangesAffectTrips(changes)) await openAffectedTrips({ vehicleId: vehicle.id });
+  }
+
+  return useFormSubmit(schemaForm, vehicle ? saveChanges : addVehicle);
+}
 
 /** Edits `route.params.vehicle`, or adds a vehicle without it. */
 export function VehicleFormScreen({ navigation, route }) {
   const vehicle = route.params?.vehicle;
   const { t } = useLocale();
-  const { showSuccess } = useToast();
-  const createMutation = useCreateVehicle();
-  const updateMutation = useUpdateVehicle(vehicle?.id);
-  const schemaForm = useSchemaForm(createVehicleFormSchema, getVehicleFormValues(vehicle));
-  const submission = useFormSubmit(schemaForm, async (values) => {
-    const { plate } = await (vehicle ? updateMutation : createMutation).mutateAsync(values);
-    showSuccess(t(vehicle ? 'vehicleForm.saved' : 'vehicleForm.added', { plate }));
-    navigation.goBack();
-  });
+  const submission = useVehicleSubmission(navigation, vehicle);
 
   return (
     <FormScreen submission={submission} submitLabel={t(vehicle ? 'actions.save' : 'fleet.add')}>
@@ -61,6 +85,7 @@ export function VehicleFormScreen({ navigation, route }) {
         label={t('vehicle.status')}
         options={VEHICLE_BASE_STATUS_VALUES.map((value) => ({ value, label: t(`status.${value}`) }))}
       />
+      {vehicle?.status !== 'in_use' && <ParkedAtField hasPosition={Boolean(vehicle?.lastSeenAt)} />}
     </FormScreen>
   );
 }

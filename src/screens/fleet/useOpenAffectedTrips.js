@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCheckAffectedReservations } from '@redlane/common/queries/affectedReservations';
+import { useCheckAffectedReservations } from '@redlane/common/queries/assignment';
 import { useCanOpenScreen } from '../../hooks/useCanOpenScreen';
 
 /**

@@ -9,11 +9,12 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Logs from 'lucide-react-native/icons/logs';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
-import Route from 'lucide-react-native/icons/route';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAccount } from '../../hooks/useAccount';
@@ -24,7 +25,6 @@ const MAX_COLUMN_COUNT = 4;
 
 const SCREEN_ICONS = {
   ReservationList: CalendarDays,
-  MyTrips: Route,
   LiveMap: MapIcon,
   VehicleList: CarFront,
   ReportList: FileText,
@@ -37,21 +37,34 @@ const SCREEN_ICONS = {
 };
 
 function useShortcutScreenNames() {
-  const { user, hasPrivilege } = useAccount();
+  const hasReports = useAccount().hasPrivilege('reports.write', 'reports.viewAll', 'reports.review');
   const canOpenScreen = useCanOpenScreen();
-  const hiddenScreens = {
-    MyTrips: !user.isDriver,
-    ReportList: !hasPrivilege('reports.write', 'reports.viewAll', 'reports.review'),
-  };
-  return Object.keys(SCREEN_ICONS).filter((name) => canOpenScreen(name) && !hiddenScreens[name]);
+  return Object.keys(SCREEN_ICONS).filter(
+    (name) => canOpenScreen(name) && (name !== 'ReportList' || hasReports),
+  );
 }
 
-export function Shortcuts() {
+/** A grid of one would look empty. */
+function SingleShortcut({ screenName }) {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+
+  return (
+    <Card>
+      <ListRow
+        leading={<IconTile icon={SCREEN_ICONS[screenName]} />}
+        title={t(`home.shortcuts.${screenName}`)}
+        onPress={() => navigation.navigate(screenName)}
+      />
+    </Card>
+  );
+}
+
+function ShortcutGrid({ screenNames }) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const screenNames = useShortcutScreenNames();
   // Rows of nearly equal length: six shortcuts make two rows of three.
   const columnCount = Math.ceil(screenNames.length / Math.ceil(screenNames.length / MAX_COLUMN_COUNT));
 
@@ -78,6 +91,16 @@ export function Shortcuts() {
     <Card>
       <View style={styles.grid}>{screenNames.map(renderShortcut)}</View>
     </Card>
+  );
+}
+
+export function Shortcuts() {
+  const screenNames = useShortcutScreenNames();
+  if (screenNames.length === 0) return null;
+  return screenNames.length === 1 ? (
+    <SingleShortcut screenName={screenNames[0]} />
+  ) : (
+    <ShortcutGrid screenNames={screenNames} />
   );
 }
 
