@@ -66,3 +66,46 @@ describe('the vehicle form', () => {
     expect(await screen.findByText(/You need a connection to save this/)).toBeVisible();
   });
 });
+
+describe('editing a vehicle', () => {
+  async function openEditForm() {
+    const { administrator, createVehicle } = await createTestOrganization();
+    const { id } = await createVehicle({ mileageKm: 20_000 });
+    await launchPhone({ user: administrator });
+    await tapControl('Fleet');
+    await tapControl(/TS 1/);
+    await tapControl('Edit');
+    return { api: administrator.api, vehiclePath: `/vehicles/${id}` };
+  }
+
+  it('keeps a mileage that was raised while the form was open', async () => {
+    const { api, vehiclePath } = await openEditForm();
+    await typeInto('Model', 'Master');
+    await api.patch(vehiclePath, { mileageKm: 20_150 });
+
+    await tapControl('Save changes');
+
+    expect(await screen.findByText('Renault Master')).toBeVisible();
+    expect(screen.getByText('20,150 km')).toBeVisible();
+  });
+
+  it('accepts a save without changes', async () => {
+    await openEditForm();
+
+    await tapControl('Save changes');
+
+    expect(await screen.findByText('TS 1 saved')).toBeOnTheScreen();
+  });
+
+  it('sets the position from "Parked at"', async () => {
+    const { api, vehiclePath } = await openEditForm();
+    await api.post('/saved-addresses', { name: 'Depot', address: '1 rue du Dépôt', lat: 48.85, lng: 2.35 });
+    await tapControl('Parked at');
+    await tapControl(/Depot/);
+
+    await tapControl('Save changes');
+
+    await screen.findByText('Show on the live map');
+    expect(await api.get(vehiclePath)).toMatchObject({ lastLat: 48.85, lastLng: 2.35 });
+  });
+});

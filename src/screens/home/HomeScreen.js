@@ -41,7 +41,7 @@ function HomeCards({ dashboardQuery }) {
       {dashboard?.fleetCounts?.total > 0 && <FleetChartCard fleetCounts={dashboard.fleetCounts} />}
       {!isRequester && laterTrips.length > 0 && <LaterTripsCard reservations={laterTrips} />}
       {dashboard && isRequester && <UpcomingTripsCard fromDate={dashboard.date} excludedId={nextTrip?.id} />}
-      {hasPrivilege('reports.write') && !isDispatcher && <LatestReportsCard />}
+      {hasPrivilege('reports.write', 'reports.viewAll') && !isDispatcher && <LatestReportsCard />}
       {isRequester && <BookAgainCard />}
     </>
   );

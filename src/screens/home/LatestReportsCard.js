@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { joinDetails } from '@redlane/common/format/names';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import FilePlus from 'lucide-react-native/icons/file-plus';
 import FileText from 'lucide-react-native/icons/file-text';
 import { Card } from '../../components/Card';
-import { CardAction, CardActions } from '../../components/CardActions';
 import { CardHeader } from '../../components/CardHeader';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
@@ -12,14 +11,15 @@ import { ReportTypeTile } from '../reports/ReportTypeTile';
 import { SyncBadge } from '../reports/SyncBadge';
 import { useMergedReports, useOpenReport } from '../reports/usePhoneReports';
 
-const MAX_ROW_COUNT = 2;
+const MAX_ROW_COUNT = 3;
 
+/** The latest of the reports that the user may read: their own, or everyone's. */
 export function LatestReportsCard() {
   const { t, formatDateTime } = useLocale();
   const { user } = useAccount();
   const navigation = useNavigation();
   const openReport = useOpenReport();
-  const { query, reports } = useMergedReports({ authorId: user.id });
+  const { query, reports } = useMergedReports({});
 
   return (
     <Card>
@@ -33,7 +33,10 @@ export function LatestReportsCard() {
           key={report.id}
           leading={<ReportTypeTile type={report.type} />}
           title={report.title || t('home.reports.untitled')}
-          subtitle={formatDateTime(report.startedAt)}
+          subtitle={joinDetails(
+            formatDateTime(report.startedAt),
+            report.authorId !== user.id && report.authorName,
+          )}
           trailing={<SyncBadge syncState={report.syncState} />}
           onPress={() => openReport(report)}
         />
@@ -45,14 +48,6 @@ export function LatestReportsCard() {
           subtitle={t('home.reports.noneDetail')}
         />
       )}
-      <CardActions>
-        <CardAction
-          isEmphasized
-          icon={FilePlus}
-          label={t('home.reports.write')}
-          onPress={() => navigation.navigate('ReportForm')}
-        />
-      </CardActions>
     </Card>
   );
 }

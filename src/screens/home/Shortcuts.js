@@ -5,6 +5,7 @@ import Building from 'lucide-react-native/icons/building';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CarFront from 'lucide-react-native/icons/car-front';
+import FilePlus from 'lucide-react-native/icons/file-plus';
 import FileText from 'lucide-react-native/icons/file-text';
 import Logs from 'lucide-react-native/icons/logs';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -28,6 +29,7 @@ const SCREEN_ICONS = {
   LiveMap: MapIcon,
   VehicleList: CarFront,
   ReportList: FileText,
+  ReportForm: FilePlus,
   Absences: CalendarOff,
   SavedAddressList: MapPinned,
   UserList: Users,
@@ -37,11 +39,14 @@ const SCREEN_ICONS = {
 };
 
 function useShortcutScreenNames() {
-  const hasReports = useAccount().hasPrivilege('reports.write', 'reports.viewAll', 'reports.review');
+  const { hasPrivilege } = useAccount();
   const canOpenScreen = useCanOpenScreen();
-  return Object.keys(SCREEN_ICONS).filter(
-    (name) => canOpenScreen(name) && (name !== 'ReportList' || hasReports),
-  );
+  // Everyone may open the report screens, but not everyone has a use for them.
+  const isHidden = {
+    ReportList: !hasPrivilege('reports.write', 'reports.viewAll', 'reports.review'),
+    ReportForm: !hasPrivilege('reports.write') || hasPrivilege('reservations.assign'),
+  };
+  return Object.keys(SCREEN_ICONS).filter((name) => canOpenScreen(name) && !isHidden[name]);
 }
 
 /** A grid of one would look empty. */
@@ -96,7 +101,6 @@ function ShortcutGrid({ screenNames }) {
 
 export function Shortcuts() {
   const screenNames = useShortcutScreenNames();
-  if (screenNames.length === 0) return null;
   return screenNames.length === 1 ? (
     <SingleShortcut screenName={screenNames[0]} />
   ) : (
