@@ -21,8 +21,14 @@ export function TripPanel({ banner, buttons, children }) {
 
 const TOP_CORNERS = { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet };
 
-const useStyles = createStyles(({ colors, shadow }) => ({
-  panel: { ...TOP_CORNERS, maxHeight: '68%', backgroundColor: colors.card, boxShadow: shadow },
+const useStyles = createStyles(({ colors, shadow, isDark }) => ({
+  panel: {
+    ...TOP_CORNERS,
+    maxHeight: '68%',
+    backgroundColor: colors.card,
+    // The dark map's land has the card's colour, and a shadow does not show on it.
+    boxShadow: isDark ? `0 -1px 0 ${colors.inputBorder}` : shadow,
+  },
   banner: { ...TOP_CORNERS, overflow: 'hidden' },
   content: { gap: spacing.md, padding: spacing.lg },
   buttons: { gap: spacing.sm, paddingHorizontal: spacing.lg },
