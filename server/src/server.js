@@ -7,6 +7,7 @@ import { createPool } from './database/pool.js';
 import { createIndexGeocoder } from './geocoder/indexGeocoder.js';
 import { startTownLoader } from './geocoder/townLoader.js';
 import { startJobRunner } from './jobs/runner.js';
+import { createLiveUpdates } from './services/liveUpdates.js';
 
 /**
  * Applies migrations, then serves HTTP and runs jobs. `close` lets running requests and jobs finish.
@@ -22,7 +23,8 @@ export async function startServer({
 
   const pool = createPool(config.databaseUrl, logger);
   const geocoder = createGeocoder(createIndexGeocoder(pool));
-  const dependencies = { config, logger, clock, pool, geocoder };
+  const liveUpdates = createLiveUpdates({ config, logger, clock, pool });
+  const dependencies = { config, logger, clock, pool, geocoder, liveUpdates };
   const httpServer = createApp(dependencies).listen(config.port, config.host);
   await once(httpServer, 'listening');
   const jobRunner = await startJobRunner(dependencies);
@@ -30,7 +32,12 @@ export async function startServer({
 
   async function close() {
     townLoader.stop();
-    await Promise.all([promisify(httpServer.close).call(httpServer), jobRunner.stop()]);
+    await Promise.all([
+      promisify(httpServer.close).call(httpServer),
+      jobRunner.stop(),
+      liveUpdates.closeStreams(),
+    ]);
+    await liveUpdates.flushPositions();
     await pool.end();
   }
 

@@ -7,6 +7,7 @@ import { parseRequestInput } from '../middleware/validation.js';
 import { LIMITS } from '../schemas/limits.js';
 import { runIdempotently } from '../services/idempotency.js';
 import { runScheduleTransaction, runWriteTransaction } from '../services/transactions.js';
+import { startEventStream } from './eventStream.js';
 
 const TRANSACTION_RUNNERS = {
   none: (context, callback) => callback(context),
@@ -54,11 +55,20 @@ function createRequestHandler(route, dependencies, runRateLimited) {
   };
 }
 
+function createStreamHandler(route, dependencies) {
+  return async function handleStreamRequest(request, response) {
+    const context = await authorizeRequest(createContext(dependencies), route, request);
+    const startStream = () => startEventStream(request, response);
+    await route.handler(context, { ...parseRequestInput(route, request), startStream });
+  };
+}
+
 export function createApiRouter(routes, dependencies) {
   const router = express.Router();
   const runRateLimited = createRateLimiter(dependencies.pool);
   for (const route of routes) {
-    router[route.method](route.path, createRequestHandler(route, dependencies, runRateLimited));
+    const createHandler = route.streamResponse ? createStreamHandler : createRequestHandler;
+    router[route.method](route.path, createHandler(route, dependencies, runRateLimited));
   }
   return router;
 }

@@ -16,8 +16,10 @@ const ACCESS_LEVELS = ['public', 'account', 'member'];
  * @property {import('zod').ZodObject} [query]
  * @property {import('zod').ZodType} [body]
  * @property {{ contentType: string, maxBytes: number }} [fileBody] In place of `body`: the handler gets a Buffer.
- * @property {import('zod').ZodType} [response] Without it or `fileResponse`, the route answers 204.
+ * @property {import('zod').ZodType} [response] Without any kind of response, the route answers 204.
  * @property {{ contentType: string }} [fileResponse] The handler returns `{ content, headers }`.
+ * @property {import('zod').ZodType} [streamResponse] The schema of its server-sent events. The handler gets
+ *   `startStream`, which sends the response's head.
  * @property {number} [status] The status of a success; 200 by default.
  * @property {'none' | 'write' | 'schedule'} [transaction] 'none' for GET, else 'write'. 'schedule' also holds the
  *   organization's schedule lock.
@@ -36,7 +38,7 @@ export function defineRoute(route) {
   }
 
   return {
-    status: route.response || route.fileResponse ? 200 : 204,
+    status: route.response || route.fileResponse || route.streamResponse ? 200 : 204,
     transaction: route.method === 'get' ? 'none' : 'write',
     headers: route.idempotencyKeys ? idempotencyHeadersSchema : undefined,
     ...route,

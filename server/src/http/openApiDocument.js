@@ -10,6 +10,11 @@ function describeContent(jsonSchema, file) {
   return undefined;
 }
 
+function describeSuccessContent({ response, fileResponse, streamResponse }) {
+  if (streamResponse) return { 'text/event-stream': { schema: streamResponse } };
+  return describeContent(response, fileResponse);
+}
+
 function describeParameters({ params, query, headers }) {
   const schemasByLocation = Object.entries({ path: params, query, header: headers });
   return Object.fromEntries(schemasByLocation.filter(([, schema]) => schema));
@@ -29,7 +34,7 @@ function describeOperation(route) {
     responses: {
       [route.status]: {
         description: 'Success',
-        content: describeContent(route.response, route.fileResponse),
+        content: describeSuccessContent(route),
       },
       default: { description: 'Refusal or failure', content: describeContent(errorSchema) },
     },

@@ -13,7 +13,7 @@ const CLIENT_SOURCE = {
   nameField: 'name',
 };
 
-function buildClientScope({ actor, organization }) {
+export function buildClientScope({ actor, organization }) {
   return actor.clientId ? sql`clients.id = ${actor.clientId}` : sql`clients.org_id = ${organization.id}`;
 }
 

@@ -6,7 +6,7 @@ import { canViewAllReservations, OPEN_STATUSES } from '../rules/reservationTrans
 import { buildEndsAfterCondition, buildOverlapCondition, getOverrunEndAt } from './reservationWindows.js';
 
 const ASSIGNMENT_DUE_HOURS = 2;
-const LATE_START_MINUTES = 10;
+export const LATE_START_MINUTES = 10;
 
 /**
  * One way in which a row of `reservations` raises an alert.

@@ -8,7 +8,7 @@ const SELECT_SAVED_ADDRESSES = sql`
 
 const SORT_KEY = sql`normalize_search_text(saved_addresses.name), saved_addresses.id`;
 
-function buildSavedAddressScope({ organization, actor }) {
+export function buildSavedAddressScope({ organization, actor }) {
   return joinConditions([
     sql`saved_addresses.org_id = ${organization.id}`,
     actor.clientId && sql`saved_addresses.client_id = ${actor.clientId}`,

@@ -1,6 +1,8 @@
 import { defineRoute } from '../http/defineRoute.js';
 import { dashboardSchema } from '../schemas/dashboard.js';
+import { tripTrendsQuerySchema, tripTrendsSchema } from '../schemas/tripTrends.js';
 import { getDashboard } from '../services/dashboard.js';
+import { getTripTrends } from '../services/tripTrends.js';
 
 export const dashboardRoutes = [
   defineRoute({
@@ -11,5 +13,15 @@ export const dashboardRoutes = [
     access: 'member',
     response: dashboardSchema,
     handler: (context) => getDashboard(context),
+  }),
+  defineRoute({
+    operationId: 'getTripTrends',
+    method: 'get',
+    path: '/dashboard/trends',
+    summary: "Count recent trips per day and on-time starts, within the caller's scope",
+    access: 'member',
+    query: tripTrendsQuerySchema,
+    response: tripTrendsSchema,
+    handler: (context, { query }) => getTripTrends(context, query),
   }),
 ];

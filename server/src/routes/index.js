@@ -14,6 +14,7 @@ import { profileRoutes } from './profileRoutes.js';
 import { reportRoutes } from './reportRoutes.js';
 import { reservationRoutes } from './reservationRoutes.js';
 import { savedAddressRoutes } from './savedAddressRoutes.js';
+import { streamRoutes } from './streamRoutes.js';
 import { tripRoutes } from './tripRoutes.js';
 import { userRoutes } from './userRoutes.js';
 import { vehicleRoutes } from './vehicleRoutes.js';
@@ -39,4 +40,5 @@ export const routes = [
   ...addressRoutes,
   ...savedAddressRoutes,
   ...basemapRoutes,
+  ...streamRoutes,
 ];

@@ -29,6 +29,7 @@ export const LIMITS = {
   maxCountedDays: 31,
   maxPingsPerRequest: 500,
   maxTrackPoints: 1000,
+  streamHeartbeatSeconds: 15,
 
   maxReportBodyLength: 20_000,
   maxPhotosPerReport: 10,

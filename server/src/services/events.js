@@ -1,8 +1,10 @@
 import { insertEvent } from '../models/events.js';
+import { sendLiveMessages } from '../models/liveMessages.js';
+import { pickScopeFields } from '../models/liveScopes.js';
 import { AUDITED_RECORDS, diffAuditedFields, hasAuditedChanges } from '../rules/auditedRecords.js';
 
 /**
- * Records a change in the transaction that makes it.
+ * Records a change in the transaction that makes it. The open streams hear of it at the commit.
  *
  * @param {string} type The record type and a past participle, such as `vehicle.updated`.
  * @param {{ previousValues?: object, newValues?: object }} states The whole record before and after.
@@ -21,6 +23,10 @@ export async function recordEvent(context, type, { previousValues, newValues }) 
     ...diffAuditedFields(recordType, previousValues, newValues),
     createdAt: context.now,
   });
+  const states = [previousValues, newValues].filter(Boolean).map(pickScopeFields);
+  await sendLiveMessages(context.db, [
+    { kind: 'record', orgId: context.organization.id, type, recordId: record.id, states },
+  ]);
 }
 
 /** Records `<recordType>.updated`, unless no audited field differs. */

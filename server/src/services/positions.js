@@ -13,6 +13,12 @@ function listRejections(outcomes) {
     .sort((first, second) => first.index - second.index);
 }
 
+function publishAcceptedPings({ liveUpdates, organization }, pings, outcomes) {
+  const rejectedIndexes = new Set(listRejections(outcomes).map(({ index }) => index));
+  const acceptedPings = pings.filter(({ index }) => !rejectedIndexes.has(index));
+  liveUpdates.publishPositions(organization.id, listReservationIds(acceptedPings));
+}
+
 /** @param {(object | null)[]} pings Null stands for a malformed ping. */
 export async function storePings(context, pings) {
   const validPings = pings.flatMap((ping, index) => (ping ? [{ ...ping, index }] : []));
@@ -20,6 +26,7 @@ export async function storePings(context, pings) {
     ping ? [] : [{ index, rejectionCode: 'invalid_ping' }],
   );
   const outcomes = await insertPingBatch(context, validPings);
+  publishAcceptedPings(context, validPings, outcomes);
 
   // Duplicates count as late pings too, so that a retry repairs a failure between the two writes.
   const endedTripOutcomes = outcomes.filter((outcome) => outcome.isTripEnded);

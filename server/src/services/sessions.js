@@ -1,6 +1,7 @@
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { subHours } from 'date-fns/subHours';
 import { ApiError } from '../errors/ApiError.js';
+import { sendLiveMessages } from '../models/liveMessages.js';
 import {
   deleteSession,
   deleteSessionsUnusedSince,
@@ -26,8 +27,9 @@ export async function createSession({ db, now }, userId) {
   return token;
 }
 
-export async function endSession({ db, actor }) {
+export async function endSession({ db, actor, organization }) {
   await deleteSession(db, actor.tokenHash);
+  if (organization) await sendLiveMessages(db, [{ kind: 'accessCheck', orgId: organization.id }]);
 }
 
 export async function deleteExpiredSessions({ db, now }) {
@@ -44,8 +46,7 @@ function buildOrganization({ orgId, organizationName, mode, timeZone, averageSpe
 }
 
 /** Reads the caller's privileges and active flags as they are now; nothing is cached between requests. */
-export async function authenticateToken({ db, now }, token) {
-  const tokenHash = hashSecret(token);
+export async function authenticateTokenHash({ db, now }, tokenHash) {
   const session = await findSession(db, tokenHash);
   if (!session) throw new ApiError('session_expired', 'The token is unknown or its session has ended');
   assertAccountActive(session);
@@ -57,4 +58,8 @@ export async function authenticateToken({ db, now }, token) {
   if (idleHours >= LAST_USE_PRECISION_HOURS) await updateSessionLastUse(db, tokenHash, now);
 
   return { actor: buildActor(session, tokenHash), organization: buildOrganization(session) };
+}
+
+export function authenticateToken(context, token) {
+  return authenticateTokenHash(context, hashSecret(token));
 }

@@ -1,11 +1,21 @@
 import supertest from 'supertest';
 import { assertMatchesContract } from './contract.js';
 
+/** An event stream has no end, so its text is its first chunk. */
+function parseFirstChunk(response, callback) {
+  response.once('data', (chunk) => {
+    response.text = String(chunk);
+    callback(null, response.statusCode === 200 ? {} : JSON.parse(response.text));
+    response.destroy();
+  });
+}
+
 /** Calls the API as the holder of `token` and checks every response. `target` is an Express app or an origin. */
 export function createApiClient(target, token) {
   async function sendRequest(method, url, body, headers = {}) {
     const request = supertest(target)[method](`/api${url}`);
     if (token) request.auth(token, { type: 'bearer' });
+    if (url === '/stream') request.buffer().parse(parseFirstChunk);
 
     const response = await request.set(headers).send(body);
     assertMatchesContract(method, url, response);

@@ -7,6 +7,7 @@ import { createDatabase } from '../../src/database/database.js';
 import { createJobLogger } from '../../src/jobs/jobLogger.js';
 import { buildTaskList } from '../../src/jobs/runner.js';
 import { createLogger } from '../../src/logger.js';
+import { createLiveUpdates } from '../../src/services/liveUpdates.js';
 import { createApiClient } from './apiClient.js';
 import { buildEnvironment } from './environment.js';
 import { createTestClock } from './testClock.js';
@@ -23,7 +24,8 @@ export async function createTestApp({
 } = {}) {
   const { pool, url } = database ?? (await getFileDatabase());
   const config = readConfig(buildEnvironment({ DATABASE_URL: url, ALLOW_SIGN_UP: 'true', ...environment }));
-  const dependencies = { config, logger, clock, pool };
+  const liveUpdates = createLiveUpdates({ config, logger, clock, pool });
+  const dependencies = { config, logger, clock, pool, liveUpdates };
   const app = createApp(dependencies);
 
   async function runPendingJobs() {

@@ -1,0 +1,33 @@
+import { finished } from 'node:stream';
+import { createSession } from 'better-sse';
+
+const MAX_UNREAD_BYTES = 1_000_000;
+const END_TIMEOUT_MS = 1000;
+
+/**
+ * Answers with server-sent events. better-sse's headers turn off compression and a proxy's buffering.
+ * A client that stops reading is disconnected, because its events would pile up in memory.
+ */
+export async function startEventStream(request, response) {
+  const session = await createSession(request, response, {
+    keepAlive: null,
+    retry: null,
+    // The socket closes with the stream, so that no idle connection delays a shutdown.
+    headers: { Connection: 'close' },
+  });
+
+  const isOpen = () => !response.writableEnded && !response.destroyed;
+
+  function sendEvent(eventName, data) {
+    if (response.writableLength > MAX_UNREAD_BYTES) response.destroy();
+    if (isOpen() && session.isConnected) session.push(data, eventName);
+  }
+
+  function end() {
+    if (!isOpen()) return;
+    response.end();
+    setTimeout(() => response.destroy(), END_TIMEOUT_MS).unref();
+  }
+
+  return { sendEvent, end, onClose: (callback) => finished(response, callback) };
+}

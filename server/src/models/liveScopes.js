@@ -1,0 +1,75 @@
+import sql, { join, raw } from 'sql-template-tag';
+import {
+  CLIENT_READ_PRIVILEGES,
+  FLEET_READ_PRIVILEGES,
+  hasAnyPrivilege,
+  hasPrivilege,
+  PROFILE_READ_PRIVILEGES,
+} from '../rules/privileges.js';
+import { buildAbsenceScope } from './absences.js';
+import { buildClientScope } from './clients.js';
+import { buildReportScope } from './reports.js';
+import { buildReservationScope } from './reservations.js';
+import { buildSavedAddressScope } from './savedAddresses.js';
+
+/** For each record type, the table that its scope names, and that scope: a condition or a boolean. */
+const RECORD_SCOPES = {
+  organization: { table: 'organizations', buildScope: () => true },
+  user: {
+    table: 'users',
+    buildScope: ({ actor }) => hasPrivilege(actor, 'users.manage') || sql`users.id = ${actor.userId}`,
+  },
+  profile: { table: 'profiles', buildScope: ({ actor }) => hasAnyPrivilege(actor, PROFILE_READ_PRIVILEGES) },
+  client: {
+    table: 'clients',
+    buildScope: (context) =>
+      hasAnyPrivilege(context.actor, CLIENT_READ_PRIVILEGES) && buildClientScope(context),
+  },
+  vehicle: { table: 'vehicles', buildScope: ({ actor }) => hasAnyPrivilege(actor, FLEET_READ_PRIVILEGES) },
+  absence: { table: 'absences', buildScope: buildAbsenceScope },
+  reservation: { table: 'reservations', buildScope: buildReservationScope },
+  report: { table: 'reports', buildScope: buildReportScope },
+  savedAddress: { table: 'saved_addresses', buildScope: buildSavedAddressScope },
+};
+
+/** The fields of a record that the scopes read. */
+export function pickScopeFields({ clientId, requesterId, driverId, authorId, reservationId }) {
+  return { clientId, requesterId, driverId, authorId, reservationId };
+}
+
+/** One statement answers for every subscriber, with one boolean each. */
+function buildAccessColumn(subscribers, buildScope) {
+  const conditions = subscribers.map((subscriber) => sql`(${buildScope(subscriber)}) IS TRUE`);
+  return sql`ARRAY[${join(conditions)}] AS access_by_subscriber`;
+}
+
+/**
+ * Tests the scopes on the states that the messages carry, in place of the stored rows: whoever could read a record
+ * before it was reassigned or deleted hears of that too. Returns one row for each state. A record type without a scope
+ * is visible to nobody.
+ */
+export function findRecordAccess(db, recordType, messages, subscribers) {
+  if (!RECORD_SCOPES[recordType]) return [];
+  const { table, buildScope } = RECORD_SCOPES[recordType];
+  const states = messages.flatMap(({ orgId, recordId, states: recordStates }, messageIndex) =>
+    recordStates.map((state) => ({ messageIndex, id: recordId, orgId, ...state })),
+  );
+  return db.queryRows(sql`
+    SELECT message_index, ${buildAccessColumn(subscribers, buildScope)}
+    FROM (
+      SELECT * FROM json_to_recordset(${JSON.stringify(states)}) AS states (
+        "messageIndex" integer, id uuid, "orgId" uuid, "clientId" uuid, "requesterId" uuid, "driverId" uuid,
+        "authorId" uuid, "reservationId" uuid)
+    ) AS ${raw(table)} (message_index, id, org_id, client_id, requester_id, driver_id, author_id, reservation_id)`);
+}
+
+/** The last position of each trip, and whether each subscriber may read its reservation. */
+export function findTripPositions(db, reservationIds, subscribers) {
+  return db.queryRows(sql`
+    SELECT
+      reservations.id AS reservation_id, reservations.vehicle_id, reservations.pickup_reached_at,
+      trip_positions.lat, trip_positions.lng, trip_positions.speed_kmh, trip_positions.heading_degrees,
+      trip_positions.recorded_at, ${buildAccessColumn(subscribers, buildReservationScope)}
+    FROM reservations JOIN trip_positions ON trip_positions.reservation_id = reservations.id
+    WHERE reservations.id = ANY(${reservationIds})`);
+}

@@ -1,0 +1,36 @@
+import { ApiError } from '../errors/ApiError.js';
+import { startLiveHub } from './liveHub.js';
+import { createPositionPublisher } from './positionPublisher.js';
+
+/** This process's side of GET /stream. It starts to listen with its first stream, and again after a failure. */
+export function createLiveUpdates(dependencies) {
+  const { publishPositions, flushPositions } = createPositionPublisher(dependencies);
+  let hubPromise = null;
+  let areStreamsClosed = false;
+
+  function discardHub() {
+    hubPromise = null;
+  }
+
+  function rejectStream(error) {
+    discardHub();
+    dependencies.logger.warn({ err: error }, 'Opening the LISTEN connection failed');
+    throw new ApiError('database_unavailable', 'The LISTEN connection cannot be opened');
+  }
+
+  async function subscribeCaller({ actor, organization }, startStream) {
+    if (areStreamsClosed) throw new ApiError('database_unavailable', 'The server is shutting down');
+    hubPromise ??= startLiveHub(dependencies, discardHub).catch(rejectStream);
+    const hub = await hubPromise;
+    hub.addSubscriber({ actor, organization, stream: await startStream() });
+  }
+
+  /** An open stream would keep the HTTP server from closing. */
+  async function closeStreams() {
+    areStreamsClosed = true;
+    const [{ value: hub }] = await Promise.allSettled([hubPromise]);
+    await hub?.stop();
+  }
+
+  return { publishPositions, flushPositions, subscribeCaller, closeStreams };
+}
