@@ -50,8 +50,9 @@ describe('Start', () => {
     expect(listDialogTitles(device)).toEqual(['Share your position during trips']);
   });
 
-  it('shows no dialog when the permission is granted', async () => {
-    const { device } = await openMyTrips();
+  it('takes one tap from launch when the permission is granted', async () => {
+    const { driver } = await createAssignedTrip();
+    const { device } = await launchPhone({ user: driver });
 
     await startTrip(device);
 
