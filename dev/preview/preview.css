@@ -11,6 +11,6 @@ body {
 }
 
 /* The phones' native headers inset their right button. The browser's header does not. */
-div:has(> h1[dir]:only-child) + div:last-child > :last-child {
+div:has(> h1[aria-level]:only-child) + div:last-child > :last-child {
   margin-right: 16px;
 }
