@@ -74,9 +74,13 @@ export const candidatesSchema = z
 
 export const reassignReservationsSchema = z
   .object({ vehicleId: idSchema.optional(), driverId: idSchema.optional() })
-  .refine(({ vehicleId, driverId }) => Boolean(vehicleId) !== Boolean(driverId), {
+  .refine(({ vehicleId, driverId }) => vehicleId || driverId, {
     path: ['vehicleId'],
-    message: 'Expected exactly one of vehicleId and driverId',
+    message: 'Expected vehicleId or driverId',
+  })
+  .refine(({ vehicleId, driverId }) => !(vehicleId && driverId), {
+    path: ['driverId'],
+    message: 'Expected no driverId together with vehicleId',
   })
   .meta({ id: 'ReassignReservations' });
 

@@ -1,6 +1,8 @@
 import { ApiError, InvalidFieldError } from '../errors/ApiError.js';
 import { findDriverCandidates, findVehicleCandidates } from '../models/candidates.js';
 import { findAffectedReservations } from '../models/reservationLists.js';
+import { findManagedUser } from '../models/users.js';
+import { findVehicle } from '../models/vehicles.js';
 import {
   buildAssignedValues,
   buildUnassignedValues,
@@ -26,15 +28,17 @@ export async function findAutomaticAssignment(context, reservation) {
   return selectAssignment({ vehicles, drivers }, reservation);
 }
 
+function createUnknownResourceError(resourceType, resourceId) {
+  return new InvalidFieldError(
+    `${resourceType}Id`,
+    `unknown_${resourceType}`,
+    `No ${resourceType} with id ${resourceId}`,
+  );
+}
+
 function assertCandidateAvailable(resourceType, resourceId, candidate) {
+  if (!candidate) throw createUnknownResourceError(resourceType, resourceId);
   const fieldName = `${resourceType}Id`;
-  if (!candidate) {
-    throw new InvalidFieldError(
-      fieldName,
-      `unknown_${resourceType}`,
-      `No ${resourceType} with id ${resourceId}`,
-    );
-  }
   const { unavailableReason } = candidate;
   if (!unavailableReason) return;
 
@@ -66,8 +70,17 @@ export async function unassignReservation(context, reservationId, { version }) {
   return changeReservation(context, reservation, 'reservation.unassigned', buildUnassignedValues(null));
 }
 
+/** Any user of the organization passes as `driverId`: one who no longer drives can still hold trips. */
+async function assertResourceExists(context, { vehicleId, driverId }) {
+  if (vehicleId && !(await findVehicle(context, vehicleId)))
+    throw createUnknownResourceError('vehicle', vehicleId);
+  if (driverId && !(await findManagedUser(context, driverId)))
+    throw createUnknownResourceError('driver', driverId);
+}
+
 /** Replaces an unavailable vehicle or driver, earliest trip first. A trip that finds nothing stays as it is. */
 export async function reassignReservations(context, resource) {
+  await assertResourceExists(context, resource);
   const reassigned = [];
   const unresolved = [];
   for (const reservation of await findAffectedReservations(context, resource)) {

@@ -152,6 +152,20 @@ describe('POST /reservations/reassign', () => {
     });
   });
 
+  it.each([
+    ['vehicleId', 'unknown_vehicle'],
+    ['driverId', 'unknown_driver'],
+  ])("refuses another organization's %s", async (fieldName, code) => {
+    const { dispatcher } = await createAssignedReservation();
+    const { reservation: foreignReservation } = await createAssignedReservation();
+
+    const response = await dispatcher.post('/reservations/reassign', {
+      [fieldName]: foreignReservation[fieldName],
+    });
+
+    expect(response).toMatchObject({ status: 422, body: { fieldErrors: { [fieldName]: code } } });
+  });
+
   it('needs a vehicle or a driver', async () => {
     const { dispatcher } = await createAssignedReservation();
 
