@@ -4,12 +4,15 @@ import { joinDetails } from './names';
 // `locale` comes from useLocale.
 
 const DUE_DATE_FIELDS = { insurance_due: 'insuranceExpiry', service_due: 'nextServiceDate' };
+const PASSED_DATE_WARNINGS = { insurance_due: 'insurance_expired', service_due: 'service_overdue' };
 
 /** One of the `warnings` of a vehicle or of a candidate, such as "Insurance expires in 5 days". */
 export function describeWarning({ t, getDate }, candidate, warning) {
   const dueDateField = DUE_DATE_FIELDS[warning];
   if (!dueDateField) return t(`warnings.${warning}`);
   const dayCount = countDaysBetween(getDate(), candidate[dueDateField]);
+  // A cached warning can outlive its date.
+  if (dayCount < 0) return t(`warnings.${PASSED_DATE_WARNINGS[warning]}`);
   return dayCount === 0 ? t(`warnings.${warning}_today`) : t(`warnings.${warning}`, { count: dayCount });
 }
 
@@ -31,11 +34,12 @@ export function describeUnavailableReason(locale, candidateType, candidate, rese
 
 /** An available driver's day: "2 h booked that day · Free until 13:00". */
 export function describeDriverSchedule(locale, { bookedMinutes, freeUntil }, reservation) {
-  const { t, formatDuration } = locale;
+  const { t, getDate, formatDuration, formatTime } = locale;
+  const hasNextTripThatDay = freeUntil && getDate(freeUntil) === getDate(reservation.endAt);
   return joinDetails(
     bookedMinutes === 0
       ? t('assignmentSheet.noOtherTrip')
       : t('assignmentSheet.bookedThatDay', { duration: formatDuration(bookedMinutes) }),
-    freeUntil && t('assignmentSheet.freeUntil', { time: formatTimeNear(locale, freeUntil, reservation) }),
+    hasNextTripThatDay && t('assignmentSheet.freeUntil', { time: formatTime(freeUntil) }),
   );
 }

@@ -63,15 +63,23 @@ function ListFooter({ reservation, candidates, assignment, search }) {
   );
 }
 
+/** The suggestion, then the vehicle assigned now if it still fits, since that one starts selected. */
+function listLeadingVehicles({ suggestion, vehicles }, { vehicleId }) {
+  const assignedVehicle = vehicles.find(({ id }) => id === vehicleId && id !== suggestion?.vehicle.id);
+  return [suggestion?.vehicle, assignedVehicle].filter((vehicle) => vehicle && isCandidateAvailable(vehicle));
+}
+
 /** The suggestion, the other available vehicles, then the rest. `assignment` comes from useAssignment. */
 export function CandidateList({ reservation, candidates, assignment, search, header }) {
   const { t } = useLocale();
   const [isChoosingDriver, setIsChoosingDriver] = useState(false);
-  const suggestedVehicle = search.q === '' ? candidates.suggestion?.vehicle : undefined;
-  const otherVehicles = candidates.vehicles.filter(
-    (vehicle) => isCandidateAvailable(vehicle) && vehicle.id !== suggestedVehicle?.id,
+  const suggestedId = candidates.suggestion?.vehicle.id;
+  const availableVehicles = candidates.vehicles.filter(isCandidateAvailable);
+  const leadingVehicles = search.q === '' ? listLeadingVehicles(candidates, reservation) : [];
+  const otherVehicles = availableVehicles.filter(
+    ({ id }) => !leadingVehicles.some((vehicle) => vehicle.id === id),
   );
-  const otherCount = candidates.vehicleCounts.available - (suggestedVehicle ? 1 : 0);
+  const otherCount = candidates.vehicleCounts.available - leadingVehicles.length;
 
   function selectDriver(driver) {
     assignment.chooseDriver(driver);
@@ -82,8 +90,9 @@ export function CandidateList({ reservation, candidates, assignment, search, hea
     const isSelected = vehicle.id === assignment.vehicle?.id;
     return (
       <VehicleOption
+        key={vehicle.id}
         vehicle={vehicle}
-        isSuggested={vehicle === suggestedVehicle}
+        isSuggested={vehicle.id === suggestedId}
         isAssigned={vehicle.id === reservation.vehicleId}
         isSelected={isSelected}
         onPress={assignment.chooseVehicle}
@@ -102,10 +111,10 @@ export function CandidateList({ reservation, candidates, assignment, search, hea
   const listHeader = (
     <View style={styles.stack}>
       {header}
-      {suggestedVehicle && renderVehicle(suggestedVehicle)}
+      {leadingVehicles.map(renderVehicle)}
       {otherCount > 0 && (
         <SectionHeader
-          title={t(suggestedVehicle ? 'assignmentSheet.alsoFree' : 'assignmentSheet.free')}
+          title={t(leadingVehicles.length > 0 ? 'assignmentSheet.alsoFree' : 'assignmentSheet.free')}
           detail={String(otherCount)}
           aside={t('assignmentSheet.nearestFirst')}
         />

@@ -1,24 +1,30 @@
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import { usePeople } from '@redlane/common/queries/users';
 import { useState } from 'react';
 import { useFormContext } from 'react-hook-form';
+import { FieldRow } from '../../components/form/Field';
 import { SelectField } from '../../components/form/SelectField';
 import { useAccount } from '../../hooks/useAccount';
-import { useCanChooseClient, useClientChoices, usePersonChoices } from './partyChoices';
+import { buildPersonOption, useCanChooseClient, useClientChoices, usePersonChoices } from './partyChoices';
 
-function RequesterField({ reservation, onSelect }) {
+/** The option of the reservation's requester, whom the picker's first page may lack. It gains `client` once loaded. */
+function useRequesterOption(reservation, isEnabled) {
+  const requester = reservation?.requester;
+  const people = usePeople({ q: requester?.displayName }, { enabled: isEnabled && Boolean(requester) }).data;
+  return requester && buildPersonOption(people?.find(({ id }) => id === requester.id) ?? requester);
+}
+
+function RequesterField({ knownRequester, onSelect }) {
   const { t } = useLocale();
   const { user } = useAccount();
-  const choices = usePersonChoices({ active: true }, [
-    { value: user.id, label: t('reservationForm.myself') },
-  ]);
-
+  const firstOptions = [{ value: user.id, label: t('reservationForm.myself') }, knownRequester].filter(
+    Boolean,
+  );
+  const choices = usePersonChoices({ active: true }, firstOptions);
   return (
     <SelectField
       name="requesterId"
       label={t('reservation.fields.requesterId')}
-      // Shown while the options lack the reservation's requester, who may be on a later page or deactivated.
-      placeholder={reservation?.requester.displayName}
-      initialLabel={reservation?.requester.displayName}
       onSelect={onSelect}
       {...choices}
     />
@@ -28,9 +34,12 @@ function RequesterField({ reservation, onSelect }) {
 /** `fixedClient` is the option of the requester's own client, which the server would set anyway. */
 function ClientField({ reservation, fixedClient }) {
   const { t } = useLocale();
-  const knownClient =
-    fixedClient ?? (reservation?.clientId && { value: reservation.clientId, label: reservation.clientName });
-  const firstOptions = [{ value: null, label: t('reservationForm.noClient') }, knownClient].filter(Boolean);
+  const knownClient = reservation?.clientId && { value: reservation.clientId, label: reservation.clientName };
+  const firstOptions = [
+    { value: null, label: t('reservationForm.noClient') },
+    fixedClient,
+    knownClient,
+  ].filter(Boolean);
   const choices = useClientChoices({ active: true }, firstOptions);
 
   return (
@@ -49,17 +58,21 @@ export function PartyFields({ reservation }) {
   const { setValue } = useFormContext();
   const canBookForOthers = useAccount().hasPrivilege('reservations.assign');
   const canChooseClient = useCanChooseClient();
-  const [fixedClient, setFixedClient] = useState(null);
+  const knownRequester = useRequesterOption(reservation, canBookForOthers && canChooseClient);
+  const [chosenRequester, setChosenRequester] = useState(null);
+  const fixedClient = (chosenRequester ?? knownRequester)?.client;
+  if (!canBookForOthers && !canChooseClient) return null;
 
-  function applyRequesterClient({ client = null }) {
-    if (client || fixedClient) setValue('clientId', client?.value ?? null, { shouldValidate: true });
-    setFixedClient(client);
+  function selectRequester(option) {
+    if (option.client || fixedClient)
+      setValue('clientId', option.client?.value ?? null, { shouldValidate: true });
+    setChosenRequester(option);
   }
 
   return (
-    <>
-      {canBookForOthers && <RequesterField reservation={reservation} onSelect={applyRequesterClient} />}
+    <FieldRow>
+      {canBookForOthers && <RequesterField knownRequester={knownRequester} onSelect={selectRequester} />}
       {canChooseClient && <ClientField reservation={reservation} fixedClient={fixedClient} />}
-    </>
+    </FieldRow>
   );
 }

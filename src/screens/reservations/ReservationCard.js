@@ -62,7 +62,7 @@ function AssignmentFooter({ reservation: { vehicle, driver, progress, distanceKm
         {driver.displayName}
       </Text>
       {progress && (
-        <Text variant="small" weight="semibold" tone="info" isTabular style={styles.aside}>
+        <Text variant="small" weight="semibold" tone="info" style={styles.aside}>
           {describeTripProgress(locale, progress).arrival}
         </Text>
       )}

@@ -11,20 +11,23 @@ import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAccount } from '../../hooks/useAccount';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { ActiveFilters } from './ActiveFilters';
 import { ReservationCard } from './ReservationCard';
 import { ReservationFilterButton } from './ReservationFilterButton';
 import { useReservationFilters } from './useReservationFilters';
 
-/** The key of each chip's label, by its `status` filter. */
+const REFRESH_INTERVAL_MS = 30_000;
+
+/** The key of each chip's label, by its `status` filter. A search selects `all`, so that chip must be in view. */
 const STATUS_LABEL_KEYS = {
+  all: 'filters.all',
   open: 'reservationList.open',
   requested: 'status.requested',
   in_progress: 'status.in_progress',
   assigned: 'status.assigned',
   completed: 'status.completed',
   cancelled: 'status.cancelled',
-  all: 'filters.all',
 };
 
 function StatusChips({ listFilters: { status, setStatus, query } }) {
@@ -62,9 +65,13 @@ function ListEmptyState({ hasHistory, onCreate }) {
 export function ReservationListScreen({ navigation, route }) {
   const { t, getDate } = useLocale();
   const canCreate = useAccount().hasPrivilege('reservations.create');
+  const isVisible = useIsScreenVisible();
   const listFilters = useReservationFilters(route.params);
   const { search, isFiltered, clearFilters } = listFilters;
-  const reservationsQuery = useReservations(listFilters.query);
+  const reservationsQuery = useReservations(listFilters.query, {
+    // A refresh fetches every loaded page again, so only a list of one page follows the trips by itself.
+    refetchInterval: ({ state }) => isVisible && state.data?.pages.length === 1 && REFRESH_INTERVAL_MS,
+  });
   const isEmpty = !isFiltered && reservationsQuery.data?.length === 0;
   const historyQuery = useReservations({ order: 'desc', limit: 1 }, { enabled: isEmpty });
   const hasHistory = historyQuery.data?.length > 0;

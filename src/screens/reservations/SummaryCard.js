@@ -5,6 +5,7 @@ import { spacing } from '@redlane/common/theme';
 import { StyleSheet, View } from 'react-native';
 import { StatusBadge } from '../../components/Badge';
 import { Card, CardSection } from '../../components/Card';
+import { DetailRow } from '../../components/DetailRow';
 import { RouteStops } from '../../components/RouteStops';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
@@ -27,7 +28,7 @@ function describeHeadline(locale, { progress, passengers, startAt, endAt }, now)
 export function SummaryCard({ reservation, now }) {
   const locale = useLocale();
   const { t, formatTime } = locale;
-  const { status, pickupAddress, pickupReachedAt, destAddress, completedAt } = reservation;
+  const { status, pickupAddress, pickupReachedAt, destAddress, completedAt, cancelReason } = reservation;
   const { title, subtitle } = describeHeadline(locale, reservation, now);
 
   return (
@@ -57,6 +58,11 @@ export function SummaryCard({ reservation, now }) {
           }}
         />
       </CardSection>
+      {cancelReason && (
+        <CardSection>
+          <DetailRow label={t('reservationDetail.cancelledBecause')} value={cancelReason} />
+        </CardSection>
+      )}
     </Card>
   );
 }

@@ -28,14 +28,13 @@ export function useClientChoices(filters, firstOptions) {
   return buildChoices({ query, search, firstOptions, buildOption });
 }
 
+export function buildPersonOption({ id, displayName, clientId, clientName }) {
+  const client = clientId && { value: clientId, label: clientName };
+  return { value: id, label: displayName, description: clientName, client };
+}
+
 export function usePersonChoices(filters, firstOptions) {
   const search = useSearchText();
   const query = usePeople({ ...filters, q: search.q });
-  const buildOption = ({ id, displayName, clientId, clientName }) => ({
-    value: id,
-    label: displayName,
-    description: clientName,
-    client: clientId && { value: clientId, label: clientName },
-  });
-  return buildChoices({ query, search, firstOptions, buildOption });
+  return buildChoices({ query, search, firstOptions, buildOption: buildPersonOption });
 }
