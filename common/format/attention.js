@@ -42,7 +42,10 @@ export function describeVehicleAttention(locale, vehicle) {
 
 /** At most `rowCount` of the dashboard's `needsAttention`: trips first, with one row kept for a vehicle. */
 export function selectAttentionRecords({ reservations, vehicles }, rowCount) {
-  const selectedReservations = reservations.slice(0, vehicles.length > 0 ? rowCount - 1 : rowCount);
+  // The server counts and reads in two statements, and a trip may be dealt with in between.
+  const selectedReservations = reservations
+    .filter(({ alerts, unassignedCause }) => alerts.length > 0 || unassignedCause)
+    .slice(0, vehicles.length > 0 ? rowCount - 1 : rowCount);
   return {
     reservations: selectedReservations,
     vehicles: vehicles.slice(0, rowCount - selectedReservations.length),

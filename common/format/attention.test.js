@@ -64,11 +64,25 @@ describe('describeVehicleAttention', () => {
 
 describe('selectAttentionRecords', () => {
   it.each([
-    { reservations: [1, 2, 3, 4], vehicles: [], expected: { reservations: [1, 2, 3], vehicles: [] } },
-    { reservations: [1, 2, 3], vehicles: [4, 5], expected: { reservations: [1, 2], vehicles: [4] } },
-    { reservations: [1], vehicles: [2, 3, 4], expected: { reservations: [1], vehicles: [2, 3] } },
-  ])('fills three rows from $reservations and $vehicles', ({ expected, ...needsAttention }) => {
-    expect(selectAttentionRecords(needsAttention, 3)).toEqual(expected);
+    { reservationCount: 4, vehicleCount: 0, expectedCounts: [3, 0] },
+    { reservationCount: 3, vehicleCount: 2, expectedCounts: [2, 1] },
+    { reservationCount: 1, vehicleCount: 3, expectedCounts: [1, 2] },
+  ])(
+    'fills three rows from $reservationCount trips and $vehicleCount vehicles',
+    ({ reservationCount, vehicleCount, expectedCounts }) => {
+      const needsAttention = {
+        reservations: Array(reservationCount).fill({ ...RESERVATION, alerts: ['overdue'] }),
+        vehicles: Array(vehicleCount).fill(VEHICLE),
+      };
+
+      const { reservations, vehicles } = selectAttentionRecords(needsAttention, 3);
+
+      expect([reservations.length, vehicles.length]).toEqual(expectedCounts);
+    },
+  );
+
+  it('leaves out a trip that no longer has a problem', () => {
+    expect(selectAttentionRecords({ reservations: [RESERVATION], vehicles: [] }, 3).reservations).toEqual([]);
   });
 });
 

@@ -12,11 +12,32 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { PagedList } from '../../components/PagedList';
+import { QueryErrorState } from '../../components/QueryError';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { SkeletonCards } from '../../components/Skeleton';
 import { useDevice, useIsOffline } from '../../hooks/useRuntime';
 import { ReservationCard } from '../reservations/ReservationCard';
 import { ReassignmentResult } from './ReassignmentResult';
+
+/** A cached empty list predates the change that leads here, so only a fresh answer counts. */
+function NoAffectedTripState({ query }) {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  if (query.error) return <QueryErrorState query={query} />;
+  if (!query.isFetchedAfterMount) return <SkeletonCards />;
+
+  return (
+    <EmptyState
+      scene="route"
+      icon={Check}
+      title={t('affectedTrips.emptyTitle')}
+      message={t('affectedTrips.emptyMessage')}
+    >
+      <Button variant="secondary" label={t('actions.goBack')} onPress={navigation.goBack} />
+    </EmptyState>
+  );
+}
 
 function AffectedTripList({ resource, query }) {
   const locale = useLocale();
@@ -40,23 +61,17 @@ function AffectedTripList({ resource, query }) {
       }
       getItemDate={({ startAt }) => getDate(startAt)}
       renderItem={({ item }) => <ReservationCard reservation={item} onPress={openReservation} />}
-      emptyState={
-        <EmptyState
-          scene="route"
-          icon={Check}
-          title={t('affectedTrips.emptyTitle')}
-          message={t('affectedTrips.emptyMessage')}
-        >
-          <Button variant="secondary" label={t('actions.goBack')} onPress={navigation.goBack} />
-        </EmptyState>
-      }
+      emptyState={<NoAffectedTripState query={query} />}
     />
   );
 }
 
-/** Leaves out the unresolved trips that have been dealt with since, once the list of affected trips is complete. */
-function omitResolvedTrips(reassignment, { data: reservations, hasNextPage }) {
-  if (!reservations || hasNextPage) return reassignment;
+/** Leaves out the unresolved trips that have been dealt with since, once a complete list of affected trips says so. */
+function omitResolvedTrips(
+  { data: reassignment, submittedAt },
+  { data: reservations, dataUpdatedAt, hasNextPage },
+) {
+  if (dataUpdatedAt < submittedAt || hasNextPage) return reassignment;
   const affectedIds = new Set(reservations.map(({ id }) => id));
   return {
     ...reassignment,
@@ -75,7 +90,7 @@ export function AffectedTripsScreen({ navigation, route: { params: resource } })
   if (mutation.data) {
     return (
       <Screen query={query}>
-        <ReassignmentResult reassignment={omitResolvedTrips(mutation.data, query)} />
+        <ReassignmentResult reassignment={omitResolvedTrips(mutation, query)} />
         <BottomBar>
           <Button label={t('actions.done')} onPress={navigation.goBack} />
         </BottomBar>

@@ -44,7 +44,9 @@ export function AttentionCard({ needsAttention }) {
       <CardHeader
         title={t('attention.title')}
         aside={t('home.seeAllCount', { count })}
-        onPress={() => navigation.navigate('NeedsAttention', { showsVehicles: reservations.length === 0 })}
+        onPress={() =>
+          navigation.navigate('NeedsAttention', { showsVehicles: attention.reservationCount === 0 })
+        }
       />
       {reservations.map((reservation) => (
         <ReservationAttentionRow key={reservation.id} reservation={reservation} now={now} />

@@ -1,18 +1,17 @@
 import { useServerNow } from '../../components/map/useServerNow';
+import { useAccount } from '../../hooks/useAccount';
+import { useRefreshWhileVisible } from '../../hooks/useRefreshWhileVisible';
 import { useReservationWithQueuedActions } from '../../hooks/useReservationWithQueuedActions';
-import { isTripOpen, useOpenTrips } from '../trips/useMyTrips';
+import { useOpenTrips } from '../trips/useMyTrips';
 
 /** The user's `nextTrip` to drive, or null, and their `laterTrips`, with the queued Start and End applied. */
 export function useDriverAgenda(dashboard) {
   const now = useServerNow();
-  // TripMonitor keeps this list current.
-  const { reservations } = useOpenTrips({ enabled: false });
+  const { isDriver } = useAccount().user;
+  const { query, reservations } = useOpenTrips({ ...useRefreshWhileVisible(), enabled: isDriver });
+  // A user who is no longer a driver has no list, but may still have a trip to end.
   const dashboardTrip = useReservationWithQueuedActions(dashboard?.myTrips?.nextTrip);
-  const listedIds = reservations.map(({ id }) => id);
-  // The dashboard may know of a new trip before the list does.
-  const isDashboardTripNew =
-    dashboardTrip && isTripOpen(dashboardTrip) && !listedIds.includes(dashboardTrip.id);
-  const trips = isDashboardTripNew ? [dashboardTrip, ...reservations] : reservations;
+  const trips = isDriver && query.data ? reservations : [dashboardTrip].filter(Boolean);
 
   const [nextTrip = null, ...laterTrips] = [
     ...trips.filter(({ status }) => status === 'in_progress'),
