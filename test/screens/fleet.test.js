@@ -145,7 +145,7 @@ describe('an absence', () => {
 
     await tapControl('Reassign all');
 
-    expect(await screen.findByText('Renault Trafic · Lucía Ramos')).toBeVisible();
+    expect(await screen.findByText('Lucía Ramos · Renault Trafic')).toBeVisible();
   });
 
   it('returns to the list when no trip is affected', async () => {

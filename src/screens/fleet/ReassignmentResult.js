@@ -41,7 +41,7 @@ function ResultCard({ reservation, cause }) {
           <Row>
             <PlateChip plate={vehicle.plate} />
             <Text variant="small" weight="medium" numberOfLines={1} style={styles.grow}>
-              {joinDetails(formatVehicleName(vehicle), driver.displayName)}
+              {joinDetails(driver.displayName, formatVehicleName(vehicle))}
             </Text>
           </Row>
         )}

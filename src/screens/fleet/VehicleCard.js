@@ -1,6 +1,7 @@
 import { formatVehicleName, joinDetails } from '@redlane/common/format/names';
 import { describeVehicleWarnings } from '@redlane/common/format/vehicles';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import { spacing } from '@redlane/common/theme';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { StatusBadge } from '../../components/Badge';
@@ -20,13 +21,13 @@ export const VehicleCard = memo(function VehicleCard({ vehicle, now, onPress }) 
       <CardSection onPress={() => onPress(vehicle)}>
         <Row>
           <PlateChip plate={vehicle.plate} />
-          <Text variant="heading" numberOfLines={1} style={styles.grow}>
+          <Text variant="heading" numberOfLines={2} style={styles.grow}>
             {formatVehicleName(vehicle)}
           </Text>
           <StatusBadge status={vehicle.status} />
         </Row>
-        <Row>
-          <Text variant="small" color="textSecondary" style={styles.grow}>
+        <Row isSpread gap={spacing.xs} style={styles.wrap}>
+          <Text variant="small" color="textSecondary">
             {joinDetails(
               t('fleet.seatCount', { count: vehicle.seats }),
               t(`fuel.${vehicle.fuel}`),
@@ -47,4 +48,4 @@ export const VehicleCard = memo(function VehicleCard({ vehicle, now, onPress }) 
   );
 });
 
-const styles = StyleSheet.create({ grow: { flex: 1 } });
+const styles = StyleSheet.create({ grow: { flex: 1 }, wrap: { flexWrap: 'wrap' } });

@@ -69,7 +69,7 @@ export function VehicleLocationCard({ vehicle }) {
         <ListRow
           leading={<IconTile icon={MapPin} />}
           title={t('vehicleDetail.showOnMap')}
-          subtitle={t('vehicleDetail.lastPosition', { time: formatDateTime(lastSeenAt) })}
+          subtitle={formatDateTime(lastSeenAt)}
           onPress={() => navigation.navigate('LiveMap', { vehicleId: id })}
         />
       </Card>

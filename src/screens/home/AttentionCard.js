@@ -43,7 +43,7 @@ export function AttentionCard({ needsAttention }) {
     <Card>
       <CardHeader
         title={t('attention.title')}
-        aside={t('home.seeAllCount', { count })}
+        aside={t(count > MAX_ROW_COUNT ? 'home.seeAllCount' : 'home.seeAll', { count })}
         onPress={() =>
           navigation.navigate('NeedsAttention', { showsVehicles: attention.reservationCount === 0 })
         }

@@ -34,9 +34,9 @@ function HomeCards({ dashboardQuery }) {
       <QueryErrorNotice query={dashboardQuery} />
       {(user.isDriver || nextTrip) && <DriverLeadCard nextTrip={nextTrip} isKnown={Boolean(dashboard)} />}
       <HomeTiles dashboard={dashboard} isLoading={isLoading} nextTrip={nextTrip} />
+      {dashboard && isDispatcher && <FirstStepsCard vehicleCount={dashboard.fleetCounts?.total} />}
       <Shortcuts />
       {isLoading && <SkeletonCards cardCount={2} lineCount={3} />}
-      {dashboard && isDispatcher && <FirstStepsCard vehicleCount={dashboard.fleetCounts?.total} />}
       {dashboard && <AttentionCard needsAttention={dashboard.needsAttention} />}
       {dashboard?.fleetCounts?.total > 0 && <FleetChartCard fleetCounts={dashboard.fleetCounts} />}
       {!isRequester && laterTrips.length > 0 && <LaterTripsCard reservations={laterTrips} />}
