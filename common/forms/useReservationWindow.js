@@ -1,6 +1,6 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTravelEstimate } from '../queries/reservations';
 
@@ -15,7 +15,7 @@ function setEndAfter(setValue, startAt, durationMinutes) {
  *
  * @param {boolean} hasChosenEnd True when the form starts from a reservation, whose duration someone has chosen.
  */
-export function useReservationWindow({ control, getValues, setValue, trigger }, hasChosenEnd) {
+export function useReservationWindow({ control, setValue, trigger }, hasChosenEnd) {
   const [pickup, destination, startAt, endAt] = useWatch({
     control,
     name: ['pickup', 'destination', 'startAt', 'endAt'],
@@ -23,13 +23,20 @@ export function useReservationWindow({ control, getValues, setValue, trigger }, 
   const [isEndChosen, setIsEndChosen] = useState(hasChosenEnd);
   const estimate = useTravelEstimate(pickup, destination).data;
   const suggestedMinutes = isEndChosen ? undefined : estimate?.suggestedWindowMinutes;
+  // The start is null while it is half typed.
+  const lastStartAtRef = useRef(startAt);
 
   useEffect(() => {
-    if (suggestedMinutes) setEndAfter(setValue, getValues('startAt'), suggestedMinutes);
-  }, [setValue, getValues, suggestedMinutes]);
+    if (startAt) lastStartAtRef.current = startAt;
+  }, [startAt]);
+
+  useEffect(() => {
+    if (suggestedMinutes) setEndAfter(setValue, lastStartAtRef.current, suggestedMinutes);
+  }, [setValue, suggestedMinutes]);
 
   function handleStartSelect(newStartAt) {
-    const durationMinutes = differenceInMinutes(endAt, startAt);
+    if (!newStartAt) return;
+    const durationMinutes = differenceInMinutes(endAt, lastStartAtRef.current);
     // Without a positive duration, the user is moving the start to repair the window.
     if (durationMinutes > 0) setEndAfter(setValue, newStartAt, durationMinutes);
     else trigger('endAt');

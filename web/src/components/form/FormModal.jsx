@@ -4,15 +4,17 @@ import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useConfirmation } from '../../hooks/useConfirmation';
+import { useFocusRestore } from '../../hooks/useFocusRestore';
 import { Form } from './Form';
 
 /** A form in a dialog, open while mounted. It asks before it discards input. */
-export function FormModal({ title, submission, submitLabel, size = 'lg', onClose, children }) {
+export function FormModal({ title, submission, submitLabel, cancelLabel, size = 'lg', onClose, children }) {
   const { t } = useLocale();
   const requestConfirmation = useConfirmation();
   const { isDirty } = useFormState({ control: submission.form.control });
   const [isConfirming, setIsConfirming] = useState(false);
 
+  useFocusRestore();
   useWindowEvent('beforeunload', (event) => isDirty && event.preventDefault());
 
   async function closeAfterConfirmation() {
@@ -31,7 +33,7 @@ export function FormModal({ title, submission, submitLabel, size = 'lg', onClose
   const actions = (
     <Group justify="flex-end" gap="sm">
       <Button variant="default" onClick={closeAfterConfirmation}>
-        {t('actions.cancel')}
+        {cancelLabel ?? t('actions.cancel')}
       </Button>
       <Button type="submit" loading={submission.isSubmitting}>
         {submitLabel}

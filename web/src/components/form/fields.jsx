@@ -12,6 +12,7 @@ import {
 } from '@mantine/core';
 import { parseLocalDateTime } from '@redlane/common/format/calendar';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
 // Each field reads its value and error from the surrounding Form. Other props go to the Mantine input.
@@ -119,9 +120,13 @@ export function DateField({ name, ...props }) {
 export function DateTimeField({ name, onValueChange, ...props }) {
   const { timeZone, formatInstant } = useLocale();
   const { value, onChange, ...inputProps } = useInputProps(name, props);
+  // A year is typed through 0002, 0020 and 0202, which must stay in the input without becoming the value.
+  const [incompleteText, setIncompleteText] = useState('');
 
   function changeTime({ target }) {
-    const isoTime = target.value ? parseLocalDateTime(target.value, timeZone).toISOString() : null;
+    const isComplete = target.value !== '' && target.validity.valid;
+    const isoTime = isComplete ? parseLocalDateTime(target.value, timeZone).toISOString() : null;
+    setIncompleteText(isComplete ? '' : target.value);
     onChange(isoTime);
     onValueChange?.(isoTime);
   }
@@ -129,9 +134,10 @@ export function DateTimeField({ name, onValueChange, ...props }) {
   return (
     <TextInput
       type="datetime-local"
+      min="2000-01-01T00:00"
       max="2199-12-31T23:59"
       {...inputProps}
-      value={value ? formatInstant(value, "yyyy-MM-dd'T'HH:mm") : ''}
+      value={value ? formatInstant(value, "yyyy-MM-dd'T'HH:mm") : incompleteText}
       onChange={changeTime}
     />
   );
