@@ -27,6 +27,7 @@ export const browserDevice = {
     openSystemSettings: async () => window.alert('The phone would open its settings.'),
     shareText: async (message) => window.alert(`The phone would share:\n\n${message}`),
   },
+  appVersion: 'preview',
   hideSplashScreen() {},
   subscribeToForeground: (listener) =>
     subscribeToEvents(document, ['visibilitychange'], () => {

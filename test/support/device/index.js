@@ -21,6 +21,7 @@ export function createTestDevice({ language = 'en' } = {}) {
   }
 
   return {
+    appVersion: '1.2.3',
     storage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
     createId: randomUUID,
