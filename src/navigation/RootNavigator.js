@@ -7,6 +7,7 @@ import { SignedInContext, useAccount } from '../hooks/useAccount';
 import { useRuntime } from '../hooks/useRuntime';
 import { TripMonitor } from '../screens/trips/TripMonitor';
 import { useTheme } from '../theme/ThemeProvider';
+import { AccessLossMonitor } from './AccessLossMonitor';
 import { renderAddressScreens } from './addressScreens';
 import { renderAdministrationScreens } from './administrationScreens';
 import { renderSetupScreens, renderSignedOutScreens } from './authScreens';
@@ -80,6 +81,7 @@ function SignedInStack() {
   return (
     <AppStack renderScreens={account.organization ? renderMemberScreens : renderSetupScreens}>
       {account.organization && <TripMonitor />}
+      {account.organization && <AccessLossMonitor />}
     </AppStack>
   );
 }
