@@ -7,10 +7,9 @@ import { formatTimeZone } from './timeZones';
 const COORDINATE_DECIMALS = 5;
 
 /** For each field that is not shown as it is stored, the function that words its value. */
-function createValueFormatters({ t, getDate, formatDate, formatTime, formatKilometers }) {
+function createValueFormatters({ t, formatDate, formatDateTime, formatKilometers }) {
   const formatStatus = (status) => t(`status.${status}`);
   const formatBoolean = (value) => t(`activity.values.${value}`);
-  const formatTimestamp = (instant) => `${formatDate(getDate(instant))} ${formatTime(instant)}`;
   const formatCoordinate = (degrees) => degrees.toFixed(COORDINATE_DECIMALS);
 
   return {
@@ -35,12 +34,12 @@ function createValueFormatters({ t, getDate, formatDate, formatTime, formatKilom
     insuranceExpiry: formatDate,
     fromDate: formatDate,
     toDate: formatDate,
-    startAt: formatTimestamp,
-    endAt: formatTimestamp,
-    startedAt: formatTimestamp,
-    endedAt: formatTimestamp,
-    completedAt: formatTimestamp,
-    approvedAt: formatTimestamp,
+    startAt: formatDateTime,
+    endAt: formatDateTime,
+    startedAt: formatDateTime,
+    endedAt: formatDateTime,
+    completedAt: formatDateTime,
+    approvedAt: formatDateTime,
     lat: formatCoordinate,
     lng: formatCoordinate,
   };

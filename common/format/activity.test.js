@@ -38,7 +38,7 @@ describe('describeEvent', () => {
     ['year', 2023, 2024, ['Year', '2023', '2024']],
     ['mileageKm', 0, 12500, ['Mileage', '0 km', '12,500 km']],
     ['nextServiceDate', '2027-06-01', null, ['Next service', '1 Jun 2027', 'None']],
-    ['startAt', null, '2027-05-31T22:30:00Z', ['Start', null, '1 Jun 2027 00:30']],
+    ['startAt', null, '2020-05-31T22:30:00Z', ['Start', null, 'Mon 1 Jun 2020 00:30']],
   ])('words a change of %s', (field, previousValue, newValue, expectedLine) => {
     expect(describeLines('vehicle.updated', field, previousValue, newValue)).toEqual([expectedLine]);
   });

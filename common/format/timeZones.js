@@ -6,7 +6,7 @@ import { searchItems } from './searchText';
 const TIME_ZONES = [
   ...rawTimeZones,
   { name: 'UTC', alternativeName: 'Coordinated Universal Time', countryName: '', mainCities: [], group: [] },
-];
+].sort((first, second) => (first.name < second.name ? -1 : 1));
 
 export function formatTimeZone(name) {
   return name.replace(/_/g, ' ');

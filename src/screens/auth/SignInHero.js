@@ -1,6 +1,7 @@
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { radii, spacing } from '@redlane/common/theme';
-import { Image, View } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Image, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import backgroundImage from '../../../assets/sign-in-background.png';
 import { Logo } from '../../components/Logo';
@@ -8,10 +9,21 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { createStyles } from '../../theme/ThemeProvider';
 
+function subscribeToKeyboard(listener) {
+  const subscriptions = ['keyboardDidShow', 'keyboardDidHide'].map((name) =>
+    Keyboard.addListener(name, listener),
+  );
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+/** While the keyboard is open, only a strip behind the status bar remains, so that the form fits a small phone. */
 export function SignInHero() {
   const { t } = useLocale();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+
+  if (isKeyboardVisible) return <View style={[styles.strip, { height: insets.top + radii.sheet }]} />;
 
   return (
     <View style={[styles.hero, { paddingTop: insets.top + spacing.xxl }]}>
@@ -42,6 +54,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingBottom: radii.sheet + spacing.sm,
     backgroundColor: colors.night,
   },
+  strip: { backgroundColor: colors.night },
   background: { position: 'absolute', inset: 0, width: 'auto', height: 'auto' },
   tagline: { maxWidth: 230 },
   credit: { alignSelf: 'flex-end', fontSize: 10 },

@@ -17,9 +17,10 @@ import { Text } from '../../components/Text';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useRuntime } from '../../hooks/useRuntime';
 import { createStyles } from '../../theme/ThemeProvider';
+import { NewcomerLinks } from './NewcomerLinks';
 import { SignInHero } from './SignInHero';
 
-export function SignInScreen() {
+export function SignInScreen({ navigation }) {
   const { t } = useLocale();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -48,7 +49,9 @@ export function SignInScreen() {
           <EmailField
             name="email"
             label={t('signIn.email')}
+            autoComplete="username"
             enterKeyHint="next"
+            submitBehavior="submit"
             onSubmitEditing={() => schemaForm.form.setFocus('password')}
           />
           <PasswordField
@@ -57,12 +60,21 @@ export function SignInScreen() {
             enterKeyHint="go"
             onSubmitEditing={submission.submitForm}
           />
+          <Button
+            variant="link"
+            label={t('signIn.forgotPassword')}
+            onPress={() =>
+              navigation.navigate('ForgotPassword', { email: schemaForm.form.getValues('email') })
+            }
+            style={styles.forgotPassword}
+          />
           <SubmitError submission={submission} />
           <Button
             label={t('signIn.submit')}
             onPress={submission.submitForm}
             isBusy={submission.isSubmitting}
           />
+          <NewcomerLinks />
         </View>
       </FormScrollView>
     </KeyboardAvoidingView>
@@ -80,6 +92,12 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.card,
+  },
+  forgotPassword: {
+    alignSelf: 'flex-end',
+    marginTop: -spacing.lg,
+    marginBottom: -spacing.sm,
+    paddingHorizontal: 0,
   },
   heading: { gap: spacing.xs },
 }));

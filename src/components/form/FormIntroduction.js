@@ -1,0 +1,9 @@
+import { Text } from '../Text';
+
+export function FormIntroduction({ text }) {
+  return (
+    <Text variant="control" color="textSecondary">
+      {text}
+    </Text>
+  );
+}

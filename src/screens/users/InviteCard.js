@@ -1,0 +1,86 @@
+import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import { useRenewInvite } from '@redlane/common/queries/users';
+import MailQuestion from 'lucide-react-native/icons/mail-question-mark';
+import Send from 'lucide-react-native/icons/send';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card, CardSection } from '../../components/Card';
+import { CardAction, CardActions } from '../../components/CardActions';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { useAccount } from '../../hooks/useAccount';
+import { useDevice, useIsOffline } from '../../hooks/useRuntime';
+import { useToast } from '../../hooks/useToast';
+
+function InviteCode({ invite }) {
+  const { t, formatDate, getDate } = useLocale();
+
+  return (
+    <CardSection style={styles.code}>
+      <Text variant="title" isTabular selectable>
+        {invite.code}
+      </Text>
+      <Text variant="small" color="textTertiary">
+        {t('invite.validUntil', { date: formatDate(getDate(invite.expiresAt)) })}
+      </Text>
+    </CardSection>
+  );
+}
+
+export function InviteCard({ user }) {
+  const { t } = useLocale();
+  const { organization } = useAccount();
+  const { links } = useDevice();
+  const { showSuccess, showError } = useToast();
+  const renewMutation = useRenewInvite(user.id);
+  const [busyAction, setBusyAction] = useState(null);
+  const isDisabled = useIsOffline() || busyAction !== null;
+
+  async function resendInvite() {
+    await renewMutation.mutateAsync();
+    showSuccess(t('userForm.invited', { email: user.email }));
+  }
+
+  async function shareInvite() {
+    // Sharing twice must not revoke the code that was shared first.
+    const { code, url } = renewMutation.data ?? (await renewMutation.mutateAsync());
+    await links.shareText(t('invite.shareMessage', { organization: organization.name, code, url }));
+  }
+
+  async function runAction(actionName, performAction) {
+    setBusyAction(actionName);
+    await performAction().catch(showError);
+    setBusyAction(null);
+  }
+
+  return (
+    <Card>
+      <ListRow
+        leading={<IconTile icon={MailQuestion} tone="warning" />}
+        title={t('invite.pendingTitle')}
+        subtitle={t('invite.pendingMessage')}
+      />
+      {renewMutation.data && <InviteCode invite={renewMutation.data} />}
+      <CardActions>
+        <CardAction
+          icon={Send}
+          label={t('invite.resend')}
+          isBusy={busyAction === 'resend'}
+          isDisabled={isDisabled}
+          onPress={() => runAction('resend', resendInvite)}
+        />
+        <CardAction
+          icon={Share2}
+          label={t('invite.share')}
+          isBusy={busyAction === 'share'}
+          isDisabled={isDisabled}
+          onPress={() => runAction('share', shareInvite)}
+        />
+      </CardActions>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ code: { alignItems: 'center', gap: 2 } });
