@@ -32,7 +32,7 @@ function IdentityCard({ user }) {
   const canViewActivity = useAccount().hasPrivilege('activity.view');
 
   function callUser() {
-    links.callPhone(user.phone).catch(() => showWarning(t('userDetail.callFailed')));
+    links.callPhone(user.phone).catch(() => showWarning(t('liveMap.callFailed'), user.phone));
   }
 
   function navigateToActivity() {
