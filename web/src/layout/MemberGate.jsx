@@ -13,10 +13,11 @@ const AppLayout = lazy(async () => ({ default: (await import('./AppLayout')).App
 export function MemberGate() {
   const { t } = useLocale();
   const { session } = useRuntime();
-  const { token, account, loadError } = useStore(session.store);
+  const { token, account, loadError, hasSignedOut } = useStore(session.store);
   const location = useLocation();
 
-  if (!token) return <Navigate to="/sign-in" replace state={{ returnTo: location }} />;
+  // After a deliberate sign-out, the next user does not inherit this URL.
+  if (!token) return <Navigate to="/sign-in" replace state={hasSignedOut ? null : { returnTo: location }} />;
   if (account && !account.organization) return <Navigate to="/setup" replace />;
 
   const placeholder = (

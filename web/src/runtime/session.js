@@ -10,12 +10,13 @@ export function createSession({ apiClient, queryClient }) {
     account: null,
     loadError: null,
     endReason: null,
+    hasSignedOut: false,
   }));
 
   const isCurrentToken = (token) => token !== null && token === store.getState().token;
 
   function replaceSession({ token = null, account = null, endReason = null }) {
-    store.setState({ token, account, endReason, loadError: null });
+    store.setState({ token, account, endReason, loadError: null, hasSignedOut: !token && !endReason });
     queryClient.clear();
   }
 

@@ -47,7 +47,7 @@ export function FormModal({ title, submission, submitLabel, cancelLabel, size = 
       title={title}
       size={size}
       onClose={closeAfterConfirmation}
-      closeOnEscape={!isConfirming}
+      closeOnEscape={!isConfirming && !submission.isSubmitting}
       closeButtonProps={{ 'aria-label': t('actions.close') }}
     >
       <Form submission={submission} actions={actions}>
