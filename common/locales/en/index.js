@@ -10,6 +10,7 @@ import consoleAccounts from './consoleAccounts.json';
 import consoleDispatch from './consoleDispatch.json';
 import consoleOverview from './consoleOverview.json';
 import consoleRecords from './consoleRecords.json';
+import dayPlans from './dayPlans.json';
 import driving from './driving.json';
 import general from './general.json';
 import home from './home.json';
@@ -37,6 +38,7 @@ export const ENGLISH_BUNDLES = [
   consoleDispatch,
   consoleOverview,
   consoleRecords,
+  dayPlans,
   driving,
   general,
   home,

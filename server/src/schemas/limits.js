@@ -27,6 +27,8 @@ export const LIMITS = {
   maxReservationHours: 24,
   pastStartToleranceMinutes: 5,
   maxCountedDays: 31,
+  maxDayPlanTrips: 2000,
+  maxDayPlanVehicles: 1000,
   maxPingsPerRequest: 500,
   maxTrackPoints: 1000,
   streamHeartbeatSeconds: 15,

@@ -1,0 +1,33 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useApiClient } from '../api/ApiClientContext';
+import { applyDayPlan, createDayPlan, getDayPlan } from '../api/dayPlans';
+
+const POLL_INTERVAL_MS = 500;
+
+/** Takes `{ date }` and resolves to `{ id }`, for useDayPlan. */
+export function useCreateDayPlan() {
+  const client = useApiClient();
+  return useMutation({ mutationFn: (values) => createDayPlan(client, values) });
+}
+
+/** Runs once `dayPlanId` is known, and polls while the plan is pending. */
+export function useDayPlan(dayPlanId) {
+  const client = useApiClient();
+  return useQuery({
+    queryKey: ['dayPlans', dayPlanId],
+    queryFn: () => getDayPlan(client, dayPlanId),
+    enabled: Boolean(dayPlanId),
+    refetchInterval: ({ state }) => state.data?.status === 'pending' && POLL_INTERVAL_MS,
+    gcTime: 0,
+    meta: { isPersisted: false },
+  });
+}
+
+/**
+ * Takes `{ excludedReservationIds }` or nothing. It fails with `day_plan_stale` when the day has changed, and with
+ * `day_plan_selection_conflict` and `details.reservationIds` when those trips need an excluded change.
+ */
+export function useApplyDayPlan(dayPlanId) {
+  const client = useApiClient();
+  return useMutation({ mutationFn: (values) => applyDayPlan(client, dayPlanId, values) });
+}

@@ -1,0 +1,31 @@
+import { estimateTravel } from './travel.js';
+
+const MS_PER_MINUTE = 60_000;
+
+/**
+ * The empty drive from the end of one trip to the pickup of the next. Times are Dates or epoch milliseconds.
+ *
+ * @param {{ destLat: number | null, destLng: number | null, endAt: Date | number }} previousTrip With null
+ *   coordinates, the position is unknown and the leg has no length.
+ * @returns {{ emptyKm: number, travelMinutes: number, isReachable: boolean }}
+ */
+export function getLeg(previousTrip, trip, averageSpeedKmh) {
+  const to = { lat: trip.pickupLat, lng: trip.pickupLng };
+  const from = previousTrip.destLat === null ? to : { lat: previousTrip.destLat, lng: previousTrip.destLng };
+  const { distanceKm, durationMinutes } = estimateTravel(from, to, averageSpeedKmh);
+  return {
+    emptyKm: distanceKm,
+    travelMinutes: durationMinutes,
+    isReachable: durationMinutes * MS_PER_MINUTE <= trip.startAt - previousTrip.endAt,
+  };
+}
+
+/**
+ * The leg before each of one vehicle's or driver's `trips`, which are in start order.
+ *
+ * @param {object} [origin] Where and from when it is free before the first trip, in the shape of a previous trip.
+ *   Without it, the first leg has no length and is reachable.
+ */
+export function listLegs(trips, averageSpeedKmh, origin = { destLat: null, destLng: null, endAt: 0 }) {
+  return trips.map((trip, index) => getLeg(trips[index - 1] ?? origin, trip, averageSpeedKmh));
+}
