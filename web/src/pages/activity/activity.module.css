@@ -44,3 +44,23 @@ a.row:hover {
     display: none;
   }
 }
+
+.changes {
+  padding-block: 8px;
+}
+
+.changes dl {
+  display: grid;
+  grid-template-columns: 112px 1fr;
+  align-items: baseline;
+  gap: 2px 8px;
+  margin: 0;
+}
+
+.changes dt {
+  color: var(--color-text-tertiary);
+}
+
+.changes dd {
+  margin: 0;
+}

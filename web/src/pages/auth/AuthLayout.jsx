@@ -25,7 +25,7 @@ export function AuthLayout({ title, subtitle, children }) {
       <Stack gap="xl" className={classes.card}>
         <div>
           <Title fz={28}>{title}</Title>
-          <Text size="md" c="var(--color-text-secondary)">
+          <Text size="md" mt="xs" c="var(--color-text-secondary)">
             {subtitle}
           </Text>
         </div>

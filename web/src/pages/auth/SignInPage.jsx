@@ -1,17 +1,48 @@
-import { Button } from '@mantine/core';
+import { Anchor } from '@mantine/core';
 import { signIn } from '@redlane/common/api/auth';
 import { describeError } from '@redlane/common/format/errors';
 import { useFormSubmit } from '@redlane/common/forms/useFormSubmit';
 import { useSchemaForm } from '@redlane/common/forms/useSchemaForm';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import { useSignUpStatus } from '@redlane/common/queries/account';
 import { createSignInFormSchema } from '@redlane/common/schemas/auth';
-import { Navigate, useLocation } from 'react-router';
+import { useWatch } from 'react-hook-form';
+import { Link, Navigate, useLocation } from 'react-router';
 import { useStore } from 'zustand';
-import { PasswordField, TextField } from '../../components/form/fields';
-import { Form } from '../../components/form/Form';
+import { PasswordField } from '../../components/form/fields';
 import { Notice } from '../../components/Notice';
 import { useRuntime } from '../../hooks/useRuntime';
+import { AuthForm, AuthLink, OwnEmailField } from './AuthForm';
 import { AuthLayout } from './AuthLayout';
+
+function ForgotPasswordLink() {
+  const { t } = useLocale();
+  const email = useWatch({ name: 'email' });
+
+  return (
+    <Anchor component={Link} to="/forgot-password" state={{ email }} size="md" ml="auto">
+      {t('signIn.forgotPassword')}
+    </Anchor>
+  );
+}
+
+function NewcomerLinks() {
+  const { t } = useLocale();
+  const canSignUp = useSignUpStatus().data?.canSignUp;
+
+  return (
+    <>
+      <AuthLink prompt={t('signIn.invitePrompt')} to="/set-password">
+        {t('signIn.enterInviteCode')}
+      </AuthLink>
+      {canSignUp && (
+        <AuthLink prompt={t('signIn.signUpPrompt')} to="/sign-up">
+          {t('signUp.title')}
+        </AuthLink>
+      )}
+    </>
+  );
+}
 
 export function SignInPage() {
   const { t } = useLocale();
@@ -25,26 +56,14 @@ export function SignInPage() {
 
   if (token) return <Navigate to={state?.returnTo ?? '/'} replace />;
 
-  const submitButton = (
-    <Button type="submit" size="md" loading={submission.isSubmitting}>
-      {t('signIn.submit')}
-    </Button>
-  );
-
   return (
     <AuthLayout title={t('signIn.title')} subtitle={t('signIn.subtitle')}>
-      {endReason && <Notice message={describeError(t, { code: endReason })} />}
-      <Form submission={submission} actions={submitButton}>
-        <TextField
-          name="email"
-          type="email"
-          size="md"
-          label={t('signIn.email')}
-          autoComplete="username"
-          autoFocus
-        />
+      {endReason && !submission.submitError && <Notice message={describeError(t, { code: endReason })} />}
+      <AuthForm submission={submission} submitLabel={t('signIn.submit')} links={<NewcomerLinks />}>
+        <OwnEmailField autoFocus />
         <PasswordField name="password" size="md" label={t('signIn.password')} />
-      </Form>
+        <ForgotPasswordLink />
+      </AuthForm>
     </AuthLayout>
   );
 }

@@ -1,0 +1,84 @@
+import { Input, SegmentedControl, useMantineColorScheme } from '@mantine/core';
+import { LANGUAGE_VALUES } from '@redlane/common/api/generated/constants';
+import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import { useUpdateAccount } from '@redlane/common/queries/account';
+import { Mail } from 'lucide-react';
+import { useState } from 'react';
+import { Notice } from '../../components/Notice';
+import { Panel } from '../../components/Panel';
+import { useAccount } from '../../hooks/useAccount';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useToast } from '../../hooks/useToast';
+import classes from './settings.module.css';
+
+const APPEARANCES_BY_COLOR_SCHEME = { auto: 'system', light: 'light', dark: 'dark' };
+
+function SegmentedSetting({ label, description, ...controlProps }) {
+  return (
+    <Input.Wrapper label={label} labelElement="div" description={description}>
+      <SegmentedControl fullWidth aria-label={label} {...controlProps} />
+    </Input.Wrapper>
+  );
+}
+
+/** This browser's language changes at once. The account's, which the mails use, follows. */
+function LanguageSetting() {
+  const { t, language } = useLocale();
+  const { user } = useAccount();
+  const { session, settingsStore } = useRuntime();
+  const { showError } = useToast();
+  const updateMutation = useUpdateAccount();
+  const [isSaving, setIsSaving] = useState(false);
+
+  async function selectLanguage(selectedLanguage) {
+    settingsStore.setState({ language: selectedLanguage });
+    setIsSaving(true);
+    await updateMutation.mutateAsync({ language: selectedLanguage }).then(session.refreshAccount, showError);
+    setIsSaving(false);
+  }
+
+  return (
+    <>
+      <SegmentedSetting
+        label={t('settings.language')}
+        description={t('consoleSettings.languageHint')}
+        data={LANGUAGE_VALUES.map((value) => ({ value, label: t(`languages.${value}`) }))}
+        value={language}
+        onChange={selectLanguage}
+      />
+      {user.language !== language && !isSaving && (
+        <Notice
+          tone="neutral"
+          icon={Mail}
+          message={t(`settings.mailLanguage.${user.language}`)}
+          actionLabel={t('settings.switchMailLanguage')}
+          onAction={() => selectLanguage(language)}
+        />
+      )}
+    </>
+  );
+}
+
+export function PreferencesCard() {
+  const { t } = useLocale();
+  const { colorScheme, setColorScheme } = useMantineColorScheme();
+  const appearanceOptions = Object.entries(APPEARANCES_BY_COLOR_SCHEME).map(([value, appearance]) => ({
+    value,
+    label: t(`settings.appearances.${appearance}`),
+  }));
+
+  return (
+    <Panel title={t('consoleSettings.preferences')}>
+      <div className={classes.body}>
+        <LanguageSetting />
+        <SegmentedSetting
+          label={t('settings.appearance')}
+          description={t('consoleSettings.appearanceHint')}
+          data={appearanceOptions}
+          value={colorScheme}
+          onChange={setColorScheme}
+        />
+      </div>
+    </Panel>
+  );
+}
