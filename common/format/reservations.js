@@ -21,7 +21,7 @@ export function describeWindow({ getDate, formatRelativeDay, formatTimeRange }, 
 }
 
 /** One of the reservation's `alerts`, as `{ code, tone, title, detail }`. */
-export function describeAlert({ t, formatDuration }, reservation, alert, now = Date.now()) {
+function describeAlert({ t, formatDuration }, reservation, alert, now = Date.now()) {
   const dueAt = Date.parse(alert === 'overdue' ? reservation.endAt : reservation.startAt);
   const detailKey = alert === 'assignment_due' && dueAt < now ? 'not_started' : alert;
 

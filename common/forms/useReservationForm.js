@@ -10,24 +10,30 @@ import { mergeReservationEdits } from './reservationConflict';
 import { createReservationSaver } from './reservationSaver';
 import { useSchemaForm } from './useSchemaForm';
 
-function getInitialValues({ reservation, template, userId, canBookForOthers }) {
+function getInitialValues({ reservation, template, userId, canBookForOthers, canChooseClient }) {
   if (reservation) return getReservationFormValues(reservation);
   const values = template
     ? getRebookingFormValues(template, { canBookForOthers })
     : getNewReservationFormValues();
-  // An edit reads null as "unchanged", and a retry can turn the creation into an edit.
-  return { ...values, requesterId: values.requesterId ?? userId };
+  return {
+    ...values,
+    // A template's client may date from before the organization became internal.
+    clientId: canChooseClient ? values.clientId : null,
+    // An edit reads null as "unchanged", and a retry can turn the creation into an edit.
+    requesterId: values.requesterId ?? userId,
+  };
 }
 
 /**
  * The form that edits `reservation`, books `template` again, or starts empty.
  * `saveValues` resolves to the saved reservation. After a version conflict it resolves to null: the form then holds
  * both people's changes, and `conflict` is `{ currentReservation, changes }`.
+ *
+ * @param {{ reservation?, template?, userId, canBookForOthers, canChooseClient, createId }} options
  */
-export function useReservationForm({ reservation, template, userId, canBookForOthers, createId }) {
-  const [initialValues] = useState(() =>
-    getInitialValues({ reservation, template, userId, canBookForOthers }),
-  );
+export function useReservationForm(options) {
+  const { reservation, createId } = options;
+  const [initialValues] = useState(() => getInitialValues(options));
   const [saver] = useState(() => createReservationSaver(reservation, createId));
   const [conflict, setConflict] = useState(null);
   const saveMutation = useSaveReservation(saver);

@@ -5,6 +5,7 @@ import {
   createDispatchOrganization,
   listReservations,
   openFilledReservationForm,
+  openReservationDetail,
   openReservationList,
 } from '../support/reservationScreens';
 
@@ -141,5 +142,21 @@ describe('the reservation form', () => {
       destAddress: DESTINATION.address,
       passengers: 4,
     });
+  });
+
+  it('books again without the client once the organization is internal', async () => {
+    const { dispatcher, administrator, organization } = await createDispatchOrganization({ mode: 'b2b' });
+    const client = await administrator.api.post('/clients', { name: 'Andina Labs' });
+    const reservation = await createReservation(dispatcher, { clientId: client.id });
+    await administrator.api.patch(`/clients/${client.id}`, { active: false });
+    await administrator.api.patch(`/orgs/${organization.id}`, { mode: 'internal' });
+    await openReservationDetail(dispatcher, reservation);
+
+    await tapControl('More actions');
+    await tapControl(/^Book again/);
+    await tapControl('Create reservation');
+
+    await screen.findByText('R-1002 created');
+    expect((await listReservations(dispatcher))[0]).toMatchObject({ number: 1002, clientId: null });
   });
 });

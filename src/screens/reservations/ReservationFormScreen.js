@@ -15,6 +15,7 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useDevice } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
 import { ConflictNotice } from './ConflictNotice';
+import { useCanChooseClient } from './partyChoices';
 import { PartyFields } from './PartyFields';
 import { RouteField } from './RouteField';
 import { WindowFields } from './WindowFields';
@@ -63,6 +64,7 @@ export function ReservationFormScreen({ navigation, route }) {
     template,
     userId: user.id,
     canBookForOthers: canAssign,
+    canChooseClient: useCanChooseClient(),
     createId,
   });
   const sourceReservation = conflict?.currentReservation ?? reservation ?? template;
