@@ -1,10 +1,10 @@
 import { joinDetails } from '@redlane/common/format/names';
 import { describeWindow } from '@redlane/common/format/reservations';
+import { describeActualDuration } from '@redlane/common/format/trips';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { Card, CardSection } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { Text } from '../../components/Text';
-import { describeActualDuration } from '../trips/describeTrip';
 import { ContactRow } from './ContactRow';
 
 /** The requester, the notes, and how the trip was booked and driven. */

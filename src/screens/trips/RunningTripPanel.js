@@ -1,5 +1,6 @@
 import { formatReservationNumber, joinDetails } from '@redlane/common/format/names';
 import { describeTripProgress } from '@redlane/common/format/tripProgress';
+import { describePassengers } from '@redlane/common/format/trips';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import Flag from 'lucide-react-native/icons/flag';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +15,6 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { TripProgress } from '../../components/TripProgress';
 import { useIsOffline } from '../../hooks/useRuntime';
-import { describePassengers } from './describeTrip';
 import { SharingNotice } from './SharingNotice';
 import { StorageNotice } from './StorageNotice';
 import { TripLinkButtons } from './TripLinkButtons';

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatReservationNumber, joinDetails } from '@redlane/common/format/names';
+import { describeActualDuration, describePassengers } from '@redlane/common/format/trips';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { StyleSheet } from 'react-native';
@@ -11,7 +12,6 @@ import { RouteStops } from '../../components/RouteStops';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useSync } from '../../hooks/useAccount';
-import { describeActualDuration, describePassengers } from './describeTrip';
 import { TripButton } from './TripButton';
 
 function describeOutcome(locale, reservation) {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatReservationNumber, joinDetails } from '@redlane/common/format/names';
+import { describeActualDuration } from '@redlane/common/format/trips';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import FilePlus from 'lucide-react-native/icons/file-plus';
@@ -12,7 +13,6 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useAccount } from '../../hooks/useAccount';
 import { useIsOffline } from '../../hooks/useRuntime';
-import { describeActualDuration } from './describeTrip';
 import { StorageNotice } from './StorageNotice';
 import { TripPanel } from './TripPanel';
 

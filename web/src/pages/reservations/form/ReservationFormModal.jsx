@@ -1,0 +1,139 @@
+import { LIMITS, PURPOSE_VALUES } from '@redlane/common/api/generated/constants';
+import { formatReservationNumber, joinDetails } from '@redlane/common/format/names';
+import { describeConflict, listAssignModeOptions } from '@redlane/common/format/reservationForm';
+import { describeUnassignedCause } from '@redlane/common/format/reservations';
+import { useFormSubmit } from '@redlane/common/forms/useFormSubmit';
+import { useReservationForm } from '@redlane/common/forms/useReservationForm';
+import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import { canChooseClient } from '@redlane/common/queries/reservationFilters';
+import { useWatch } from 'react-hook-form';
+import { useLocation, useNavigate } from 'react-router';
+import { CountField, FieldRow, MultilineField, SegmentedField } from '../../../components/form/fields';
+import { FormModal } from '../../../components/form/FormModal';
+import { Notice } from '../../../components/Notice';
+import { useAccount } from '../../../hooks/useAccount';
+import { useToast } from '../../../hooks/useToast';
+import { buildReservationUrl } from '../reservationUrl';
+import { PartyFields } from './PartyFields';
+import { RouteFields, WindowFields } from './TripFields';
+
+/** crypto.randomUUID is missing when the console is served over plain HTTP. */
+function createId() {
+  return crypto.getRandomValues(new Uint32Array(4)).join('-');
+}
+
+function focusElement(element) {
+  element?.focus();
+}
+
+function ConflictNotice({ conflict }) {
+  const locale = useLocale();
+
+  return (
+    <Notice
+      ref={focusElement}
+      tabIndex={-1}
+      title={locale.t('reservationConflict.title')}
+      message={<span style={{ whiteSpace: 'pre-line' }}>{describeConflict(locale, conflict)}</span>}
+    />
+  );
+}
+
+function AssignModeField({ canAssign }) {
+  const locale = useLocale();
+  const assignMode = useWatch({ name: 'assignMode' });
+  const options = listAssignModeOptions(locale, canAssign);
+
+  return (
+    <SegmentedField
+      name="assignMode"
+      label={locale.t('reservation.fields.assignMode')}
+      description={options.find(({ value }) => value === assignMode).description}
+      options={options}
+    />
+  );
+}
+
+/** Returns the function that tells the outcome of a save and opens the reservation. */
+function useSaveOutcome(isNew) {
+  const locale = useLocale();
+  const { user } = useAccount();
+  const { showSuccess, showWarning } = useToast();
+  const navigate = useNavigate();
+  const location = useLocation();
+
+  return function showOutcome(reservation) {
+    const { vehicle, driver, unassignedCause, assignMode, allowedActions } = reservation;
+    const number = formatReservationNumber(reservation);
+    const title = locale.t(isNew ? 'reservationForm.created' : 'reservationForm.saved', { number });
+    const problem = unassignedCause && !user.clientId && describeUnassignedCause(locale, unassignedCause);
+    if (problem) showWarning(joinDetails(title, problem.title), problem.detail);
+    else showSuccess(title, joinDetails(vehicle?.plate, driver?.displayName));
+
+    const isAssigning = isNew && assignMode === 'manual' && allowedActions.includes('assign');
+    if (isNew) navigate(buildReservationUrl(location, reservation, { isAssigning }));
+  };
+}
+
+/** Edits `reservation`, books `template` again, or starts a new reservation. */
+export function ReservationFormModal({ reservation, template, onClose }) {
+  const { t } = useLocale();
+  const account = useAccount();
+  const { user, hasPrivilege } = account;
+  const canAssign = hasPrivilege('reservations.assign');
+  const showOutcome = useSaveOutcome(!reservation);
+  const { schemaForm, saveValues, conflict } = useReservationForm({
+    reservation,
+    template,
+    userId: user.id,
+    canBookForOthers: canAssign,
+    canChooseClient: canChooseClient(account),
+    createId,
+  });
+  const sourceReservation = conflict?.currentReservation ?? reservation ?? template;
+  const submission = useFormSubmit(schemaForm, async (values) => {
+    const savedReservation = await saveValues(values);
+    if (!savedReservation) return;
+    onClose();
+    showOutcome(savedReservation);
+  });
+
+  return (
+    <FormModal
+      title={
+        reservation
+          ? t('reservationForm.editTitle', { number: formatReservationNumber(reservation) })
+          : t('reservationActions.create')
+      }
+      submission={submission}
+      submitLabel={t(reservation ? 'actions.save' : 'reservationForm.create')}
+      onClose={onClose}
+    >
+      {conflict && <ConflictNotice key={conflict.currentReservation.version} conflict={conflict} />}
+      <RouteFields />
+      <WindowFields hasChosenEnd={Boolean(sourceReservation)} />
+      <PartyFields reservation={sourceReservation} />
+      <FieldRow>
+        <SegmentedField
+          name="purpose"
+          label={t('reservation.fields.purpose')}
+          options={PURPOSE_VALUES.map((value) => ({ value, label: t(`purposes.${value}`) }))}
+        />
+        <CountField
+          name="passengers"
+          label={t('reservation.fields.passengers')}
+          description={t('reservationForm.passengersHint')}
+          min={1}
+          max={LIMITS.maxSeats - 1}
+        />
+      </FieldRow>
+      {!user.clientId && <AssignModeField canAssign={canAssign} />}
+      <MultilineField
+        name="notes"
+        label={t('reservation.fields.notes')}
+        placeholder={t('reservationForm.notesPlaceholder')}
+        isOptional
+      />
+    </FormModal>
+  );
+}
