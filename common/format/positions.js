@@ -1,4 +1,5 @@
 import { isPositionStale, isVehicleStale } from '../map/positions';
+import { joinDetails } from './names';
 
 /**
  * How current a position is: "Live · 8 s ago", "Last seen 5 min ago", "Position not shared" and so on.
@@ -29,4 +30,12 @@ export function getVehiclePosition({ status, lastSeenAt, trip }) {
 export function getStaleNote({ t, formatAge }, vehicle, now) {
   if (vehicle.trip?.positionShared === false) return t('map.position.notShared');
   return isVehicleStale(vehicle, now) ? formatAge(vehicle.lastSeenAt, now) : null;
+}
+
+/** "Marco Silva · 38 km/h · Live · 8 s ago". The speed is left out unless the position is live. */
+export function describeLiveVehicle(locale, vehicle, now) {
+  const { state, text } = describePosition(locale, getVehiclePosition(vehicle), now);
+  const speedKmh = state === 'live' ? (vehicle.trip?.speedKmh ?? null) : null;
+  const speed = speedKmh !== null && locale.t('liveMap.speed', { speed: Math.round(speedKmh) });
+  return joinDetails(vehicle.trip?.driverName, speed, text);
 }

@@ -16,3 +16,9 @@ export function searchVehicles(vehicles, text) {
     return words.every((word) => searchedText.includes(word));
   });
 }
+
+/** Retired vehicles appear only when `status` asks for them, or when the map was opened on one. */
+export function filterByStatus(vehicles = [], status, initialVehicleId) {
+  if (status) return vehicles.filter((vehicle) => vehicle.status === status);
+  return vehicles.filter((vehicle) => vehicle.status !== 'retired' || vehicle.id === initialVehicleId);
+}

@@ -1,3 +1,4 @@
+import { filterByStatus } from '@redlane/common/map/vehicleSearch';
 import { useVehiclePositions } from '@redlane/common/queries/positions';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,12 +9,6 @@ import { FleetMap } from './FleetMap';
 import { LiveMapHeader } from './LiveMapHeader';
 import { useLiveMapFocus } from './useLiveMapFocus';
 import { VehiclePositionList } from './VehiclePositionList';
-
-/** Retired vehicles appear only under their own chip, or when the map was opened on one. */
-function filterByStatus(vehicles = [], status, initialVehicleId) {
-  if (status) return vehicles.filter((vehicle) => vehicle.status === status);
-  return vehicles.filter((vehicle) => vehicle.status !== 'retired' || vehicle.id === initialVehicleId);
-}
 
 /** The list explains a failed load or an empty fleet. The map would only be blank. */
 function hasNothingToMap({ data, error }) {

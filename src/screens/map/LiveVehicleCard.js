@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { joinDetails } from '@redlane/common/format/names';
-import { describePosition, getVehiclePosition } from '@redlane/common/format/positions';
+import { describeLiveVehicle } from '@redlane/common/format/positions';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Phone from 'lucide-react-native/icons/phone';
@@ -14,14 +13,6 @@ import { useDevice } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
 import { useTheme } from '../../theme/ThemeProvider';
 import { VehicleSummary } from './VehicleSummary';
-
-/** "Marco Silva · 38 km/h · Live · 8 s ago". The speed is left out unless the position is live. */
-function describeVehicle(locale, vehicle, now) {
-  const { state, text } = describePosition(locale, getVehiclePosition(vehicle), now);
-  const speedKmh = state === 'live' ? (vehicle.trip?.speedKmh ?? null) : null;
-  const speed = speedKmh !== null && locale.t('liveMap.speed', { speed: Math.round(speedKmh) });
-  return joinDetails(vehicle.trip?.driverName, speed, text);
-}
 
 function TripStops({ reservation }) {
   const { t, formatTime } = useLocale();
@@ -49,7 +40,7 @@ export function LiveVehicleCard({ vehicle, reservation }) {
   return (
     <Card style={{ boxShadow: shadow }}>
       <CardSection>
-        <VehicleSummary vehicle={vehicle} details={describeVehicle(locale, vehicle, now)} />
+        <VehicleSummary vehicle={vehicle} details={describeLiveVehicle(locale, vehicle, now)} />
         {reservation && <TripProgress reservation={reservation} />}
         {reservation && <TripStops reservation={reservation} />}
       </CardSection>

@@ -1,6 +1,6 @@
 import { useNetwork } from '@mantine/hooks';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { CloudOff } from 'lucide-react';
+import { CloudOff, RefreshCw } from 'lucide-react';
 import { Outlet } from 'react-router';
 import { useLiveUpdates } from '../live/useLiveUpdates';
 import classes from './AppLayout.module.css';
@@ -10,7 +10,7 @@ import { Sidebar } from './Sidebar';
 export function AppLayout() {
   const { t } = useLocale();
   const { online: isOnline } = useNetwork();
-  useLiveUpdates();
+  const { isReconnecting } = useLiveUpdates();
 
   return (
     <div className={classes.layout}>
@@ -25,6 +25,13 @@ export function AppLayout() {
             <CloudOff size={18} color="var(--color-offline-icon)" />
             <strong>{t('states.offlineTitle')}</strong>
             {t('states.offlineMessage')}
+          </div>
+        )}
+        {isOnline && isReconnecting && (
+          <div role="status" className={classes.offlineBanner}>
+            <RefreshCw size={18} color="var(--color-offline-icon)" />
+            <strong>{t('liveUpdates.reconnecting')}</strong>
+            {t('liveUpdates.paused')}
           </div>
         )}
         <main id="content" tabIndex={-1} className={classes.content}>

@@ -31,12 +31,12 @@ export function MapFrame({ height, overlay, fallbackMessage, ...canvasProps }) {
 
   return (
     <div className={classes.frame} style={height ? { height } : { flex: 1 }}>
+      {overlay}
       <ErrorBoundary fallback={<MapUnavailable message={fallbackMessage} />}>
         <Suspense>
           {basemapQuery.isFetched && <MapCanvas coverage={basemapQuery.data?.bounds} {...canvasProps} />}
         </Suspense>
       </ErrorBoundary>
-      {overlay}
     </div>
   );
 }

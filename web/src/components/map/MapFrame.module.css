@@ -1,6 +1,7 @@
 .frame {
   position: relative;
   min-width: 0;
+  isolation: isolate;
   overflow: hidden;
   background: var(--color-fill);
 }
@@ -32,6 +33,7 @@
 
 .pill {
   left: 10px;
+  z-index: 1;
   display: flex;
   align-items: center;
   gap: 6px;
@@ -60,4 +62,24 @@
 .frame canvas:focus-visible {
   outline: 2px solid var(--color-primary);
   outline-offset: -2px;
+}
+
+.legendItem {
+  display: flex;
+  align-items: center;
+  gap: 6px;
+  height: 28px;
+  padding: 0 8px;
+  border-radius: 14px;
+  color: var(--color-text-secondary);
+  font-size: var(--mantine-font-size-sm);
+}
+
+.legendItem:hover {
+  background: var(--color-fill);
+}
+
+.legendItem[aria-pressed='true'] {
+  background: var(--color-slate);
+  color: var(--color-on-solid);
 }
