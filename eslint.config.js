@@ -54,9 +54,11 @@ module.exports = [
     },
   },
   {
-    files: ['*.config.js', 'dev/**', 'scripts/**', 'test/**', 'web/test/**', 'web/*.js'],
+    files: ['*.config.js', 'dev/**', 'scripts/**', 'test/**', 'web/{test,bench}/**', 'web/*.js'],
     languageOptions: { globals: globals.node },
   },
+  // The rule reports what React Compiler would skip, and the console is built without it.
+  { files: ['web/src/**'], rules: { 'react-hooks/incompatible-library': 'off' } },
   {
     files: ['**/*.test.{js,jsx}', 'test/**'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },

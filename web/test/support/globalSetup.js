@@ -1,7 +1,10 @@
-import startServer from '../../../test/support/startServer.mjs';
+import path from 'node:path';
+import { startTestServer } from '../../../test/support/startServer.mjs';
 import stopServer from '../../../test/support/stopServer.mjs';
 
-export default async function startTestServer() {
-  await startServer();
+export default async function startConsoleServer() {
+  await startTestServer({
+    BASEMAP_FILE: path.join(import.meta.dirname, '../../../dev/demo/basemap.pmtiles'),
+  });
   return stopServer;
 }

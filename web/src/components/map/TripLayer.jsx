@@ -4,6 +4,9 @@ import { useMemo } from 'react';
 import classes from './markers.module.css';
 import { useMapTheme } from './useMapTheme';
 
+// Above the other vehicles, and under the trip's own.
+const STOP_LAYER = { zIndex: 3 };
+
 /** `color` names a token. A line without points stays mounted, so that the lines keep their order. */
 export function MapLine({ points, color, width, isDashed }) {
   const { colors } = useMapTheme();
@@ -30,7 +33,7 @@ export function MapLine({ points, color, width, isDashed }) {
 /** @param {'pickup' | 'destination'} props.kind */
 export function StopMarker({ kind, point, label, ...markerProps }) {
   return (
-    <Marker latitude={point.lat} longitude={point.lng} {...markerProps}>
+    <Marker latitude={point.lat} longitude={point.lng} style={STOP_LAYER} {...markerProps}>
       <div
         role="img"
         aria-label={label}

@@ -82,6 +82,7 @@ function ReplayPlayer({ reservation, track, height }) {
           status="in_use"
           plate={reservation.vehicle?.plate}
           headingDegrees={headingDegrees}
+          isSelected
         />
       </MapFrame>
     </MapCard>

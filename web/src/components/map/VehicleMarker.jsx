@@ -12,7 +12,13 @@ const SELECTED_LAYER = { zIndex: 4 };
 function VehicleIcon({ status, headingDegrees = null }) {
   if (headingDegrees !== null) {
     return (
-      <Navigation2 size={15} fill="currentColor" style={{ rotate: `${headingDegrees}deg` }} aria-hidden />
+      <Navigation2
+        size={18}
+        strokeWidth={0}
+        fill="currentColor"
+        style={{ rotate: `${headingDegrees}deg` }}
+        aria-hidden
+      />
     );
   }
   return status === 'maintenance' ? <Wrench size={15} aria-hidden /> : <CarFront size={15} aria-hidden />;
@@ -46,7 +52,7 @@ export const VehicleMarker = memo(function VehicleMarker(props) {
     <Marker latitude={lat} longitude={lng} style={isSelected ? SELECTED_LAYER : DEFAULT_LAYER}>
       <Element
         {...roleProps}
-        aria-label={joinDetails(plate, t(`status.${status}`), staleNote)}
+        aria-label={joinDetails(tag ?? plate, staleNote, t(`status.${status}`))}
         className={classes.marker}
         data-selected={isSelected || undefined}
         data-stale={staleNote ? true : undefined}
@@ -58,7 +64,7 @@ export const VehicleMarker = memo(function VehicleMarker(props) {
         {tag && (
           <span className={classes.tag} data-crowded={isCrowded || undefined}>
             {tag}
-            {staleNote && <small>{staleNote}</small>}
+            {staleNote && <small> {staleNote}</small>}
           </span>
         )}
       </Element>

@@ -53,7 +53,6 @@ section.panel {
   border-bottom: 1px solid var(--color-border);
   outline-offset: -2px;
   color: inherit;
-  font-variant-numeric: tabular-nums;
   text-decoration: none;
 }
 
@@ -80,5 +79,4 @@ section.panel {
   border-radius: 12px;
   background: var(--color-card);
   box-shadow: var(--shadow-floating);
-  font-variant-numeric: tabular-nums;
 }

@@ -50,6 +50,7 @@
 .figure small {
   font-size: 15px;
   font-weight: 500;
+  line-height: 1;
   color: var(--color-on-solid-secondary);
 }
 

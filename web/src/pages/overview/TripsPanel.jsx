@@ -1,6 +1,6 @@
 import { NativeSelect, Skeleton } from '@mantine/core';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { ChartColumn } from 'lucide-react';
+import { ChartColumn, ChevronDown } from 'lucide-react';
 import { lazy, Suspense, useMemo } from 'react';
 import { Panel } from '../../components/Panel';
 import { QueryState } from '../../components/QueryState';
@@ -11,6 +11,9 @@ import { PanelMessage } from './PanelParts';
 const TripsChart = lazy(async () => ({ default: (await import('./TripsChart')).TripsChart }));
 
 export const DAY_COUNTS = ['14', '28'];
+const PERIOD_STYLES = {
+  input: { color: 'var(--color-text-secondary)', fontSize: 'inherit', fontWeight: 500 },
+};
 
 /** Today's bar comes from the dashboard, which follows every event. The trends are refreshed once a minute. */
 function TripsContent({ tripsPerDay, dashboard }) {
@@ -41,6 +44,10 @@ export function TripsPanel({ query, dashboard, dayCount, onDayCountChange }) {
   const periodSelect = (
     <NativeSelect
       variant="unstyled"
+      size="xs"
+      mr={-8}
+      rightSection={<ChevronDown size={14} />}
+      styles={PERIOD_STYLES}
       aria-label={t('overview.period')}
       data={DAY_COUNTS.map((value) => ({ value, label: t('overview.lastDays', { count: Number(value) }) }))}
       value={dayCount}
