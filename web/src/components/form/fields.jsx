@@ -2,39 +2,20 @@ import {
   Group,
   Input,
   NumberInput,
-  PasswordInput,
   SegmentedControl,
   Select,
   Switch,
-  Text,
   Textarea,
   TextInput,
 } from '@mantine/core';
 import { parseLocalDateTime } from '@redlane/common/format/calendar';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useInputProps } from './textFields';
+
+export { PasswordField, TextField, useInputProps } from './textFields';
 
 // Each field reads its value and error from the surrounding Form. Other props go to the Mantine input.
-
-export function useInputProps(name, { label, isOptional, ...otherProps }) {
-  const { t } = useLocale();
-  const { field, fieldState } = useController({ name });
-  const optionalLabel = (
-    <>
-      {label}{' '}
-      <Text span c="dimmed">
-        {t('form.optional')}
-      </Text>
-    </>
-  );
-  return {
-    ...field,
-    label: isOptional ? optionalLabel : label,
-    error: fieldState.error?.message,
-    ...otherProps,
-  };
-}
 
 /** Fields side by side, in equal columns. */
 export function FieldRow({ children }) {
@@ -45,21 +26,8 @@ export function FieldRow({ children }) {
   );
 }
 
-export function TextField({ name, ...props }) {
-  return <TextInput {...useInputProps(name, props)} />;
-}
-
 export function MultilineField({ name, ...props }) {
   return <Textarea autosize minRows={2} maxRows={12} {...useInputProps(name, props)} />;
-}
-
-export function PasswordField({ name, isNew, ...props }) {
-  return (
-    <PasswordInput
-      autoComplete={isNew ? 'new-password' : 'current-password'}
-      {...useInputProps(name, props)}
-    />
-  );
 }
 
 /** The value is a number, and stays within `min` and `max`. */

@@ -1,7 +1,7 @@
 import { Anchor, Button, Stack, Text } from '@mantine/core';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { Link } from 'react-router';
-import { TextField } from '../../components/form/fields';
+import { TextField } from '../../components/form/textFields';
 import { Form } from '../../components/form/Form';
 
 /** A form with one wide button, and `links` to the neighbouring pages under it. */

@@ -1,7 +1,7 @@
 import { LIMITS } from '@redlane/common/api/generated/constants';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useController } from 'react-hook-form';
-import { PasswordField } from '../../components/form/fields';
+import { PasswordField } from '../../components/form/textFields';
 
 /** States the minimum length, until an error says it instead. */
 export function NewPasswordField({ name, ...props }) {

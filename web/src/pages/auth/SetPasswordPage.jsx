@@ -8,7 +8,7 @@ import { UserRound } from 'lucide-react';
 import { useFormState } from 'react-hook-form';
 import { Link, Navigate, useLocation, useNavigate } from 'react-router';
 import { useStore } from 'zustand';
-import { TextField } from '../../components/form/fields';
+import { TextField } from '../../components/form/textFields';
 import { Notice } from '../../components/Notice';
 import { useRuntime } from '../../hooks/useRuntime';
 import { AuthForm, SignInLink } from './AuthForm';

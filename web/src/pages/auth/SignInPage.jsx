@@ -9,7 +9,7 @@ import { createSignInFormSchema } from '@redlane/common/schemas/auth';
 import { useWatch } from 'react-hook-form';
 import { Link, Navigate, useLocation } from 'react-router';
 import { useStore } from 'zustand';
-import { PasswordField } from '../../components/form/fields';
+import { PasswordField } from '../../components/form/textFields';
 import { Notice } from '../../components/Notice';
 import { useRuntime } from '../../hooks/useRuntime';
 import { AuthForm, AuthLink, OwnEmailField } from './AuthForm';

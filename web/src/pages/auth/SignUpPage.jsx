@@ -6,7 +6,7 @@ import { useSignUpStatus } from '@redlane/common/queries/account';
 import { createSignUpFormSchema } from '@redlane/common/schemas/auth';
 import { Navigate } from 'react-router';
 import { useStore } from 'zustand';
-import { TextField } from '../../components/form/fields';
+import { TextField } from '../../components/form/textFields';
 import { useRuntime } from '../../hooks/useRuntime';
 import { AuthForm, OwnEmailField, SignInLink } from './AuthForm';
 import { AuthLayout } from './AuthLayout';
