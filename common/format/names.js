@@ -28,3 +28,11 @@ export function formatVehicleName({ make, model }) {
 export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Drops the last part of two addresses when it is the same, usually the town, so that the rest fits on a line. */
+export function omitSharedLocality(addresses) {
+  const [firstParts, secondParts] = addresses.map((address) => address.split(', '));
+  const isShared =
+    firstParts.length > 1 && secondParts.length > 1 && firstParts.at(-1) === secondParts.at(-1);
+  return isShared ? [firstParts, secondParts].map((parts) => parts.slice(0, -1).join(', ')) : addresses;
+}

@@ -1,3 +1,4 @@
+import { omitSharedLocality } from '@redlane/common/format/names';
 import { spacing } from '@redlane/common/theme';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
@@ -30,14 +31,16 @@ function StopText({ address, note, aside, maxLines }) {
 /** The from/to block. Each stop is `{ address, note?, aside? }`: `note` goes under the address, `aside` beside it. */
 export function RouteStops({ pickup, destination, maxLines = 1 }) {
   const { colors } = useTheme();
+  const addresses = [pickup.address, destination.address];
+  const [pickupAddress, destAddress] = maxLines === 1 ? omitSharedLocality(addresses) : addresses;
 
   return (
     <View>
       <DotRail color={colors.pickup} gap={pickup.note ? spacing.sm : 6}>
-        <StopText {...pickup} maxLines={maxLines} />
+        <StopText {...pickup} address={pickupAddress} maxLines={maxLines} />
       </DotRail>
       <DotRail color={colors.destination} isLast>
-        <StopText {...destination} maxLines={maxLines} />
+        <StopText {...destination} address={destAddress} maxLines={maxLines} />
       </DotRail>
     </View>
   );

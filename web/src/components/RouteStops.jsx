@@ -1,4 +1,5 @@
 import { Text } from '@mantine/core';
+import { omitSharedLocality } from '@redlane/common/format/names';
 import classes from './RouteStops.module.css';
 
 /** One step of a route or a timeline: a dot, joined to the next step, beside `children`. */
@@ -12,11 +13,13 @@ export function DotStep({ color, isHollow, children }) {
 
 /** The from/to block. Each stop is `{ address, note? }`. `isCompact` fits a table's row. */
 export function RouteStops({ pickup, destination, isCompact }) {
-  function renderStop({ address, note }, color) {
+  const [shortPickup, shortDestination] = omitSharedLocality([pickup.address, destination.address]);
+
+  function renderStop({ address, note }, shortAddress, color) {
     return (
       <DotStep color={color}>
         <Text fw={isCompact ? 400 : 600} truncate={isCompact} title={isCompact ? address : undefined}>
-          {address}
+          {isCompact ? shortAddress : address}
         </Text>
         {note && <Text c="dimmed">{note}</Text>}
       </DotStep>
@@ -25,8 +28,8 @@ export function RouteStops({ pickup, destination, isCompact }) {
 
   return (
     <div className={isCompact ? classes.compact : undefined}>
-      {renderStop(pickup, 'var(--color-pickup)')}
-      {renderStop(destination, 'var(--color-destination)')}
+      {renderStop(pickup, shortPickup, 'var(--color-pickup)')}
+      {renderStop(destination, shortDestination, 'var(--color-destination)')}
     </div>
   );
 }
