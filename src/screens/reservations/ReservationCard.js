@@ -16,6 +16,7 @@ import { PlateChip } from '../../components/PlateChip';
 import { RouteStops } from '../../components/RouteStops';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { useReservationWithQueuedActions } from '../../hooks/useReservationWithQueuedActions';
 import { useTheme } from '../../theme/ThemeProvider';
 import { WarningStrip } from './WarningStrip';
 
@@ -99,7 +100,8 @@ function RequestActions({ reservation }) {
 }
 
 /** `onPress` gets the reservation. The card shows times only, so it belongs under a day's header. */
-export const ReservationCard = memo(function ReservationCard({ reservation, onPress }) {
+export const ReservationCard = memo(function ReservationCard({ reservation: cachedReservation, onPress }) {
+  const reservation = useReservationWithQueuedActions(cachedReservation);
   const locale = useLocale();
   const { formatTimeRange } = locale;
   const { status, allowedActions } = reservation;
