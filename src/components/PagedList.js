@@ -3,7 +3,7 @@ import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { useTheme } from '../theme/ThemeProvider';
 import { DayHeader } from './DayHeader';
-import { isAccessError, QueryErrorNotice, QueryErrorState } from './QueryError';
+import { QueryErrorNotice, QueryErrorState } from './QueryError';
 import { useContentStyle } from './Screen';
 import { SkeletonCards } from './Skeleton';
 
@@ -25,7 +25,7 @@ export function PagedList({
   skeleton = <SkeletonCards />,
 }) {
   const { colors } = useTheme();
-  const visibleItems = isAccessError(query.error) ? [] : (items ?? []);
+  const visibleItems = query.error?.isAccessDenied ? [] : (items ?? []);
 
   function renderRow({ item, index }) {
     const date = getItemDate?.(item);

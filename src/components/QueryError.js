@@ -9,18 +9,13 @@ import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
 
-/** True when the record is gone or the user may no longer read it. A cached copy must then stay hidden. */
-export function isAccessError(error) {
-  return error?.status === 403 || error?.status === 404;
-}
-
 /** Fills the screen when a query failed and there is nothing to show. */
 export function QueryErrorState({ query }) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const { error } = query;
 
-  if (isAccessError(error)) {
+  if (error?.isAccessDenied) {
     const title = t(error.status === 404 ? 'states.goneTitle' : 'states.accessLostTitle');
     return (
       <EmptyState scene="document" icon={Lock} title={title} message={describeError(t, error)}>

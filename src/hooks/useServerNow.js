@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
-import { useNow } from '../../hooks/useNow';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useNow } from './useNow';
+import { useRuntime } from './useRuntime';
 
 /** useNow on the server's clock, so that a phone with a wrong clock does not show live positions as stale. */
 export function useServerNow(intervalMs) {

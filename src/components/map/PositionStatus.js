@@ -3,7 +3,7 @@ import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { MapFallback } from './MapFallback';
 import { MapPill } from './MapPill';
-import { useServerNow } from './useServerNow';
+import { useServerNow } from '../../hooks/useServerNow';
 
 const AGE_INTERVAL_MS = 1000;
 

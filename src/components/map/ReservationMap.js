@@ -6,7 +6,7 @@ import { MapFallback } from './MapFallback';
 import { MAP_PILL_INSET } from './MapPill';
 import { PositionFallback, PositionPill } from './PositionStatus';
 import { TripLayer } from './TripLayer';
-import { useServerNow } from './useServerNow';
+import { useServerNow } from '../../hooks/useServerNow';
 import { useTripGeometry } from './useTripGeometry';
 import { VehicleMarker } from './VehicleMarker';
 

@@ -4,7 +4,7 @@ import { getVehiclePoint } from '@redlane/common/map/positions';
 import { StyleSheet } from 'react-native';
 import { AppMap } from './AppMap';
 import { PositionFallback, PositionPill } from './PositionStatus';
-import { useServerNow } from './useServerNow';
+import { useServerNow } from '../../hooks/useServerNow';
 import { VehicleMarker } from './VehicleMarker';
 
 /** A vehicle's last position and its age, 160 high unless `style` says otherwise. Nothing without coordinates. */

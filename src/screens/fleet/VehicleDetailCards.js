@@ -12,7 +12,7 @@ import { Card, CardSection } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import { useServerNow } from '../../components/map/useServerNow';
+import { useServerNow } from '../../hooks/useServerNow';
 import { VehicleMap } from '../../components/map/VehicleMap';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';

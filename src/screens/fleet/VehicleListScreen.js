@@ -7,7 +7,7 @@ import { Chip } from '../../components/Chip';
 import { NoMatchState } from '../../components/EmptyState';
 import { HeaderButton } from '../../components/HeaderButton';
 import { ListToolbar } from '../../components/ListToolbar';
-import { useServerNow } from '../../components/map/useServerNow';
+import { useServerNow } from '../../hooks/useServerNow';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';

@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { CardHeader } from '../../components/CardHeader';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import { useServerNow } from '../../components/map/useServerNow';
+import { useServerNow } from '../../hooks/useServerNow';
 import { useAccount } from '../../hooks/useAccount';
 import { useCanOpenScreen } from '../../hooks/useCanOpenScreen';
 import { ReservationAttentionRow, VehicleAttentionRow } from './AttentionRows';

@@ -8,7 +8,7 @@ import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { ListToolbar } from '../../components/ListToolbar';
-import { useServerNow } from '../../components/map/useServerNow';
+import { useServerNow } from '../../hooks/useServerNow';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { useCanOpenScreen } from '../../hooks/useCanOpenScreen';

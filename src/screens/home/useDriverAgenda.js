@@ -1,4 +1,4 @@
-import { useServerNow } from '../../components/map/useServerNow';
+import { useServerNow } from '../../hooks/useServerNow';
 import { useAccount } from '../../hooks/useAccount';
 import { useRefreshWhileVisible } from '../../hooks/useRefreshWhileVisible';
 import { useReservationWithQueuedActions } from '../../hooks/useReservationWithQueuedActions';

@@ -3,7 +3,7 @@ import { isWithinBounds } from '@redlane/common/map/bounds';
 import { getVehiclePoint } from '@redlane/common/map/positions';
 import { spacing } from '@redlane/common/theme';
 import { FlatList, StyleSheet } from 'react-native';
-import { useServerNow } from '../../components/map/useServerNow';
+import { useServerNow } from '../../hooks/useServerNow';
 import { Sheet } from '../../components/Sheet';
 import { VehiclePositionCard } from './VehiclePositionCard';
 

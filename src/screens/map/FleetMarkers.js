@@ -4,7 +4,7 @@ import { clusterVehicles, getZoomLevel, hasRoomForTag } from '@redlane/common/ma
 import { getVehiclePoint } from '@redlane/common/map/positions';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useServerNow } from '../../components/map/useServerNow';
+import { useServerNow } from '../../hooks/useServerNow';
 import { VehicleMarker } from '../../components/map/VehicleMarker';
 import { ClusterMarker } from './ClusterMarker';
 

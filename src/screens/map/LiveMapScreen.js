@@ -2,7 +2,6 @@ import { filterByStatus } from '@redlane/common/map/vehicleSearch';
 import { useVehiclePositions } from '@redlane/common/queries/positions';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isAccessError } from '../../components/QueryError';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useIsOffline } from '../../hooks/useRuntime';
 import { FleetMap } from './FleetMap';
@@ -12,7 +11,7 @@ import { VehiclePositionList } from './VehiclePositionList';
 
 /** The list explains a failed load or an empty fleet. The map would only be blank. */
 function hasNothingToMap({ data, error }) {
-  return data ? data.items.length === 0 || isAccessError(error) : Boolean(error);
+  return data ? data.items.length === 0 || error?.isAccessDenied : Boolean(error);
 }
 
 /** Opens on `route.params.vehicleId` when there is one. */

@@ -6,11 +6,10 @@ import Phone from 'lucide-react-native/icons/phone';
 import Route from 'lucide-react-native/icons/route';
 import { Card, CardSection } from '../../components/Card';
 import { CardAction, CardActions } from '../../components/CardActions';
-import { useServerNow } from '../../components/map/useServerNow';
+import { useServerNow } from '../../hooks/useServerNow';
 import { RouteStops } from '../../components/RouteStops';
 import { TripProgress } from '../../components/TripProgress';
-import { useDevice } from '../../hooks/useRuntime';
-import { useToast } from '../../hooks/useToast';
+import { usePhoneCall } from '../../hooks/usePhoneCall';
 import { useTheme } from '../../theme/ThemeProvider';
 import { VehicleSummary } from './VehicleSummary';
 
@@ -27,15 +26,10 @@ export function LiveVehicleCard({ vehicle, reservation }) {
   const { t } = locale;
   const { shadow } = useTheme();
   const navigation = useNavigation();
-  const { links } = useDevice();
-  const { showWarning } = useToast();
+  const callPhone = usePhoneCall();
   const now = useServerNow(1000);
   const reservationId = vehicle.trip?.reservationId;
   const driverPhone = reservation?.driver?.phone;
-
-  function callDriver() {
-    links.callPhone(driverPhone).catch(() => showWarning(t('liveMap.callFailed'), driverPhone));
-  }
 
   return (
     <Card style={{ boxShadow: shadow }}>
@@ -45,7 +39,9 @@ export function LiveVehicleCard({ vehicle, reservation }) {
         {reservation && <TripStops reservation={reservation} />}
       </CardSection>
       <CardActions>
-        {Boolean(driverPhone) && <CardAction icon={Phone} label={t('liveMap.call')} onPress={callDriver} />}
+        {Boolean(driverPhone) && (
+          <CardAction icon={Phone} label={t('liveMap.call')} onPress={() => callPhone(driverPhone)} />
+        )}
         <CardAction
           icon={CarFront}
           label={t('liveMap.vehicle')}

@@ -9,7 +9,7 @@ import { useMemo } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState, NoMatchState } from '../../components/EmptyState';
-import { useServerNow } from '../../components/map/useServerNow';
+import { useServerNow } from '../../hooks/useServerNow';
 import { Notice } from '../../components/Notice';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';

@@ -8,7 +8,6 @@ import { Card, CardSection } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import { isAccessError } from '../../components/QueryError';
 import { Text } from '../../components/Text';
 import { PhotoGrid } from './PhotoGrid';
 import { usePhotoSources } from './usePhotoSources';
@@ -30,7 +29,7 @@ function TitledSection({ title, children }) {
 function ReservationLink({ reservation }) {
   const navigation = useNavigation();
   const { data, error } = useReservation(reservation.id);
-  const trip = isAccessError(error) ? undefined : data;
+  const trip = error?.isAccessDenied ? undefined : data;
 
   return (
     <ListRow

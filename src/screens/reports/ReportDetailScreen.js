@@ -8,7 +8,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { isAccessError, QueryErrorNotice } from '../../components/QueryError';
+import { QueryErrorNotice } from '../../components/QueryError';
 import { QueryState } from '../../components/QueryState';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { useSync } from '../../hooks/useAccount';
@@ -89,7 +89,7 @@ function ApproveBar({ report, onRefused }) {
 export function ReportDetailScreen({ route }) {
   const { t } = useLocale();
   const query = useMergedReport(route.params.reportId);
-  const shownReport = isAccessError(query.error) ? undefined : query.data;
+  const shownReport = query.error?.isAccessDenied ? undefined : query.data;
   const canApprove = Boolean(shownReport?.allowedActions.includes('approve') && !shownReport.hasUnsentEdit);
 
   return (

@@ -1,15 +1,10 @@
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { Button } from '../../components/Button';
+import { FilterButton, FilterSheet } from '../../components/FilterSheet';
 import { DateField } from '../../components/form/DateField';
-import { FormScrollView } from '../../components/form/FormScrollView';
 import { SegmentedField } from '../../components/form/SegmentedField';
-import { IconButton } from '../../components/IconButton';
-import { Sheet } from '../../components/Sheet';
 import { useAccount } from '../../hooks/useAccount';
-import { createStyles } from '../../theme/ThemeProvider';
 
 export const NO_FILTERS = { authorId: null, approved: null, date: null };
 
@@ -26,36 +21,31 @@ function ReportFilterSheet({ filters, onApply, onClose }) {
     { value: false, label: t('reportList.filters.notApproved') },
     { value: true, label: t('report.approved') },
   ];
-  const footer = (
-    <>
-      <Button label={t('reportList.filters.apply')} onPress={() => onApply(form.getValues())} />
-      <Button variant="link" label={t('actions.clearFilters')} onPress={() => onApply(NO_FILTERS)} />
-    </>
-  );
 
   return (
-    <Sheet title={t('filters.title')} onClose={onClose} footer={footer}>
-      <FormScrollView form={form}>
-        {hasPrivilege('reports.viewAll', 'reports.review') && (
-          <SegmentedField name="authorId" label={t('reportList.filters.author')} options={authorOptions} />
-        )}
-        <SegmentedField name="approved" label={t('reportList.filters.approval')} options={approvalOptions} />
-        <DateField
-          name="date"
-          label={t('reportList.filters.date')}
-          placeholder={t('reportList.filters.anyDate')}
-          isOptional
-        />
-      </FormScrollView>
-    </Sheet>
+    <FilterSheet
+      form={form}
+      applyLabel={t('reportList.filters.apply')}
+      onApply={onApply}
+      onClear={() => onApply(NO_FILTERS)}
+      onClose={onClose}
+    >
+      {hasPrivilege('reports.viewAll', 'reports.review') && (
+        <SegmentedField name="authorId" label={t('reportList.filters.author')} options={authorOptions} />
+      )}
+      <SegmentedField name="approved" label={t('reportList.filters.approval')} options={approvalOptions} />
+      <DateField
+        name="date"
+        label={t('reportList.filters.date')}
+        placeholder={t('reportList.filters.anyDate')}
+        isOptional
+      />
+    </FilterSheet>
   );
 }
 
 export function ReportFilterButton({ filters, onChange }) {
-  const { t } = useLocale();
-  const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
-  const count = Object.values(filters).filter((value) => value !== null).length;
 
   function applyFilters(nextFilters) {
     setIsOpen(false);
@@ -64,21 +54,10 @@ export function ReportFilterButton({ filters, onChange }) {
 
   return (
     <>
-      <IconButton
-        icon={SlidersHorizontal}
-        variant="outlined"
-        label={count > 0 ? t('reportList.filters.active', { count }) : t('filters.title')}
-        color={count > 0 ? 'onSolid' : 'text'}
-        style={count > 0 && styles.active}
-        onPress={() => setIsOpen(true)}
-      />
+      <FilterButton filters={filters} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <ReportFilterSheet filters={filters} onApply={applyFilters} onClose={() => setIsOpen(false)} />
       )}
     </>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  active: { backgroundColor: colors.slateRaised, borderColor: colors.slateRaised },
-}));

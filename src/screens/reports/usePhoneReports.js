@@ -3,7 +3,6 @@ import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useReport, useReports } from '@redlane/common/queries/reports';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
-import { isAccessError } from '../../components/QueryError';
 import { useAccount, useSync } from '../../hooks/useAccount';
 import {
   findNewestServerReport,
@@ -41,7 +40,7 @@ export function useMergedReport(reportId) {
   const query = useReport(reportId, { enabled: entry?.serverReport !== null });
   const { dataUpdatedAt, isFetching, refetch } = query;
   // Unsent work stays readable whatever the server answers.
-  const isErrorIgnored = entry && hasUnsentWork(entry) && isAccessError(query.error);
+  const isErrorIgnored = entry && hasUnsentWork(entry) && query.error?.isAccessDenied;
   const error = isErrorIgnored ? null : query.error;
   const serverReport = findNewestServerReport(entry, query.data);
   return {

@@ -7,19 +7,13 @@ import { CardSection } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { useAccount } from '../../hooks/useAccount';
-import { useDevice } from '../../hooks/useRuntime';
-import { useToast } from '../../hooks/useToast';
+import { usePhoneCall } from '../../hooks/usePhoneCall';
 
 /** The driver or the requester, with a call button. The children go under the name. */
 export function ContactRow({ contact: { id, displayName, phone }, children }) {
   const { t } = useLocale();
-  const { links } = useDevice();
-  const { showWarning } = useToast();
+  const callPhone = usePhoneCall();
   const { user } = useAccount();
-
-  function callContact() {
-    links.callPhone(phone).catch(() => showWarning(t('liveMap.callFailed'), phone));
-  }
 
   return (
     <CardSection style={styles.row}>
@@ -33,7 +27,7 @@ export function ContactRow({ contact: { id, displayName, phone }, children }) {
           variant="filled"
           icon={Phone}
           label={t('reservationDetail.call', { name: displayName })}
-          onPress={callContact}
+          onPress={() => callPhone(phone)}
         />
       )}
     </CardSection>

@@ -7,7 +7,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { StyleSheet } from 'react-native';
 import { ReservationMap } from '../../components/map/ReservationMap';
-import { useServerNow } from '../../components/map/useServerNow';
+import { useServerNow } from '../../hooks/useServerNow';
 import { Notice } from '../../components/Notice';
 import { QueryErrorNotice } from '../../components/QueryError';
 import { QueryState } from '../../components/QueryState';

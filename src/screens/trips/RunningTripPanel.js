@@ -5,7 +5,7 @@ import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import Flag from 'lucide-react-native/icons/flag';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { useServerNow } from '../../components/map/useServerNow';
+import { useServerNow } from '../../hooks/useServerNow';
 import { Notice } from '../../components/Notice';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { PlateChip } from '../../components/PlateChip';

@@ -12,6 +12,7 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
+import { usePhoneCall } from '../../hooks/usePhoneCall';
 import { useDevice } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
 
@@ -20,6 +21,7 @@ export function TripLinkButtons({ reservation }) {
   const { t } = useLocale();
   const { links } = useDevice();
   const { showWarning } = useToast();
+  const callPhone = usePhoneCall();
   const [isChoosingStop, setIsChoosingStop] = useState(false);
   const { pickup, destination } = getStops(reservation);
   const { requester } = reservation;
@@ -34,12 +36,6 @@ export function TripLinkButtons({ reservation }) {
   function navigateToNextStop() {
     if (reservation.pickupReachedAt) openDirections(destination);
     else setIsChoosingStop(true);
-  }
-
-  async function callRequester() {
-    await links
-      .callPhone(requester.phone)
-      .catch(() => showWarning(t('activeTrip.noPhoneApp'), requester.phone));
   }
 
   return (
@@ -57,7 +53,7 @@ export function TripLinkButtons({ reservation }) {
             variant="secondary"
             icon={Phone}
             label={t('activeTrip.call', { name: getFirstName(requester.displayName) })}
-            onPress={callRequester}
+            onPress={() => callPhone(requester.phone)}
             style={styles.button}
           />
         )}

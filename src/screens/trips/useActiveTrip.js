@@ -3,8 +3,7 @@ import { POSITION_POLL_INTERVAL_MS } from '@redlane/common/queries/positions';
 import { useReservation } from '@redlane/common/queries/reservations';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { isAccessError } from '../../components/QueryError';
-import { useServerNow } from '../../components/map/useServerNow';
+import { useServerNow } from '../../hooks/useServerNow';
 import { useAccount, useSync } from '../../hooks/useAccount';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useReservationWithQueuedActions } from '../../hooks/useReservationWithQueuedActions';
@@ -28,7 +27,7 @@ export function useActiveTrip(reservationId) {
   );
   const isPolled = useIsScreenVisible() && isActive;
   const query = useReservation(reservationId, { refetchInterval: isPolled && POSITION_POLL_INTERVAL_MS });
-  const knownCopy = isAccessError(query.error) ? undefined : (query.data ?? trip?.reservation);
+  const knownCopy = query.error?.isAccessDenied ? undefined : (query.data ?? trip?.reservation);
   const reservation = useReservationWithQueuedActions(knownCopy);
   const isRunning = reservation?.status === 'in_progress';
 

@@ -3,7 +3,7 @@ import { formatReservationNumber } from '@redlane/common/format/names';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useRef, useState } from 'react';
 import { useStore } from 'zustand';
-import { useServerNow } from '../../components/map/useServerNow';
+import { useServerNow } from '../../hooks/useServerNow';
 import { useAccount, useSync } from '../../hooks/useAccount';
 import { useReservationWithQueuedActions } from '../../hooks/useReservationWithQueuedActions';
 import { useDevice } from '../../hooks/useRuntime';

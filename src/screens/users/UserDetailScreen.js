@@ -18,8 +18,8 @@ import { Screen, ScrollContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { useAccount } from '../../hooks/useAccount';
-import { useDevice, useIsOffline } from '../../hooks/useRuntime';
-import { useToast } from '../../hooks/useToast';
+import { usePhoneCall } from '../../hooks/usePhoneCall';
+import { useIsOffline } from '../../hooks/useRuntime';
 import { ActivationButton } from './ActivationButton';
 import { InviteCard } from './InviteCard';
 import { UserSummary } from './UserSummary';
@@ -27,13 +27,8 @@ import { UserSummary } from './UserSummary';
 function IdentityCard({ user }) {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const { links } = useDevice();
-  const { showWarning } = useToast();
+  const callPhone = usePhoneCall();
   const canViewActivity = useAccount().hasPrivilege('activity.view');
-
-  function callUser() {
-    links.callPhone(user.phone).catch(() => showWarning(t('liveMap.callFailed'), user.phone));
-  }
 
   function navigateToActivity() {
     navigation.push('Activity', { actor: { id: user.id, displayName: user.displayName } });
@@ -44,7 +39,9 @@ function IdentityCard({ user }) {
       <UserSummary user={user} />
       {Boolean(user.phone || canViewActivity) && (
         <CardActions>
-          {user.phone && <CardAction icon={Phone} label={t('userDetail.call')} onPress={callUser} />}
+          {user.phone && (
+            <CardAction icon={Phone} label={t('userDetail.call')} onPress={() => callPhone(user.phone)} />
+          )}
           {canViewActivity && (
             <CardAction icon={Logs} label={t('activity.title')} onPress={navigateToActivity} />
           )}
