@@ -20,11 +20,13 @@ function InvalidLinkPage() {
 
   return (
     <AuthLayout title={t('consoleAuth.invalidLink.title')} subtitle={t('consoleAuth.invalidLink.cause')}>
-      <List role="alert" size="md" spacing="sm" listStyleType="disc">
-        <List.Item>{t('consoleAuth.invalidLink.afterUse')}</List.Item>
-        <List.Item>{t('consoleAuth.invalidLink.afterInvite')}</List.Item>
-        <List.Item>{t('consoleAuth.invalidLink.afterReset')}</List.Item>
-      </List>
+      <div role="alert">
+        <List size="md" spacing="sm" listStyleType="disc">
+          <List.Item>{t('consoleAuth.invalidLink.afterUse')}</List.Item>
+          <List.Item>{t('consoleAuth.invalidLink.afterInvite')}</List.Item>
+          <List.Item>{t('consoleAuth.invalidLink.afterReset')}</List.Item>
+        </List>
+      </div>
       <Button component={Link} to="/forgot-password" size="md">
         {t('consoleAuth.invalidLink.requestLink')}
       </Button>

@@ -8,9 +8,14 @@ import { QueryState } from '../../components/QueryState';
 import { useAccount } from '../../hooks/useAccount';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
+import { useAffectedTrips } from '../fleet/useAffectedTrips';
 import { ActivationButton } from './ActivationButton';
 import { UserDetails } from './UserDetails';
 import { UserFormModal } from './UserFormModal';
+
+function canDrive({ active, isDriver }) {
+  return active && isDriver;
+}
 
 function UserActions({ user }) {
   const { t } = useLocale();
@@ -18,10 +23,12 @@ function UserActions({ user }) {
   const { showSuccess } = useToast();
   const isSelf = useAccount().user.id === user.id;
   const updateMutation = useUpdateUser(user.id);
+  const { openAffectedTrips, affectedTripsDialog } = useAffectedTrips();
   const [isEditing, setIsEditing] = useState(false);
 
   function handleSaved(savedUser) {
     if (isSelf) session.refreshAccount();
+    if (canDrive(user) && !canDrive(savedUser)) openAffectedTrips({ driverId: user.id });
   }
 
   function handleActivationSaved(savedUser) {
@@ -44,6 +51,7 @@ function UserActions({ user }) {
         {t('actions.edit')}
       </Button>
       {isEditing && <UserFormModal user={user} onSaved={handleSaved} onClose={() => setIsEditing(false)} />}
+      {affectedTripsDialog}
     </>
   );
 }
