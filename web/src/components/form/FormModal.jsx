@@ -8,7 +8,16 @@ import { useFocusRestore } from '../../hooks/useFocusRestore';
 import { Form } from './Form';
 
 /** A form in a dialog, open while mounted. It asks before it discards input. */
-export function FormModal({ title, submission, submitLabel, cancelLabel, size = 'lg', onClose, children }) {
+export function FormModal({
+  title,
+  submission,
+  submitLabel,
+  cancelLabel,
+  discardMessage,
+  size = 'lg',
+  onClose,
+  children,
+}) {
   const { t } = useLocale();
   const requestConfirmation = useConfirmation();
   const { isDirty } = useFormState({ control: submission.form.control });
@@ -22,7 +31,7 @@ export function FormModal({ title, submission, submitLabel, cancelLabel, size = 
     setIsConfirming(true);
     const isConfirmed = await requestConfirmation({
       title: t('form.discardTitle'),
-      message: t('form.discardMessage'),
+      message: discardMessage ?? t('form.discardMessage'),
       confirmLabel: t('form.discard'),
       cancelLabel: t('form.keepEditing'),
     });
