@@ -4,6 +4,8 @@ import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useState } from 'react';
 import classes from './DetailPanel.module.css';
 
+const OVERLAY_SELECTOR = '[role=dialog], [role=menu]';
+
 function focusElement(element) {
   element?.focus();
 }
@@ -18,7 +20,13 @@ export function DetailPanel({ title, badge, footer, onClose, children }) {
     onClose();
   }
 
-  useHotkeys([['Escape', () => !document.querySelector('[role=dialog], [role=menu]') && closePanel()]]);
+  function handleEscape({ target }) {
+    // A dialog that this key press closes has already left the document, but still holds the target.
+    const isForOverlay = target.closest(OVERLAY_SELECTOR) || document.querySelector(OVERLAY_SELECTOR);
+    if (!isForOverlay) closePanel();
+  }
+
+  useHotkeys([['Escape', handleEscape]]);
 
   return (
     <aside
