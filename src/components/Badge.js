@@ -11,7 +11,7 @@ export function Badge({ label, tone = 'neutral', icon: Icon }) {
   return (
     <View style={[styles.badge, { backgroundColor: tones[tone].fill }]}>
       {Icon && <Icon size={12} color={tones[tone].text} strokeWidth={2.5} />}
-      <Text variant="caption" weight="semibold" tone={tone} numberOfLines={1}>
+      <Text variant="caption" weight="semibold" tone={tone} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -33,4 +33,5 @@ const useStyles = createStyles(() => ({
     paddingHorizontal: spacing.sm,
     borderRadius: radii.pill,
   },
+  label: { flexShrink: 1 },
 }));

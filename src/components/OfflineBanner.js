@@ -2,7 +2,7 @@ import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { spacing } from '@redlane/common/theme';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { View } from 'react-native';
-import { useNow } from '../hooks/useNow';
+import { useNow } from '@redlane/common/hooks/useNow';
 import { createStyles, useTheme } from '../theme/ThemeProvider';
 import { Row } from './Row';
 import { Text } from './Text';

@@ -5,40 +5,18 @@ import {
   useDeleteSavedAddress,
   useUpdateSavedAddress,
 } from '@redlane/common/queries/addresses';
-import { useClients } from '@redlane/common/queries/clients';
 import { createSavedAddressFormSchema, getSavedAddressFormValues } from '@redlane/common/schemas/addresses';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/form/FormScreen';
-import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useDevice, useIsOffline } from '../../hooks/useRuntime';
-import { useSearchText } from '../../hooks/useSearchText';
 import { useToast } from '../../hooks/useToast';
+import { ClientField } from '../clients/ClientField';
 import { AddressField } from './AddressField';
-
-function ClientField({ initialLabel }) {
-  const { t } = useLocale();
-  const search = useSearchText();
-  const clientsQuery = useClients({ q: search.q, active: true });
-  const clientOptions = (clientsQuery.data ?? []).map(({ id, name }) => ({ value: id, label: name }));
-
-  return (
-    <SelectField
-      name="clientId"
-      label={t('savedAddresses.client')}
-      hint={t('savedAddresses.clientHint')}
-      isOptional
-      initialLabel={initialLabel}
-      options={[{ value: null, label: t('savedAddresses.noClient') }, ...clientOptions]}
-      query={clientsQuery}
-      search={search}
-    />
-  );
-}
 
 function DeleteButton({ savedAddress, onDeleted }) {
   const { t } = useLocale();
@@ -106,7 +84,14 @@ export function SavedAddressFormScreen({ navigation, route }) {
         placeholder={t('savedAddresses.namePlaceholder')}
       />
       <AddressField name="address" label={t('savedAddresses.address')} />
-      {organization.mode === 'b2b' && <ClientField initialLabel={savedAddress?.clientName} />}
+      {organization.mode === 'b2b' && (
+        <ClientField
+          label={t('savedAddresses.client')}
+          hint={t('savedAddresses.clientHint')}
+          noClientLabel={t('savedAddresses.noClient')}
+          initialLabel={savedAddress?.clientName}
+        />
+      )}
       {savedAddress && <DeleteButton savedAddress={savedAddress} onDeleted={leaveWithoutConfirmation} />}
     </FormScreen>
   );

@@ -9,7 +9,7 @@ import { Avatar } from '../../components/Avatar';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAccount } from '../../hooks/useAccount';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '@redlane/common/hooks/useNow';
 import { createStyles, useTheme } from '../../theme/ThemeProvider';
 
 const MAX_FONT_SCALE = 1.3;

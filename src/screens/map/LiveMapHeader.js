@@ -11,7 +11,7 @@ import { Chip, ChipRow } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { StatusDot } from '../../components/map/MapPill';
 import { Text } from '../../components/Text';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '@redlane/common/hooks/useNow';
 import { createStyles, useTheme } from '../../theme/ThemeProvider';
 
 function UpdateAge({ query }) {

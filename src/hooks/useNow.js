@@ -1,1 +1,0 @@
-export { useNow } from '@redlane/common/hooks/useNow';
