@@ -1,5 +1,6 @@
 import { ACCOUNT_ERRORS } from './accountErrors.js';
 import { ADDRESS_ERRORS } from './addressErrors.js';
+import { DAY_PLAN_ERRORS } from './dayPlanErrors.js';
 import { GENERAL_ERRORS } from './generalErrors.js';
 import { REPORT_ERRORS } from './reportErrors.js';
 import { RESERVATION_ERRORS } from './reservationErrors.js';
@@ -13,6 +14,7 @@ export const ERROR_CATALOGUE = {
   ...GENERAL_ERRORS,
   ...ACCOUNT_ERRORS,
   ...RESERVATION_ERRORS,
+  ...DAY_PLAN_ERRORS,
   ...TRIP_ERRORS,
   ...REPORT_ERRORS,
   ...ADDRESS_ERRORS,

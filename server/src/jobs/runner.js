@@ -2,6 +2,7 @@ import { parseCronItems, run } from 'graphile-worker';
 import { createContext } from '../context.js';
 import { accountJobs } from './accountJobs.js';
 import { addressJobs } from './addressJobs.js';
+import { dayPlanJobs } from './dayPlanJobs.js';
 import { createJobLogger } from './jobLogger.js';
 import { positionJobs } from './positionJobs.js';
 import { reportJobs } from './reportJobs.js';
@@ -12,7 +13,7 @@ const CONCURRENT_JOB_COUNT = 3;
  * A job that throws is retried with exponential backoff. `schedule` is a cron expression in UTC.
  * @type {{ name: string, schedule?: string, handler: (context: object, payload: object) => Promise<void> }[]}
  */
-const JOBS = [...accountJobs, ...positionJobs, ...reportJobs, ...addressJobs];
+const JOBS = [...accountJobs, ...positionJobs, ...reportJobs, ...addressJobs, ...dayPlanJobs];
 
 export function buildTaskList(dependencies) {
   return Object.fromEntries(

@@ -5,6 +5,7 @@ import { authRoutes } from './authRoutes.js';
 import { basemapRoutes } from './basemapRoutes.js';
 import { clientRoutes } from './clientRoutes.js';
 import { dashboardRoutes } from './dashboardRoutes.js';
+import { dayPlanRoutes } from './dayPlanRoutes.js';
 import { eventRoutes } from './eventRoutes.js';
 import { healthRoutes } from './healthRoutes.js';
 import { organizationRoutes } from './organizationRoutes.js';
@@ -34,6 +35,7 @@ export const routes = [
   ...absenceRoutes,
   ...reservationRoutes,
   ...assignmentRoutes,
+  ...dayPlanRoutes,
   ...tripRoutes,
   ...reportRoutes,
   ...photoRoutes,

@@ -32,7 +32,7 @@ export function hasEnoughSeats(vehicle, passengers) {
   return passengers <= vehicle.seats - 1;
 }
 
-function getVehicleUnavailableReason(vehicle, passengers, { fromDate, toDate }) {
+export function getVehicleUnavailableReason(vehicle, passengers, { fromDate, toDate }) {
   const { baseStatus, nextServiceDate, bookedUntil } = vehicle;
   if (baseStatus !== 'available') return baseStatus;
   if (!hasEnoughSeats(vehicle, passengers)) return 'not_enough_seats';
@@ -40,7 +40,7 @@ function getVehicleUnavailableReason(vehicle, passengers, { fromDate, toDate }) 
   return bookedUntil ? 'booked' : null;
 }
 
-function getDriverUnavailableReason({ isActiveDriver, absentUntil, bookedUntil }) {
+export function getDriverUnavailableReason({ isActiveDriver, absentUntil, bookedUntil }) {
   if (!isActiveDriver) return 'inactive';
   if (absentUntil) return 'absent';
   return bookedUntil ? 'booked' : null;

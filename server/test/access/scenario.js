@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createSolvedPlan } from '../dayPlans/dayPlanFixtures.js';
 import { requireSuccess } from '../support/apiClient.js';
 import { createImage, createReport, uploadPhoto } from '../support/reportFixtures.js';
 import { bookReservation, buildWindow, PICKUP } from '../support/reservationFixtures.js';
@@ -66,6 +67,7 @@ export async function createScenario() {
   const people = await createPeople(testOrganization);
   const trips = await createTrips(testOrganization, people);
   const records = { ...people, ...trips, ...(await createOtherRecords(testOrganization, people, trips)) };
+  records.dayPlan = await createSolvedPlan(testOrganization);
   return { ...testOrganization, ...records, privateIds: Object.values(records).map((record) => record.id) };
 }
 

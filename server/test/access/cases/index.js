@@ -1,6 +1,7 @@
 import { ACCOUNT_CASES } from './accounts.js';
 import { ADDRESS_CASES } from './addresses.js';
 import { CONSOLE_CASES } from './console.js';
+import { DAY_PLAN_CASES } from './dayPlans.js';
 import { FLEET_CASES } from './fleet.js';
 import { PEOPLE_CASES } from './people.js';
 import { REPORT_CASES } from './reports.js';
@@ -24,6 +25,7 @@ export const ACCESS_CASES = {
   ...PEOPLE_CASES,
   ...FLEET_CASES,
   ...RESERVATION_CASES,
+  ...DAY_PLAN_CASES,
   ...TRIP_CASES,
   ...REPORT_CASES,
   ...ADDRESS_CASES,
