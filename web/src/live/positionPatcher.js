@@ -1,6 +1,6 @@
 import { estimateProgress } from '@redlane/common/map/travel';
 
-const MIN_PATCH_INTERVAL_MS = 150;
+const MIN_PATCH_INTERVAL_MS = 100;
 
 // Each of these returns its first argument unless the position is newer. The API's UTC times compare as text.
 

@@ -70,6 +70,8 @@ export function MapCanvas({ coverage, label, hasScrollZoom = false, onClick, onF
         locale={{ 'Map.Title': label ?? t('consoleMap.label') }}
         maxZoom={MAX_ZOOM}
         maxPitch={0}
+        // A fade would draw the whole map for 300 ms after each ping that extends a track.
+        fadeDuration={0}
         scrollZoom={hasScrollZoom}
         dragRotate={false}
         renderWorldCopies={false}
