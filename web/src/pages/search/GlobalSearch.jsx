@@ -56,7 +56,6 @@ export function GlobalSearch() {
     <>
       <UnstyledButton
         className={classes.trigger}
-        aria-label={label}
         aria-keyshortcuts={isMac ? 'Meta+K' : 'Control+K'}
         onClick={() => setIsOpen(true)}
       >

@@ -37,7 +37,13 @@ kbd.shortcut {
     width: 36px;
   }
 
-  .label,
+  /* It stays the button's accessible name. */
+  .label {
+    position: absolute;
+    width: 1px;
+    clip-path: inset(50%);
+  }
+
   .trigger .shortcut {
     display: none;
   }

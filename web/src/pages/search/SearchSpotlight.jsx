@@ -1,15 +1,17 @@
 import '@mantine/spotlight/styles.css';
-import { Group, Kbd, Loader, Text } from '@mantine/core';
-import { createSpotlight, Spotlight, useSpotlight } from '@mantine/spotlight';
+import { Group, Input, Kbd, Loader, Text } from '@mantine/core';
+import { createSpotlight, Spotlight } from '@mantine/spotlight';
 import { describeError } from '@redlane/common/format/errors';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { Search } from 'lucide-react';
-import { useEffect, useId, useState } from 'react';
+import { useId, useState } from 'react';
 import { useNavigate } from 'react-router';
 import { StatusBadge } from '../../components/Badge';
 import { Notice } from '../../components/Notice';
 import classes from './GlobalSearch.module.css';
 import { useSearchResults } from './useSearchResults';
+
+const ARROW_KEY_STEPS = { ArrowDown: 1, ArrowUp: -1 };
 
 function createOpenStore() {
   const [store, spotlight] = createSpotlight();
@@ -17,28 +19,41 @@ function createOpenStore() {
   return store;
 }
 
-/** Spotlight selects its first action at each keystroke, which is before the server's results arrive. */
-function useSelectedResult(store, results) {
-  const { selected: selectedIndex } = useSpotlight(store);
-  const needsSelection = results.length > 0 && !results[selectedIndex];
+/** The arrow keys' selection. Spotlight.Search would select at each keystroke, before the server's results arrive. */
+function useResultSelection(results, onOpen) {
+  const [selectedUrl, setSelectedUrl] = useState(null);
+  const selectedIndex = Math.max(
+    0,
+    results.findIndex(({ url }) => url === selectedUrl),
+  );
+  const selectedResult = results[selectedIndex];
 
-  useEffect(() => {
-    if (needsSelection) store.updateState((state) => ({ ...state, selected: 0 }));
-  }, [store, needsSelection]);
+  function handleKeyDown(event) {
+    if (!selectedResult || event.nativeEvent.isComposing) return;
+    const step = ARROW_KEY_STEPS[event.key];
+    if (step || event.key === 'Enter') event.preventDefault();
+    if (step) setSelectedUrl(results.at((selectedIndex + step) % results.length).url);
+    if (event.key === 'Enter') onOpen(selectedResult);
+  }
 
-  return results[selectedIndex];
+  return { selectedResult, handleKeyDown, resetSelection: () => setSelectedUrl(null) };
 }
 
-function SearchResult({ result: { url, icon: Icon, label, description, status }, isSelected }) {
-  const navigate = useNavigate();
+function revealElement(element) {
+  element?.scrollIntoView({ block: 'nearest' });
+}
 
+function SearchResult({ result: { url, icon: Icon, label, description, status }, isSelected, onOpen }) {
   return (
     <Spotlight.Action
+      // Spotlight.Action drops an `id` prop, and aria-activedescendant needs one.
+      renderRoot={(rootProps) => <button {...rootProps} id={url} />}
+      ref={isSelected ? revealElement : undefined}
       role="option"
       aria-selected={isSelected}
       mod={{ selected: isSelected }}
       className={classes.action}
-      onClick={() => navigate(url)}
+      onClick={onOpen}
     >
       <Icon size={18} color="var(--color-text-secondary)" aria-hidden />
       <Text span flex={1} miw={0}>
@@ -101,10 +116,21 @@ export function SearchSpotlight({ label, search, onClose }) {
   const listId = useId();
   const searchResults = useSearchResults(search);
   const { groups, isLoading } = searchResults;
-  const selectedResult = useSelectedResult(
-    store,
+  const navigate = useNavigate();
+  const { selectedResult, handleKeyDown, resetSelection } = useResultSelection(
     groups.flatMap(({ results }) => results),
+    openResult,
   );
+
+  function openResult({ url }) {
+    onClose();
+    navigate(url);
+  }
+
+  function changeText({ target }) {
+    search.setText(target.value);
+    resetSelection();
+  }
 
   return (
     <Spotlight.Root
@@ -114,19 +140,25 @@ export function SearchSpotlight({ label, search, onClose }) {
       radius={12}
       overlayProps={{ blur: 0 }}
       attributes={{ content: { 'aria-label': label } }}
-      query={search.text}
-      onQueryChange={search.setText}
       onSpotlightClose={onClose}
     >
-      <Spotlight.Search
+      <Input
+        size="lg"
+        variant="unstyled"
+        autoComplete="off"
+        data-autofocus
         autoFocus
         role="combobox"
         aria-label={label}
         aria-expanded={groups.length > 0}
         aria-controls={listId}
+        aria-activedescendant={selectedResult?.url}
         placeholder={label}
         leftSection={<Search size={20} />}
         rightSection={isLoading && <Loader size={16} color="gray" />}
+        value={search.text}
+        onChange={changeText}
+        onKeyDown={handleKeyDown}
       />
       <SearchStatus text={search.q} searchResults={searchResults} />
       <Spotlight.ActionsList
@@ -143,7 +175,12 @@ export function SearchSpotlight({ label, search, onClose }) {
               label={group.label}
             >
               {group.results.map((result) => (
-                <SearchResult key={result.url} result={result} isSelected={result === selectedResult} />
+                <SearchResult
+                  key={result.url}
+                  result={result}
+                  isSelected={result === selectedResult}
+                  onOpen={() => openResult(result)}
+                />
               ))}
             </Spotlight.ActionsGroup>
           ))}
