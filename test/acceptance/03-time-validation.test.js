@@ -1,10 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { createDispatchOrganization, listReservations } from '../support/dispatchOrganization';
 import { pickTime, tapControl } from '../support/gestures';
-import {
-  createDispatchOrganization,
-  listReservations,
-  openFilledReservationForm,
-} from '../support/reservationScreens';
+import { openFilledReservationForm } from '../support/reservationScreens';
 
 describe('Time validation', () => {
   it('shows an inline error and saves nothing when the end precedes the start', async () => {

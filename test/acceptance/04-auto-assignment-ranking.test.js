@@ -1,11 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { createDispatchOrganization, listReservations } from '../support/dispatchOrganization';
 import { tapControl } from '../support/gestures';
 import { DESTINATION, PICKUP } from '../support/reservations';
-import {
-  createDispatchOrganization,
-  listReservations,
-  openFilledReservationForm,
-} from '../support/reservationScreens';
+import { openFilledReservationForm } from '../support/reservationScreens';
 
 describe('Auto-assignment ranking', () => {
   it('assigns the vehicle nearer to the pickup', async () => {

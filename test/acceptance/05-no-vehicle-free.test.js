@@ -1,11 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { createDispatchOrganization, listReservations } from '../support/dispatchOrganization';
 import { tapControl } from '../support/gestures';
 import { createReservation } from '../support/reservations';
-import {
-  createDispatchOrganization,
-  listReservations,
-  openFilledReservationForm,
-} from '../support/reservationScreens';
+import { openFilledReservationForm } from '../support/reservationScreens';
 
 describe('No vehicle free', () => {
   it('leaves the reservation requested and gives the cause', async () => {

@@ -1,11 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { createDispatchOrganization, listReservations } from '../support/dispatchOrganization';
 import { tapControl, typeInto } from '../support/gestures';
 import { createReservation, DESTINATION, PICKUP } from '../support/reservations';
-import {
-  createDispatchOrganization,
-  listReservations,
-  openReservationDetail,
-} from '../support/reservationScreens';
+import { openReservationDetail } from '../support/reservationScreens';
 import { createStartedTrip } from '../support/startedTrip';
 
 async function openAssignedReservation() {

@@ -1,9 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { createDispatchOrganization, listReservations } from '../support/dispatchOrganization';
 import { pickTime, selectOption, tapControl, typeInto } from '../support/gestures';
 import { createReservation, DESTINATION, PICKUP } from '../support/reservations';
 import {
-  createDispatchOrganization,
-  listReservations,
   openFilledReservationForm,
   openReservationDetail,
   openReservationList,

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { createDispatchOrganization } from '../support/dispatchOrganization';
 import { pickTime, selectOption, tapControl, typeInto } from '../support/gestures';
 import { createReservation } from '../support/reservations';
-import { createDispatchOrganization, openReservationList } from '../support/reservationScreens';
+import { openReservationList } from '../support/reservationScreens';
 
 async function filterByDate(instant) {
   await tapControl(/^Filters/);

@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { describeError } from '@redlane/common/format/errors';
-import { getFirstName } from '@redlane/common/format/names';
 import { describeUnassignedCause } from '@redlane/common/format/reservations';
+import { useAssignmentForm } from '@redlane/common/forms/useAssignmentForm';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useCandidates } from '@redlane/common/queries/assignment';
 import { spacing } from '@redlane/common/theme';
@@ -10,16 +11,10 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { QueryErrorNotice } from '../../components/QueryError';
 import { SearchField } from '../../components/SearchField';
-import { useIsOffline } from '../../hooks/useRuntime';
+import { useDevice, useIsOffline } from '../../hooks/useRuntime';
 import { useSearchText } from '../../hooks/useSearchText';
+import { useToast } from '../../hooks/useToast';
 import { CandidateList } from './CandidateList';
-import { useAssignment } from './useAssignment';
-
-function describeSubmitLabel(t, { vehicle, driver, isUnchanged }) {
-  if (!vehicle || !driver) return t('reservationActions.assign');
-  const names = { plate: vehicle.plate, name: getFirstName(driver.displayName) };
-  return t(isUnchanged ? 'assignmentSheet.keep' : 'assignmentSheet.submit', names);
-}
 
 function AssignmentFooter({ assignment }) {
   const { t } = useLocale();
@@ -38,7 +33,7 @@ function AssignmentFooter({ assignment }) {
         />
       )}
       <Button
-        label={describeSubmitLabel(t, assignment)}
+        label={assignment.submitLabel}
         isBusy={isBusy}
         isDisabled={isOffline || !vehicle || !driver}
         onPress={submitAssignment}
@@ -52,7 +47,11 @@ export function AssignmentForm({ reservation, candidates }) {
   const locale = useLocale();
   const search = useSearchText();
   const searchQuery = useCandidates(reservation.id, { q: search.q });
-  const assignment = useAssignment(reservation, candidates);
+  const assignment = useAssignmentForm(reservation, candidates, {
+    showSuccess: useToast().showSuccess,
+    onClose: useNavigation().goBack,
+    onError: useDevice().haptics.signalError,
+  });
   // Without a suggestion, a vehicle or driver that finished early can still make a pair.
   const isPairMissing = !assignment.vehicle || !assignment.driver;
   const problem = isPairMissing && describeUnassignedCause(locale, candidates.unassignedCause);

@@ -69,7 +69,7 @@ function listLeadingVehicles({ suggestion, vehicles }, { vehicleId }) {
   return [suggestion?.vehicle, assignedVehicle].filter((vehicle) => vehicle && isCandidateAvailable(vehicle));
 }
 
-/** The suggestion, the other available vehicles, then the rest. `assignment` comes from useAssignment. */
+/** The suggestion, the other available vehicles, then the rest. `assignment` comes from useAssignmentForm. */
 export function CandidateList({ reservation, candidates, assignment, search, header }) {
   const { t } = useLocale();
   const [isChoosingDriver, setIsChoosingDriver] = useState(false);

@@ -1,4 +1,4 @@
-import { describeConflictChange } from '@redlane/common/forms/reservationConflict';
+import { describeConflict } from '@redlane/common/format/reservationForm';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useRef } from 'react';
 import { View } from 'react-native';
@@ -6,20 +6,15 @@ import { useRevealField } from '../../components/form/FormScrollView';
 import { Notice } from '../../components/Notice';
 
 /** What another person changed while the form was open. It scrolls itself into view. */
-export function ConflictNotice({ conflict: { currentReservation, changes } }) {
+export function ConflictNotice({ conflict }) {
   const locale = useLocale();
   const { t } = locale;
   const revealField = useRevealField();
   const containerRef = useRef(null);
-  const isEditable = currentReservation.allowedActions.includes('edit');
-  const lines = [
-    ...changes.map((change) => describeConflictChange(locale, currentReservation, change)),
-    t(isEditable ? 'reservationConflict.review' : 'errors.invalid_transition'),
-  ];
 
   return (
     <View ref={containerRef} collapsable={false} onLayout={() => revealField(containerRef.current)}>
-      <Notice title={t('reservationConflict.title')} message={lines.join('\n')} />
+      <Notice title={t('reservationConflict.title')} message={describeConflict(locale, conflict)} />
     </View>
   );
 }

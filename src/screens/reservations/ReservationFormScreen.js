@@ -1,5 +1,6 @@
 import { LIMITS } from '@redlane/common/api/generated/constants';
 import { formatReservationNumber, joinDetails } from '@redlane/common/format/names';
+import { listAssignModeOptions } from '@redlane/common/format/reservationForm';
 import { useReservationForm } from '@redlane/common/forms/useReservationForm';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import Users from 'lucide-react-native/icons/users';
@@ -32,12 +33,9 @@ function PurposeField() {
 }
 
 function AssignModeField({ canAssign }) {
-  const { t } = useLocale();
-  const manualHint = t(canAssign ? 'reservationForm.manualHint' : 'reservationForm.manualRequesterHint');
-  const options = [
-    { value: 'auto', label: t('assignModes.auto'), description: t('reservationForm.autoHint') },
-    { value: 'manual', label: t('assignModes.manual'), description: manualHint },
-  ];
+  const locale = useLocale();
+  const { t } = locale;
+  const options = listAssignModeOptions(locale, canAssign);
   return (
     <RadioField name="assignMode" label={t('reservation.fields.assignMode')} options={options} isHorizontal />
   );

@@ -1,24 +1,10 @@
+import { describeWindowHint } from '@redlane/common/format/reservationForm';
 import { useReservationWindow } from '@redlane/common/forms/useReservationWindow';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useFormContext } from 'react-hook-form';
 import { DateTimeField } from '../../components/form/DateTimeField';
 import { Field, FieldRow } from '../../components/form/Field';
 import { useDevice } from '../../hooks/useRuntime';
-
-function describeWindowHint(locale, { estimate, isEndSuggested }, deviceTimeZone) {
-  const { t, timeZone, formatDuration, formatKilometers } = locale;
-  const city = timeZone.split('/').at(-1).replaceAll('_', ' ');
-  const sentences = [
-    estimate &&
-      t('reservationForm.estimate', {
-        duration: formatDuration(Math.max(1, estimate.durationMinutes)),
-        distance: formatKilometers(estimate.distanceKm),
-      }),
-    isEndSuggested && t('reservationForm.endSuggested'),
-    deviceTimeZone !== timeZone && t('reservationForm.timeZone', { city }),
-  ];
-  return sentences.filter(Boolean).join(' ');
-}
 
 /** The form's start and end, with the travel estimate. `hasChosenEnd` is useReservationWindow's. */
 export function WindowFields({ hasChosenEnd }) {

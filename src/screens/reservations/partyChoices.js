@@ -1,4 +1,5 @@
 import { useClients } from '@redlane/common/queries/clients';
+import { canChooseClient } from '@redlane/common/queries/reservationFilters';
 import { usePeople } from '@redlane/common/queries/users';
 import { useAccount } from '../../hooks/useAccount';
 import { useSearchText } from '../../hooks/useSearchText';
@@ -14,11 +15,8 @@ function buildChoices({ query, search, firstOptions, buildOption }) {
   return { query, search, options: [...optionsByValue.values()] };
 }
 
-/** A client's own user never chooses: the server limits them to their client. */
 export function useCanChooseClient() {
-  const { organization, user, hasPrivilege } = useAccount();
-  const canListClients = hasPrivilege('reservations.create', 'reservations.assign', 'reservations.viewAll');
-  return organization.mode === 'b2b' && !user.clientId && canListClients;
+  return canChooseClient(useAccount());
 }
 
 export function useClientChoices(filters, firstOptions) {

@@ -1,33 +1,9 @@
-import { formatReservationNumber } from '@redlane/common/format/names';
-import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import { useConfirmedAction as useCommonConfirmedAction } from '@redlane/common/forms/useConfirmedAction';
 import { useDevice } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
 
-const SUCCESS_KEYS = { unassign: 'reservationDetail.unassigned', complete: 'reservationDetail.completed' };
-
-/**
- * Returns the function that asks for confirmation, runs `mutation` and reports its result in a toast.
- *
- * @param {keyof SUCCESS_KEYS} action
- */
+/** The shared useConfirmedAction, with the phone's dialog and toasts. */
 export function useConfirmedAction(reservation, action, mutation) {
-  const { t } = useLocale();
-  const { dialogs } = useDevice();
-  const { showSuccess, showError } = useToast();
-
-  return async function confirmAndRunAction() {
-    const { version, vehicle, driver } = reservation;
-    const number = formatReservationNumber(reservation);
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: t(`reservationDetail.${action}Title`, { number }),
-      message: t(`reservationDetail.${action}Message`, { plate: vehicle.plate, name: driver.displayName }),
-      confirmLabel: t(`reservationActions.${action}`),
-      cancelLabel: t('actions.goBack'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await mutation
-      .mutateAsync({ version })
-      .then(() => showSuccess(t(SUCCESS_KEYS[action], { number })), showError);
-  };
+  const { requestConfirmation } = useDevice().dialogs;
+  return useCommonConfirmedAction(reservation, action, mutation, { ...useToast(), requestConfirmation });
 }
