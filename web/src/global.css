@@ -25,3 +25,8 @@ body {
   font-size: var(--mantine-font-size-xl);
   font-weight: 700;
 }
+
+/* Mantine's grey has a contrast of 3.3 on a toast. */
+.mantine-Notification-root .mantine-Notification-description[data-with-title] {
+  color: var(--color-text-secondary);
+}

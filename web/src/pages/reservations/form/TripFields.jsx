@@ -23,7 +23,7 @@ export function RouteFields() {
   }
 
   return (
-    <Group gap="sm" wrap="nowrap">
+    <Group gap="sm" align="flex-start" wrap="nowrap">
       <Stack key={swapCount} gap="lg" flex={1} miw={0}>
         <AddressField
           name="pickup"
@@ -37,7 +37,7 @@ export function RouteFields() {
       <ActionIcon
         variant="default"
         size={36}
-        mt="xl"
+        mt={61}
         aria-label={t('reservationForm.swap')}
         title={t('reservationForm.swap')}
         onClick={swapAddresses}

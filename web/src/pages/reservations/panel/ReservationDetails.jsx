@@ -66,6 +66,10 @@ function PhoneLink({ contact: { phone, displayName } }) {
 function DriverAndVehicle({ reservation: { driver, vehicle } }) {
   const { t } = useLocale();
   const canOpenFleet = useAccount().hasPrivilege('fleet.manage', 'fleet.track', 'reservations.assign');
+  const vehicleDetails = joinDetails(
+    formatVehicleName(vehicle),
+    t('fleet.seatCount', { count: vehicle.seats }),
+  );
   const plateChip = <PlateChip plate={vehicle.plate} />;
 
   return (
@@ -75,8 +79,8 @@ function DriverAndVehicle({ reservation: { driver, vehicle } }) {
         <Text fw={600} truncate>
           {driver.displayName}
         </Text>
-        <Text c="dimmed">
-          {joinDetails(formatVehicleName(vehicle), t('fleet.seatCount', { count: vehicle.seats }))}
+        <Text c="dimmed" truncate title={vehicleDetails}>
+          {vehicleDetails}
         </Text>
         <PhoneLink contact={driver} />
       </Text>
