@@ -115,6 +115,16 @@ describe('drivers', () => {
     });
   });
 
+  it('are not replaced on their own mission when they are absent', async () => {
+    const fleet = await createFleet([0]);
+    const technician = await fleet.createDriver({ profile: 'Technician' });
+    await bookTrip(technician, ['10:00', '11:00'], { purpose: 'mission' });
+    const absence = { driverId: technician.id, fromDate: DATE, toDate: DATE };
+    await requireSuccess(fleet.dispatcher.post('/absences', absence));
+
+    expect(listCauses(await createSolvedPlan(fleet))).toEqual(['requester_unavailable']);
+  });
+
   it('are not planned while absent', async () => {
     const fleet = await createFleet([0]);
     await bookTrip(fleet.requester, ['10:00', '11:00']);

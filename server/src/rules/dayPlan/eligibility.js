@@ -1,7 +1,8 @@
 import { getDriverUnavailableReason, getVehicleUnavailableReason } from '../assignment.js';
 
+/** A fixed trip is exempt: a dispatcher may have picked a vehicle or driver that finished early. */
 function getBlockedReason(resource, trip) {
-  return trip.startAt < resource.blockedUntil ? 'booked' : null;
+  return !trip.isFixed && trip.startAt < resource.blockedUntil ? 'booked' : null;
 }
 
 /** Why `vehicle` cannot take `trip` whatever else the plan gives it, or null. */

@@ -4,22 +4,34 @@ import { isVehicleEligible } from './eligibility.js';
 import { findMinimumCostPairs } from './minimumCostPairs.js';
 import { findGap } from './schedule.js';
 
-const MAX_CUT_COUNT = 12;
+const MAX_CUT_COUNT = 24;
+// Each cut prices every pair of vehicles, so a large fleet gets fewer cuts. A count keeps the result repeatable.
+const MAX_PRICED_PAIR_COUNT = 6_000_000;
+const SHORT_WINDOW_COUNT_PER_DAY = 6;
 
-/** Start times spread evenly over the movable trips, beginning with the first. */
-function listCutTimes(day) {
-  const trips = listMovableTrips(day);
-  const step = Math.ceil(trips.length / MAX_CUT_COUNT);
-  return new Set(trips.filter((_, index) => index % step === 0).map((trip) => trip.startAt));
+/** From start times spread evenly over the movable trips: a window to the end of the day, and a short one. */
+function listWindows(day) {
+  const startTimes = listMovableTrips(day).map((trip) => trip.startAt);
+  const cutCount = Math.min(MAX_CUT_COUNT, Math.ceil(MAX_PRICED_PAIR_COUNT / day.vehicles.length ** 2));
+  const step = Math.ceil(startTimes.length / cutCount);
+  const shortTripCount = Math.ceil(startTimes.length / SHORT_WINDOW_COUNT_PER_DAY);
+  return startTimes.flatMap((startAt, index) => {
+    if (index % step !== 0) return [];
+    return [
+      { startAt, endAt: Infinity },
+      { startAt, endAt: startTimes[index + shortTripCount] ?? Infinity },
+    ];
+  });
 }
 
-/** Splits a route into its `segment`, the trips from `cutTime` up to the next fixed one, and the rest. */
-function cutRoute({ resource, trips }, cutTime) {
-  const nextFixedTrip = trips.find((trip) => trip.isFixed && trip.startAt >= cutTime);
-  const endTime = nextFixedTrip?.startAt ?? Infinity;
-  const segment = trips.filter((trip) => trip.startAt >= cutTime && trip.startAt < endTime);
-  const remainingTrips = trips.filter((trip) => !segment.includes(trip));
-  return { resource, segment, remainingTrips, gap: findGap({ resource, trips: remainingTrips }, cutTime) };
+/** Splits a route into its `segment`, the trips that start in the window before any fixed one, and the rest. */
+function cutRoute({ resource, trips }, { startAt, endAt }) {
+  const nextFixedTrip = trips.find((trip) => trip.isFixed && trip.startAt >= startAt);
+  const segmentEndAt = Math.min(endAt, nextFixedTrip?.startAt ?? Infinity);
+  const isInSegment = (trip) => trip.startAt >= startAt && trip.startAt < segmentEndAt;
+  const remainingTrips = trips.filter((trip) => !isInSegment(trip));
+  const gap = findGap({ resource, trips: remainingTrips }, startAt);
+  return { resource, segment: trips.filter(isInSegment), remainingTrips, gap };
 }
 
 function getSegmentCost(day, { resource, gap }, segment) {
@@ -29,8 +41,8 @@ function getSegmentCost(day, { resource, gap }, segment) {
   return segment.reduce((sum, trip) => sum + getChangeCost(trip, resource), linkCost);
 }
 
-function exchangeSegmentsAt(day, routes, cutTime) {
-  const cuts = routes.map((route) => cutRoute(route, cutTime));
+function exchangeSegmentsIn(day, routes, window) {
+  const cuts = routes.map((route) => cutRoute(route, window));
   const segments = cuts.map((cut) => cut.segment).filter((segment) => segment.length > 0);
   const emptyCosts = new Map(cuts.map((cut) => [cut, getSegmentCost(day, cut, [])]));
   const pairs = findMinimumCostPairs(
@@ -48,12 +60,12 @@ function exchangeSegmentsAt(day, routes, cutTime) {
 }
 
 /**
- * Improves valid vehicle routes: at several times of the day, deals what follows among the vehicles at least cost.
+ * Improves valid vehicle routes: for each of many time windows, reassigns its segments among the vehicles at least cost.
  * Each vehicle keeping its own segment is one of the solutions, so no step makes the routes worse.
  */
 export function exchangeSegments(day, routes) {
-  return [...listCutTimes(day)].reduce(
-    (currentRoutes, cutTime) => exchangeSegmentsAt(day, currentRoutes, cutTime),
+  return listWindows(day).reduce(
+    (currentRoutes, window) => exchangeSegmentsIn(day, currentRoutes, window),
     routes,
   );
 }
