@@ -31,7 +31,7 @@ export function findGap(route, instant) {
   return getGap(route, findInsertionIndex(route, instant));
 }
 
-export function isInTime(day, { previous, next }, trip) {
+function isInTime(day, { previous, next }, trip) {
   return getLinkCost(day, previous, trip) < Infinity && getLinkCost(day, trip, next) < Infinity;
 }
 
