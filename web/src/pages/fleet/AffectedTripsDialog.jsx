@@ -8,6 +8,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { QueryState, SkeletonRows } from '../../components/QueryState';
 import { ShowMoreButton } from '../../components/ShowMoreButton';
+import { useFocusRestore } from '../../hooks/useFocusRestore';
 import { ReservationRow } from '../reservations/ReservationRow';
 import { ReassignmentResult } from './ReassignmentResult';
 
@@ -47,6 +48,7 @@ export function AffectedTripsDialog({ resource, onClose }) {
   const query = useAffectedReservations(resource);
   const mutation = useReassignReservations();
   const canReassign = !mutation.data && query.data?.length > 0;
+  useFocusRestore();
 
   return (
     <Modal

@@ -16,19 +16,45 @@ import { useVehicleColumns } from './useVehicleColumns';
 import { VehicleFormModal } from './VehicleFormModal';
 import { VehiclePanel } from './VehiclePanel';
 
+const DUE_SOON = 'dueSoon';
+
+function FleetChips({ filters, setFilters }) {
+  const { t } = useLocale();
+  const options = [
+    { value: null, label: t('filters.all') },
+    ...VEHICLE_STATUS_VALUES.map((value) => ({ value, label: t(`status.${value}`) })),
+    { value: DUE_SOON, label: t('fleet.dueSoon') },
+  ];
+
+  function selectChip(value) {
+    setFilters(
+      value === DUE_SOON ? { status: null, hasWarnings: true } : { status: value, hasWarnings: null },
+    );
+  }
+
+  return (
+    <FilterChips
+      label={t('vehicle.status')}
+      options={options}
+      value={filters.hasWarnings ? DUE_SOON : filters.status}
+      onChange={selectChip}
+    />
+  );
+}
+
 export function FleetPage() {
   const { t } = useLocale();
   const canManageFleet = useAccount().hasPrivilege('fleet.manage');
-  const { filters, setFilters, isFiltered, clearFilters } = useUrlFilters({ q: '', status: null });
+  const { filters, setFilters, isFiltered, clearFilters } = useUrlFilters({
+    q: '',
+    status: null,
+    hasWarnings: null,
+  });
   const { recordId, getRecordUrl, closeRecord } = useOpenRecord('/fleet');
   const vehiclesQuery = useVehicles(filters);
-  const columns = useVehicleColumns();
+  const columns = useVehicleColumns({ hasPanel: Boolean(recordId) });
   const [isAdding, setIsAdding] = useState(false);
 
-  const statusOptions = [
-    { value: null, label: t('filters.all') },
-    ...VEHICLE_STATUS_VALUES.map((value) => ({ value, label: t(`status.${value}`) })),
-  ];
   const addButton = canManageFleet && (
     <Button variant="default" leftSection={<Plus size={16} />} onClick={() => setIsAdding(true)}>
       {t('fleet.add')}
@@ -60,14 +86,7 @@ export function FleetPage() {
         columns={columns}
         getRecordUrl={getRecordUrl}
         selectedId={recordId}
-        chips={
-          <FilterChips
-            label={t('vehicle.status')}
-            options={statusOptions}
-            value={filters.status}
-            onChange={(status) => setFilters({ status })}
-          />
-        }
+        chips={<FleetChips filters={filters} setFilters={setFilters} />}
         emptyState={isFiltered ? <NoMatchState onClearFilters={clearFilters} /> : emptyFleet}
       />
       {isAdding && <VehicleFormModal onClose={() => setIsAdding(false)} />}

@@ -3,7 +3,13 @@ import { useFormSubmit } from '@redlane/common/forms/useFormSubmit';
 import { useSchemaForm } from '@redlane/common/forms/useSchemaForm';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useCreateVehicle, useUpdateVehicle } from '@redlane/common/queries/vehicles';
-import { createVehicleFormSchema, getVehicleFormValues } from '@redlane/common/schemas/vehicles';
+import {
+  canChangesAffectTrips,
+  createVehicleFormSchema,
+  getVehicleChanges,
+  getVehicleFormValues,
+} from '@redlane/common/schemas/vehicles';
+import { AddressField } from '../../components/form/AddressField';
 import {
   CountField,
   DateField,
@@ -15,18 +21,34 @@ import {
 import { FormModal } from '../../components/form/FormModal';
 import { useToast } from '../../hooks/useToast';
 
-/** Edits `vehicle`, or adds a vehicle without it. */
-export function VehicleFormModal({ vehicle, onClose }) {
+function useVehicleSubmission({ vehicle, onClose, openAffectedTrips }) {
   const { t } = useLocale();
   const { showSuccess } = useToast();
   const createMutation = useCreateVehicle();
   const updateMutation = useUpdateVehicle(vehicle?.id);
   const schemaForm = useSchemaForm(createVehicleFormSchema, getVehicleFormValues(vehicle));
-  const submission = useFormSubmit(schemaForm, async (values) => {
-    const { plate } = await (vehicle ? updateMutation : createMutation).mutateAsync(values);
-    showSuccess(t(vehicle ? 'vehicleForm.saved' : 'vehicleForm.added', { plate }));
+
+  async function addVehicle(values) {
+    const { plate } = await createMutation.mutateAsync(values);
+    showSuccess(t('vehicleForm.added', { plate }));
     onClose();
-  });
+  }
+
+  async function saveChanges(values) {
+    const changes = getVehicleChanges(vehicle, values);
+    const { plate } = await updateMutation.mutateAsync(changes);
+    showSuccess(t('vehicleForm.saved', { plate }));
+    onClose();
+    if (canChangesAffectTrips(changes)) await openAffectedTrips({ vehicleId: vehicle.id });
+  }
+
+  return useFormSubmit(schemaForm, vehicle ? saveChanges : addVehicle);
+}
+
+/** Edits `vehicle`, which must stay as it was when the form opened, or adds a vehicle without it. */
+export function VehicleFormModal({ vehicle, onClose, openAffectedTrips }) {
+  const { t } = useLocale();
+  const submission = useVehicleSubmission({ vehicle, onClose, openAffectedTrips });
 
   return (
     <FormModal
@@ -70,6 +92,17 @@ export function VehicleFormModal({ vehicle, onClose }) {
         label={t('vehicle.status')}
         options={VEHICLE_BASE_STATUS_VALUES.map((value) => ({ value, label: t(`status.${value}`) }))}
       />
+      {vehicle?.status !== 'in_use' && (
+        <AddressField
+          name="parkedAt"
+          label={t('vehicle.parkedAt')}
+          description={t('vehicleForm.parkedAtHint')}
+          placeholder={t(
+            vehicle?.lastSeenAt ? 'vehicleForm.keepPosition' : 'addressPicker.searchPlaceholder',
+          )}
+          isOptional
+        />
+      )}
     </FormModal>
   );
 }

@@ -1,61 +1,106 @@
 import { Button } from '@mantine/core';
 import { formatVehicleName } from '@redlane/common/format/names';
+import { useVehicleStatusChange } from '@redlane/common/hooks/useVehicleStatusChange';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useVehicle } from '@redlane/common/queries/vehicles';
 import { useState } from 'react';
-import { PlateChip, StatusBadge } from '../../components/Badge';
-import { DetailList, DetailPanel, DetailRow, DetailSection } from '../../components/DetailPanel';
+import { StatusBadge } from '../../components/Badge';
+import { DetailPanel } from '../../components/DetailPanel';
+import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { useAccount } from '../../hooks/useAccount';
+import { useConfirmation } from '../../hooks/useConfirmation';
+import { useToast } from '../../hooks/useToast';
+import { useAffectedTrips } from './useAffectedTrips';
 import { VehicleFormModal } from './VehicleFormModal';
+import { AffectedTripsNotice, UpcomingReservations, VehicleFacts, VehicleLocation } from './VehicleSections';
 
-function VehicleFacts({ vehicle }) {
-  const { t, formatDate, formatKilometers } = useLocale();
-  const formatOptionalDate = (date) => (date ? formatDate(date) : t('form.notSet'));
+function VehicleActions({ vehicle, openAffectedTrips, onEdit }) {
+  const { t } = useLocale();
+  const requestConfirmation = useConfirmation();
+  const { showSuccess, showError } = useToast();
+  const { nextStatuses, pendingStatus, changeStatus } = useVehicleStatusChange(vehicle, {
+    requestConfirmation,
+    showSuccess,
+    showError,
+    openAffectedTrips,
+  });
 
   return (
-    <DetailSection>
-      <DetailList>
-        <DetailRow label={t('vehicle.plate')}>
-          <PlateChip plate={vehicle.plate} />
-        </DetailRow>
-        <DetailRow label={t('vehicle.year')}>{vehicle.year}</DetailRow>
-        <DetailRow label={t('vehicle.fuel')}>{t(`fuel.${vehicle.fuel}`)}</DetailRow>
-        <DetailRow label={t('vehicle.seats')}>{vehicle.seats}</DetailRow>
-        <DetailRow label={t('vehicle.mileageKm')}>{formatKilometers(vehicle.mileageKm)}</DetailRow>
-        <DetailRow label={t('vehicle.nextServiceDate')}>
-          {formatOptionalDate(vehicle.nextServiceDate)}
-        </DetailRow>
-        <DetailRow label={t('vehicle.insuranceExpiry')}>
-          {formatOptionalDate(vehicle.insuranceExpiry)}
-        </DetailRow>
-      </DetailList>
-    </DetailSection>
+    <>
+      {nextStatuses.toReversed().map((status) => (
+        <Button
+          key={status}
+          variant="default"
+          px="md"
+          flex="auto"
+          c={status === 'retired' ? 'var(--color-primary-text)' : undefined}
+          loading={pendingStatus === status}
+          onClick={() => changeStatus(status)}
+        >
+          {t(`vehicleDetail.statusActions.${status}`)}
+        </Button>
+      ))}
+      <Button variant="default" px="md" flex="auto" onClick={onEdit}>
+        {t('actions.edit')}
+      </Button>
+    </>
+  );
+}
+
+function VehicleContent({ vehicle, openAffectedTrips }) {
+  const { t } = useLocale();
+  const { hasPrivilege } = useAccount();
+  const { id, status, baseStatus } = vehicle;
+
+  return (
+    <>
+      {hasPrivilege('reservations.assign') && (
+        <AffectedTripsNotice vehicleId={id} openAffectedTrips={openAffectedTrips} />
+      )}
+      {status === 'in_use' && baseStatus !== 'available' && (
+        <Notice message={t(`vehicleDetail.afterTrip.${baseStatus}`)} />
+      )}
+      <VehicleLocation vehicle={vehicle} />
+      <VehicleFacts vehicle={vehicle} />
+      {hasPrivilege('reservations.viewAll', 'reservations.assign') && <UpcomingReservations vehicleId={id} />}
+    </>
   );
 }
 
 export function VehiclePanel({ vehicleId, onClose }) {
-  const { t } = useLocale();
   const canManageFleet = useAccount().hasPrivilege('fleet.manage');
   const vehicleQuery = useVehicle(vehicleId);
-  const vehicle = vehicleQuery.data;
-  const [isEditing, setIsEditing] = useState(false);
+  const vehicle = vehicleQuery.error?.isAccessDenied ? undefined : vehicleQuery.data;
+  const { openAffectedTrips, affectedTripsDialog } = useAffectedTrips();
+  const [editedVehicle, setEditedVehicle] = useState(null);
 
-  const editButton = vehicle && canManageFleet && (
-    <Button variant="default" onClick={() => setIsEditing(true)}>
-      {t('actions.edit')}
-    </Button>
+  const actions = vehicle && canManageFleet && (
+    <VehicleActions
+      vehicle={vehicle}
+      openAffectedTrips={openAffectedTrips}
+      onEdit={() => setEditedVehicle(vehicle)}
+    />
   );
 
   return (
     <DetailPanel
       title={vehicle && formatVehicleName(vehicle)}
       badge={vehicle && <StatusBadge status={vehicle.status} />}
-      footer={editButton}
+      footer={actions}
       onClose={onClose}
     >
-      <QueryState query={vehicleQuery}>{() => <VehicleFacts vehicle={vehicle} />}</QueryState>
-      {isEditing && <VehicleFormModal vehicle={vehicle} onClose={() => setIsEditing(false)} />}
+      <QueryState query={vehicleQuery}>
+        {() => <VehicleContent vehicle={vehicle} openAffectedTrips={openAffectedTrips} />}
+      </QueryState>
+      {editedVehicle && (
+        <VehicleFormModal
+          vehicle={editedVehicle}
+          openAffectedTrips={openAffectedTrips}
+          onClose={() => setEditedVehicle(null)}
+        />
+      )}
+      {affectedTripsDialog}
     </DetailPanel>
   );
 }

@@ -1,0 +1,118 @@
+import { ActionIcon, Button, Group, Text, VisuallyHidden } from '@mantine/core';
+import { LIMITS } from '@redlane/common/api/generated/constants';
+import { describeAbsencePeriod } from '@redlane/common/format/absences';
+import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import { useDeleteAbsence } from '@redlane/common/queries/absences';
+import { useReservations } from '@redlane/common/queries/reservations';
+import { Shuffle, Trash } from 'lucide-react';
+import { Badge } from '../../components/Badge';
+import { UserAvatar } from '../../components/UserAvatar';
+import { useConfirmation } from '../../hooks/useConfirmation';
+import { useToast } from '../../hooks/useToast';
+
+function DriverCell({ absence: { driverName } }) {
+  return (
+    <Group gap="md" wrap="nowrap">
+      <UserAvatar name={driverName} />
+      <Text fw={600} truncate>
+        {driverName}
+      </Text>
+    </Group>
+  );
+}
+
+function PeriodCell({ absence }) {
+  const locale = useLocale();
+  const today = locale.getDate();
+
+  return (
+    <Group gap="2px 8px">
+      {describeAbsencePeriod(locale, absence)}
+      {absence.fromDate <= today && today <= absence.toDate && (
+        <Badge tone="warning">{locale.t('time.today')}</Badge>
+      )}
+    </Group>
+  );
+}
+
+function DeleteButton({ absence }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const requestConfirmation = useConfirmation();
+  const { showSuccess, showError } = useToast();
+  const deleteMutation = useDeleteAbsence();
+  const { id, driverName: name } = absence;
+
+  async function deleteAfterConfirmation() {
+    const isConfirmed = await requestConfirmation({
+      title: t('absences.deleteTitle'),
+      message: t('absences.deleteMessage', { name, period: describeAbsencePeriod(locale, absence) }),
+      confirmLabel: t('actions.delete'),
+    });
+    if (isConfirmed)
+      await deleteMutation.mutateAsync(id).then(() => showSuccess(t('absences.deleted')), showError);
+  }
+
+  return (
+    <ActionIcon
+      size="lg"
+      variant="subtle"
+      color="var(--color-text-secondary)"
+      aria-label={t('absences.delete', { name })}
+      title={t('actions.delete')}
+      loading={deleteMutation.isPending}
+      onClick={deleteAfterConfirmation}
+    >
+      <Trash size={16} />
+    </ActionIcon>
+  );
+}
+
+/** Returns a function that counts the trips that an absence's driver still has on its days. */
+function useAffectedTripCounter() {
+  const { getDate } = useLocale();
+  const { data: reservations = [] } = useReservations({
+    alert: 'driver_unavailable',
+    limit: LIMITS.maxPageSize,
+  });
+
+  return function countAffectedTrips({ driverId, fromDate, toDate }) {
+    return reservations.filter(
+      (trip) =>
+        trip.driverId === driverId && getDate(trip.startAt) <= toDate && getDate(trip.endAt) >= fromDate,
+    ).length;
+  };
+}
+
+export function useAbsenceColumns({ openAffectedTrips }) {
+  const { t } = useLocale();
+  const countAffectedTrips = useAffectedTripCounter();
+
+  function renderAffectedTrips(absence) {
+    const count = countAffectedTrips(absence);
+    if (count === 0) return null;
+
+    return (
+      <Button
+        size="xs"
+        variant="default"
+        c="var(--color-primary-text)"
+        leftSection={<Shuffle size={14} />}
+        onClick={() => openAffectedTrips({ driverId: absence.driverId })}
+      >
+        {t('absenceTable.reassignCount', { count })}
+      </Button>
+    );
+  }
+
+  return [
+    { header: t('absence.driverId'), renderCell: (absence) => <DriverCell absence={absence} /> },
+    { header: t('absenceTable.period'), renderCell: (absence) => <PeriodCell absence={absence} /> },
+    { header: t('affectedTrips.title'), width: 200, renderCell: renderAffectedTrips },
+    {
+      header: <VisuallyHidden>{t('actions.delete')}</VisuallyHidden>,
+      width: 60,
+      renderCell: (absence) => <DeleteButton absence={absence} />,
+    },
+  ];
+}
