@@ -48,13 +48,21 @@ export function approveReport(client, reportId, version) {
 /**
  * Safe to repeat with the same bytes.
  *
- * @param {Uint8Array} bytes
+ * @param {Uint8Array | ArrayBuffer} bytes
+ * @param {(event: import('axios').AxiosProgressEvent) => void} [options.onUploadProgress]
  * @returns {Promise<Photo>}
  */
-export function uploadPhoto(client, reportId, photoId, bytes) {
+export function uploadPhoto(
+  client,
+  reportId,
+  photoId,
+  bytes,
+  { contentType = 'image/jpeg', onUploadProgress } = {},
+) {
   // axios sends the whole buffer behind a view, so the view's range is copied into a buffer of its own.
   return client.put(getPhotoPath(reportId, photoId), new Uint8Array(bytes).buffer, {
-    headers: { 'Content-Type': 'image/jpeg' },
+    headers: { 'Content-Type': contentType },
+    onUploadProgress,
     timeout: FILE_TRANSFER_TIMEOUT_MS,
   });
 }
@@ -70,23 +78,40 @@ export function getPhotoUrl(client, { reportId, id }, size = 'full') {
 }
 
 /** A refusal's JSON arrives as bytes too, and the client needs its `code`. */
-function parsePdfResponse(data, headers) {
+function parseFileResponse(data, headers) {
   const bytes = new Uint8Array(data);
   if (headers['content-type']?.includes('application/json'))
     return JSON.parse(new TextDecoder().decode(bytes));
-  const [, fileName = 'report.pdf'] = /filename="([\w-]+\.pdf)"/.exec(headers['content-disposition']) ?? [];
+  const [, fileName] = /filename="([\w-]+\.pdf)"/.exec(headers['content-disposition']) ?? [];
   return { bytes, fileName };
+}
+
+function downloadFile(client, path, params) {
+  return client.get(path, {
+    params,
+    responseType: 'arraybuffer',
+    transformResponse: parseFileResponse,
+    timeout: FILE_TRANSFER_TIMEOUT_MS,
+  });
+}
+
+/**
+ * @param {Photo} photo
+ * @param {PhotoSize} size
+ * @returns {Promise<Uint8Array>} A JPEG.
+ */
+export async function downloadPhoto(client, { reportId, id }, size) {
+  const { bytes } = await downloadFile(client, getPhotoPath(reportId, id), { size });
+  return bytes;
 }
 
 /**
  * @param {Language} [language]
  * @returns {Promise<{ bytes: Uint8Array, fileName: string }>}
  */
-export function downloadReportPdf(client, reportId, language) {
-  return client.get(`/reports/${reportId}/pdf`, {
-    params: { language },
-    responseType: 'arraybuffer',
-    transformResponse: parsePdfResponse,
-    timeout: FILE_TRANSFER_TIMEOUT_MS,
+export async function downloadReportPdf(client, reportId, language) {
+  const { bytes, fileName = 'report.pdf' } = await downloadFile(client, `/reports/${reportId}/pdf`, {
+    language,
   });
+  return { bytes, fileName };
 }

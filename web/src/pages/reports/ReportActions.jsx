@@ -1,0 +1,90 @@
+import { Button } from '@mantine/core';
+import { useApiClient } from '@redlane/common/api/ApiClientContext';
+import { downloadReportPdf } from '@redlane/common/api/reports';
+import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import { useApproveReport } from '@redlane/common/queries/reports';
+import { Check, Download } from 'lucide-react';
+import { useState } from 'react';
+import { useAccount } from '../../hooks/useAccount';
+import { useToast } from '../../hooks/useToast';
+
+function savePdfFile({ bytes, fileName }) {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([bytes], { type: 'application/pdf' }));
+  link.download = fileName;
+  link.click();
+  // Safari reads the URL after the current task.
+  setTimeout(() => URL.revokeObjectURL(link.href));
+}
+
+function PdfButton({ reportId }) {
+  const { t, language } = useLocale();
+  const client = useApiClient();
+  const { showError } = useToast();
+  const [isDownloading, setIsDownloading] = useState(false);
+
+  async function downloadPdf() {
+    setIsDownloading(true);
+    await downloadReportPdf(client, reportId, language).then(savePdfFile, showError);
+    setIsDownloading(false);
+  }
+
+  return (
+    <Button
+      variant="default"
+      px="md"
+      mr="auto"
+      aria-label={t('reportPanel.downloadPdf')}
+      leftSection={<Download size={16} />}
+      loading={isDownloading}
+      onClick={downloadPdf}
+    >
+      {t('reportPanel.pdf')}
+    </Button>
+  );
+}
+
+function ApproveButton({ report, onRefused }) {
+  const { t } = useLocale();
+  const { showSuccess, showError } = useToast();
+  const approveMutation = useApproveReport(report.id);
+
+  async function approveReport() {
+    try {
+      await approveMutation.mutateAsync(report.version);
+      showSuccess(t('reportDetail.approvedToast'));
+    } catch (error) {
+      showError(error);
+      onRefused();
+    }
+  }
+
+  return (
+    <Button
+      color="green"
+      px="md"
+      leftSection={<Check size={16} />}
+      loading={approveMutation.isPending}
+      onClick={approveReport}
+    >
+      {t('reportPanel.approve')}
+    </Button>
+  );
+}
+
+export function ReportActions({ report, onEdit, onRefused }) {
+  const { t } = useLocale();
+  const { user } = useAccount();
+
+  return (
+    <>
+      <PdfButton reportId={report.id} />
+      {report.allowedActions.includes('edit') && (
+        <Button variant="default" px="md" onClick={onEdit}>
+          {t(report.authorId === user.id ? 'actions.edit' : 'reportDetail.correct')}
+        </Button>
+      )}
+      {report.allowedActions.includes('approve') && <ApproveButton report={report} onRefused={onRefused} />}
+    </>
+  );
+}
