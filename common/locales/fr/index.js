@@ -19,6 +19,7 @@ import profiles from './profiles.json';
 import reports from './reports.json';
 import reportScreens from './reportScreens.json';
 import reservations from './reservations.json';
+import series from './series.json';
 import settings from './settings.json';
 import sync from './sync.json';
 import trips from './trips.json';
@@ -47,6 +48,7 @@ export const FRENCH_BUNDLES = [
   reports,
   reportScreens,
   reservations,
+  series,
   settings,
   sync,
   trips,

@@ -2,6 +2,7 @@ export const RESERVATION_ERRORS = {
   plate_taken: { status: 409, constraint: 'vehicles_plate_key', field: 'plate' },
   absence_overlap: { status: 409, constraint: 'absences_overlap', field: 'fromDate' },
   invalid_transition: { status: 409 },
+  not_in_series: { status: 409 },
   vehicle_booked: { status: 409, constraint: 'reservations_vehicle_overlap', field: 'vehicleId' },
   vehicle_maintenance: { status: 409 },
   vehicle_retired: { status: 409 },

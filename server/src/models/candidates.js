@@ -59,26 +59,45 @@ function buildWorkloadSelect(context, reservation, date) {
     GROUP BY driver_id`;
 }
 
-/** Every active driver with what ranks them for `reservation`; only the user `driverId` when it is given. */
-export function findDriverCandidates(context, reservation, driverId) {
+/** One row for each driver who is booked or absent during `reservation`, or has other trips that day. */
+function buildDriverScheduleSelect(context, reservation) {
   const { id: orgId, timeZone } = context.organization;
   const { fromDate, toDate } = getWindowDates(reservation, timeZone);
+  return sql`
+    SELECT
+      id, absent_until, booked_until, has_finished_early IS TRUE AS has_finished_early,
+      coalesce(date_part('epoch', booked_time) / 60, 0)::integer AS booked_minutes
+    FROM (${buildOccupancySelect(context, reservation, raw('driver_id'))}) AS occupancy (id)
+    FULL JOIN (${buildWorkloadSelect(context, reservation, fromDate)}) AS workloads (id) USING (id)
+    FULL JOIN (
+      SELECT driver_id AS id, max(to_date) AS absent_until FROM absences
+      WHERE org_id = ${orgId} AND to_date >= ${fromDate} AND from_date <= ${toDate}
+      GROUP BY driver_id
+    ) AS absent_drivers USING (id)`;
+}
+
+/** Every active driver with what ranks them for `reservation`; only the user `driverId` when it is given. */
+export function findDriverCandidates(context, reservation, driverId) {
   const isActiveDriver = sql`users.active AND users.is_driver`;
   return context.db.queryRows(sql`
     SELECT
-      users.id, ${isActiveDriver} AS is_active_driver, absent_drivers.absent_until,
-      occupancy.booked_until, occupancy.has_finished_early IS TRUE AS has_finished_early,
-      coalesce(date_part('epoch', workloads.booked_time) / 60, 0)::integer AS booked_minutes
+      users.id, ${isActiveDriver} AS is_active_driver, schedules.absent_until,
+      schedules.booked_until, schedules.has_finished_early IS TRUE AS has_finished_early,
+      coalesce(schedules.booked_minutes, 0) AS booked_minutes
     FROM users
-    LEFT JOIN (${buildOccupancySelect(context, reservation, raw('driver_id'))}) AS occupancy
-      ON occupancy.resource_id = users.id
-    LEFT JOIN (${buildWorkloadSelect(context, reservation, fromDate)}) AS workloads
-      ON workloads.driver_id = users.id
-    LEFT JOIN (
-      SELECT driver_id, max(to_date) AS absent_until FROM absences
-      WHERE org_id = ${orgId} AND to_date >= ${fromDate} AND from_date <= ${toDate}
-      GROUP BY driver_id
-    ) AS absent_drivers ON absent_drivers.driver_id = users.id
-    WHERE users.org_id = ${orgId} AND ${driverId ? sql`users.id = ${driverId}` : isActiveDriver}
+    LEFT JOIN (${buildDriverScheduleSelect(context, reservation)}) AS schedules ON schedules.id = users.id
+    WHERE users.org_id = ${context.organization.id} AND ${driverId ? sql`users.id = ${driverId}` : isActiveDriver}
     ORDER BY users.display_name COLLATE "C", users.id`);
+}
+
+/** The columns of findVehicleCandidates that depend on the window, for the vehicles that have a booking in it. */
+export function findVehicleSchedules(context, reservation) {
+  return context.db.queryRows(
+    sql`SELECT * FROM (${buildOccupancySelect(context, reservation, raw('vehicle_id'))}) AS occupancy (id)`,
+  );
+}
+
+/** The columns of findDriverCandidates that depend on the window, for the drivers whose day is not empty. */
+export function findDriverSchedules(context, reservation) {
+  return context.db.queryRows(buildDriverScheduleSelect(context, reservation));
 }

@@ -13,7 +13,7 @@ const SORT_ORDERS = {
 };
 
 function listColumnConditions(context, filters) {
-  const { status, date, fromDate, toDate, clientId, driverId, vehicleId, requesterId } = filters;
+  const { status, date, fromDate, toDate, clientId, driverId, vehicleId, requesterId, seriesId } = filters;
   const { timeZone } = context.organization;
   return [
     buildReservationScope(context),
@@ -26,6 +26,7 @@ function listColumnConditions(context, filters) {
     driverId && sql`reservations.driver_id = ${driverId}`,
     vehicleId && sql`reservations.vehicle_id = ${vehicleId}`,
     requesterId && sql`reservations.requester_id = ${requesterId}`,
+    seriesId && sql`reservations.series_id = ${seriesId}`,
   ];
 }
 

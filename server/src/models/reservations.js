@@ -34,7 +34,11 @@ export function buildReservationSelect(context, source = sql`reservations`) {
       reservations.cancel_reason, reservations.unassigned_cause,
       reservations.started_at, reservations.completed_at, reservations.completed_by,
       reservations.position_shared, reservations.pickup_reached_at, reservations.distance_km,
-      reservations.created_at, reservations.updated_at, reservations.version,
+      reservations.created_at, reservations.updated_at, reservations.version, reservations.series_id,
+      (
+        SELECT json_build_object('weekdays', weekdays, 'endDate', end_date)
+        FROM reservation_series WHERE id = reservations.series_id
+      ) AS series,
       (SELECT name FROM clients WHERE id = reservations.client_id) AS client_name,
       ${buildContactColumn(sql`reservations.requester_id`)} AS requester,
       ${buildContactColumn(sql`reservations.driver_id`)} AS driver,

@@ -15,6 +15,7 @@ import { profileRoutes } from './profileRoutes.js';
 import { reportRoutes } from './reportRoutes.js';
 import { reservationRoutes } from './reservationRoutes.js';
 import { savedAddressRoutes } from './savedAddressRoutes.js';
+import { seriesRoutes } from './seriesRoutes.js';
 import { streamRoutes } from './streamRoutes.js';
 import { tripRoutes } from './tripRoutes.js';
 import { userRoutes } from './userRoutes.js';
@@ -34,6 +35,7 @@ export const routes = [
   ...vehicleRoutes,
   ...absenceRoutes,
   ...reservationRoutes,
+  ...seriesRoutes,
   ...assignmentRoutes,
   ...dayPlanRoutes,
   ...tripRoutes,

@@ -1,6 +1,8 @@
 import { TZDate } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
+import { addYears } from 'date-fns/addYears';
 import { formatISO } from 'date-fns/formatISO';
+import { getISODay } from 'date-fns/getISODay';
 
 function getStartOfDate(date, timeZone) {
   const [year, month, day] = date.split('-').map(Number);
@@ -14,6 +16,15 @@ export function getLocalDate(instant, timeZone) {
 
 export function addDaysToDate(date, dayCount) {
   return formatISO(addDays(getStartOfDate(date, 'UTC'), dayCount), { representation: 'date' });
+}
+
+export function addYearsToDate(date, yearCount) {
+  return formatISO(addYears(getStartOfDate(date, 'UTC'), yearCount), { representation: 'date' });
+}
+
+/** Monday is 1 and Sunday is 7. */
+export function getIsoWeekday(date) {
+  return getISODay(getStartOfDate(date, 'UTC'));
 }
 
 /** The instants at which a calendar date starts (inclusive) and ends (exclusive) in `timeZone`. */

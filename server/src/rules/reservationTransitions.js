@@ -4,7 +4,7 @@ import { hasAnyPrivilege, hasPrivilege } from './privileges.js';
 
 const MAX_EARLY_START_MINUTES = 30;
 
-const UNSTARTED_STATUSES = ['requested', 'assigned'];
+export const UNSTARTED_STATUSES = ['requested', 'assigned'];
 export const OPEN_STATUSES = [...UNSTARTED_STATUSES, 'in_progress'];
 export const RESERVATION_STATUSES = [...OPEN_STATUSES, 'completed', 'cancelled'];
 

@@ -25,6 +25,7 @@ export const LIMITS = {
   maxSavedAddresses: 1000,
 
   maxReservationHours: 24,
+  maxSeriesYears: 1,
   pastStartToleranceMinutes: 5,
   maxCountedDays: 31,
   maxDayPlanTrips: 2000,

@@ -29,6 +29,7 @@ export const reservationCountsQuerySchema = z.object({
   driverId: idSchema.optional(),
   vehicleId: idSchema.optional(),
   requesterId: idSchema.optional(),
+  seriesId: idSchema.optional(),
   alert: alertSchema.optional(),
   hasAlerts: z.stringbool().optional(),
   needsAttention: z.stringbool().optional().describe('Has an alert, or automatic assignment found nothing'),

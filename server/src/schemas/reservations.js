@@ -5,6 +5,7 @@ import {
   createPageQuerySchema,
   createPageSchema,
   createTextSchema,
+  dateSchema,
   idSchema,
   latitudeSchema,
   longitudeSchema,
@@ -40,6 +41,13 @@ const assignedVehicleSchema = z
   })
   .meta({ id: 'ReservationVehicle' });
 
+export const recurrenceSchema = z
+  .object({
+    weekdays: z.array(z.int().min(1).max(7)).min(1).max(7).describe('Monday is 1 and Sunday is 7'),
+    endDate: dateSchema.describe('The last date on which an occurrence may start'),
+  })
+  .meta({ id: 'Recurrence' });
+
 export const reservationSchema = z
   .object({
     id: idSchema,
@@ -61,6 +69,8 @@ export const reservationSchema = z
     passengers: z.int(),
     notes: z.string(),
     assignMode: assignModeSchema,
+    seriesId: idSchema.nullable(),
+    series: recurrenceSchema.nullable(),
     vehicleId: idSchema.nullable(),
     vehicle: assignedVehicleSchema.nullable(),
     driverId: idSchema.nullable(),

@@ -12,8 +12,8 @@ export async function listReservations(context, query) {
 }
 
 /** A count reads every match, so it needs a bounded period. */
-function assertBoundedPeriod({ date, fromDate, toDate }) {
-  if (date) return;
+function assertBoundedPeriod({ date, fromDate, toDate, seriesId }) {
+  if (date || seriesId) return;
   if (!fromDate || !toDate)
     throw new InvalidFieldError('date', 'required', 'Expected date, or fromDate and toDate');
   if (toDate >= addDaysToDate(fromDate, LIMITS.maxCountedDays)) {

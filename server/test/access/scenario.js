@@ -3,6 +3,7 @@ import { createSolvedPlan } from '../dayPlans/dayPlanFixtures.js';
 import { requireSuccess } from '../support/apiClient.js';
 import { createImage, createReport, uploadPhoto } from '../support/reportFixtures.js';
 import { bookReservation, buildWindow, PICKUP } from '../support/reservationFixtures.js';
+import { bookSeries } from '../support/seriesFixtures.js';
 import { createTestOrganization } from '../support/testOrganization.js';
 
 /** Part of every record's name, so that a response which leaks a name without its id is caught too. */
@@ -54,8 +55,16 @@ async function createOtherRecords({ administrator }, { client, driver }, { reser
   await requireSuccess(uploadPhoto(driver, report, { content: PHOTO_CONTENT }));
   const savedAddress = { name: PRIVATE_TEXT, address: PRIVATE_TEXT, ...PICKUP, clientId: client.id };
   const absence = { driverId: driver.id, fromDate: '2027-02-01', toDate: '2027-02-02' };
+  const series = await bookSeries(administrator, {
+    clientId: client.id,
+    pickupAddress: PRIVATE_TEXT,
+    assignMode: 'manual',
+    endDate: '2027-01-18',
+  });
   return {
     report,
+    series,
+    occurrence: series.reservation,
     savedAddress: await requireSuccess(administrator.post('/saved-addresses', savedAddress)),
     absence: await requireSuccess(administrator.post('/absences', absence)),
   };
@@ -81,6 +90,7 @@ export function getReferencedId(scenario, field) {
     profileId: scenario.profile,
     requesterId: scenario.clientUser,
     reservationId: scenario.reservation,
+    seriesId: scenario.series,
     vehicleId: scenario.vehicle,
   };
   if (!recordsByField[field]) throw new Error(`The scenario has no record for the field ${field}`);

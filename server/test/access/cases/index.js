@@ -6,6 +6,7 @@ import { FLEET_CASES } from './fleet.js';
 import { PEOPLE_CASES } from './people.js';
 import { REPORT_CASES } from './reports.js';
 import { RESERVATION_CASES } from './reservations.js';
+import { SERIES_CASES } from './series.js';
 import { TRIP_CASES } from './trips.js';
 
 /**
@@ -25,6 +26,7 @@ export const ACCESS_CASES = {
   ...PEOPLE_CASES,
   ...FLEET_CASES,
   ...RESERVATION_CASES,
+  ...SERIES_CASES,
   ...DAY_PLAN_CASES,
   ...TRIP_CASES,
   ...REPORT_CASES,
