@@ -28,8 +28,11 @@ export function TextField({ name, ...props }) {
 }
 
 export function PasswordField({ name, isNew, ...props }) {
+  const { t } = useLocale();
   return (
     <PasswordInput
+      visibilityToggleFocusable
+      visibilityToggleButtonProps={{ 'aria-label': t('form.showPassword') }}
       autoComplete={isNew ? 'new-password' : 'current-password'}
       {...useInputProps(name, props)}
     />

@@ -1,34 +1,10 @@
-import { Select, TextInput } from '@mantine/core';
+import { Select } from '@mantine/core';
 import { RECORD_TYPE_VALUES } from '@redlane/common/api/generated/constants';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useState } from 'react';
 import { PersonSelect } from '../../components/form/RecordSelect';
+import { DateFilter } from '../reservations/DateFilter';
 
 const ALL_RECORD_TYPES = 'all';
-
-/** Reports only a whole date or none: a year passes through 0002 and 0020 while it is typed. */
-function DateFilter({ value, onChange }) {
-  const { t } = useLocale();
-  const [typedDate, setTypedDate] = useState(null);
-
-  function changeDate({ target }) {
-    setTypedDate(target.value);
-    if (target.validity.valid) onChange(target.value || null);
-  }
-
-  return (
-    <TextInput
-      type="date"
-      w={160}
-      min="2000-01-01"
-      max="2199-12-31"
-      aria-label={t('activity.filters.date')}
-      value={typedDate ?? value ?? ''}
-      onChange={changeDate}
-      onBlur={() => setTypedDate(null)}
-    />
-  );
-}
 
 export function ActivityFilters({ filters, onChange }) {
   const { t } = useLocale();

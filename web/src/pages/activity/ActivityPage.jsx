@@ -3,6 +3,7 @@ import { describeEvent } from '@redlane/common/format/activity';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useEvents } from '@redlane/common/queries/events';
 import { History } from 'lucide-react';
+import { z } from 'zod';
 import { DataTable, StackedCell } from '../../components/DataTable';
 import { EmptyState, NoMatchState } from '../../components/EmptyState';
 import { Page, Toolbar } from '../../components/Page';
@@ -11,6 +12,11 @@ import { ActivityFilters } from './ActivityFilters';
 import { ActorAvatar } from './ActorAvatar';
 import { ChangeList } from './ChangeList';
 import { useEventRecordUrl } from './useEventRecordUrl';
+
+const DEFAULT_FILTERS = { actorId: null, recordType: null, date: null };
+
+// A date from an edited URL could not be formatted.
+const dateFilterSchema = z.iso.date().catch(null);
 
 function buildColumns(locale) {
   const { t, formatDateTime } = locale;
@@ -50,11 +56,8 @@ function buildColumns(locale) {
 export function ActivityPage() {
   const locale = useLocale();
   const { t } = locale;
-  const { filters, setFilters, isFiltered, clearFilters } = useUrlFilters({
-    actorId: null,
-    recordType: null,
-    date: null,
-  });
+  const { filters: urlFilters, setFilters, isFiltered, clearFilters } = useUrlFilters(DEFAULT_FILTERS);
+  const filters = { ...urlFilters, date: dateFilterSchema.parse(urlFilters.date) };
   const eventsQuery = useEvents(filters);
   const getEventRecordUrl = useEventRecordUrl();
 

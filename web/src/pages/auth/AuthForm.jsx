@@ -11,7 +11,7 @@ export function AuthForm({ submission, submitLabel, links, children }) {
       <Button type="submit" size="md" loading={submission.isSubmitting}>
         {submitLabel}
       </Button>
-      <Stack gap="sm" align="center" ta="center">
+      <Stack gap="sm" ta="center">
         {links}
       </Stack>
     </>
@@ -26,7 +26,7 @@ export function AuthForm({ submission, submitLabel, links, children }) {
 
 export function AuthLink({ prompt, to, children }) {
   return (
-    <Text size="md" c="var(--color-text-secondary)">
+    <Text size="md" ta="center" c="var(--color-text-secondary)">
       {prompt}{' '}
       <Anchor component={Link} to={to} size="md">
         {children}

@@ -15,7 +15,7 @@ export function AuthLayout({ title, subtitle, children }) {
           <img src={logoUrl} alt="" width={48} height={48} />
           {t('appName')}
         </Group>
-        <Text size="xl" maw={320}>
+        <Text size="xl" maw={320} className={classes.tagline}>
           {t('signIn.tagline')}
         </Text>
         <Text size="xs" className={classes.credit}>

@@ -26,6 +26,7 @@
   justify-content: center;
   width: min(520px, 100%);
   padding: 48px clamp(24px, 5vw, 72px);
+  overflow-wrap: anywhere;
 }
 
 /* Invite and reset links are often opened on a phone. */
@@ -36,8 +37,14 @@
 
   .hero {
     flex: none;
-    height: 280px;
+    height: 128px;
     padding: 24px 24px 36px;
+    /* Shows only the streets above the route, which would run through the name. */
+    background-size: 860px;
+  }
+
+  .tagline {
+    display: none;
   }
 
   .card {

@@ -40,7 +40,7 @@ export function ForgotPasswordPage() {
         <Button variant="default" size="md" onClick={resetMutation.reset}>
           {t('consoleAuth.sendAgain')}
         </Button>
-        <Stack gap="sm" align="center">
+        <Stack gap="sm">
           <NextStepLinks />
         </Stack>
       </AuthLayout>

@@ -31,7 +31,7 @@ function OrganizationSetupForm({ user }) {
   });
 
   const signOutLink = (
-    <Text size="md" c="var(--color-text-secondary)" maw="100%" style={{ overflowWrap: 'anywhere' }}>
+    <Text size="md" c="var(--color-text-secondary)">
       {user.email} ·{' '}
       <Anchor component="button" type="button" size="md" onClick={session.signOut}>
         {t('console.signOut')}

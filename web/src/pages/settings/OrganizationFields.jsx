@@ -10,16 +10,16 @@ import classes from './settings.module.css';
 // The time zones are bundled, so their search neither loads nor fails.
 const SETTLED_QUERY = { isLoading: false, error: null };
 
-function ModeField() {
+function ModeField({ size }) {
   const { t } = useLocale();
   const { value, onChange, label, error } = useInputProps('mode', { label: t('organization.mode') });
 
   return (
-    <Radio.Group value={value} onChange={onChange} label={label} error={error}>
+    <Radio.Group size={size} value={value} onChange={onChange} label={label} error={error}>
       <Stack gap="sm">
         {ORGANIZATION_MODE_VALUES.map((mode) => (
           <Radio.Card key={mode} value={mode} className={classes.modeCard}>
-            <Radio.Indicator />
+            <Radio.Indicator size="sm" />
             <div>
               <Text size="md" fw={600}>
                 {t(`organization.modes.${mode}.label`)}
@@ -74,7 +74,7 @@ export function OrganizationFields({ size }) {
         autoComplete="organization"
         data-autofocus
       />
-      <ModeField />
+      <ModeField size={size} />
       <TimeZoneField size={size} />
     </>
   );

@@ -73,7 +73,7 @@ export function UsersPage() {
   const { filters, setFilters, isFiltered, clearFilters } = useUrlFilters(DEFAULT_FILTERS);
   const { recordId, getRecordUrl, closeRecord } = useOpenRecord('/users');
   const usersQuery = useUsers(filters);
-  const columns = useUserColumns({ isNarrow: Boolean(recordId) });
+  const columns = useUserColumns({ isPanelOpen: Boolean(recordId) });
   const [isInviting, setIsInviting] = useState(false);
   const isOnlyUser = !isFiltered && usersQuery.data?.length === 1;
 

@@ -1,4 +1,5 @@
 import { Group, Text } from '@mantine/core';
+import { useMediaQuery } from '@mantine/hooks';
 import { joinDetails } from '@redlane/common/format/names';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { StatusBadge } from '../../components/Badge';
@@ -6,8 +7,8 @@ import { StackedCell } from '../../components/DataTable';
 import { UserAvatar } from '../../components/UserAvatar';
 import { useAccount } from '../../hooks/useAccount';
 
-/** `isNarrow` leaves out what the open user's panel shows. */
-export function useUserColumns({ isNarrow }) {
+export function useUserColumns({ isPanelOpen }) {
+  const isWideWindow = useMediaQuery('(width >= 1100px)', true, { getInitialValueInEffect: false });
   const { t } = useLocale();
   const { user: ownUser, organization } = useAccount();
 
@@ -35,7 +36,8 @@ export function useUserColumns({ isNarrow }) {
       header: t('user.client'),
       renderCell: ({ clientName }) => <Text truncate>{clientName}</Text>,
     },
-    !isNarrow && { header: t('user.phone'), renderCell: ({ phone }) => <Text truncate>{phone}</Text> },
+    isWideWindow &&
+      !isPanelOpen && { header: t('user.phone'), renderCell: ({ phone }) => <Text truncate>{phone}</Text> },
     { header: t('user.status'), width: 120, renderCell: ({ status }) => <StatusBadge status={status} /> },
   ];
 }
