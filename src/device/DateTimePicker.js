@@ -1,6 +1,6 @@
-import NativeDateTimePicker from '@react-native-community/datetimepicker';
+import NativeDateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Button } from '../components/Button';
 import { Sheet } from '../components/Sheet';
@@ -37,22 +37,27 @@ function AndroidDateTimePicker({ mode, value, onConfirm, onCancel }) {
   const { timeZone } = useLocale();
   const [step, setStep] = useState({ mode: 'date', value });
 
-  function handleValueChange(_, newValue) {
+  const handleDismiss = useEffectEvent(() => onCancel());
+  const handleValueChange = useEffectEvent((newValue) => {
     if (mode === 'datetime' && step.mode === 'date') setStep({ mode: 'time', value: newValue });
     else onConfirm(newValue);
-  }
+  });
 
-  return (
-    <NativeDateTimePicker
-      key={step.mode}
-      mode={step.mode}
-      value={step.value}
-      onValueChange={handleValueChange}
-      onDismiss={onCancel}
-      timeZoneName={timeZone}
-      is24Hour
-    />
-  );
+  // The library's component opens the dialog again on every render, which resets the user's selection.
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      ...step,
+      timeZoneName: timeZone,
+      is24Hour: true,
+      onValueChange: (_, newValue) => handleValueChange(newValue),
+      onDismiss: () => handleDismiss(),
+    });
+    return () => {
+      DateTimePickerAndroid.dismiss(step.mode);
+    };
+  }, [step, timeZone]);
+
+  return null;
 }
 
 /** Open while mounted. `mode` is 'date' or 'datetime'; `value` is a Date, shown in the organization's zone. */

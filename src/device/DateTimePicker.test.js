@@ -1,19 +1,23 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { LocaleProvider } from '@redlane/common/locales/LocaleProvider';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { DateTimePicker } from './DateTimePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => {
   const { View } = require('react-native');
-  return { __esModule: true, default: (pickerProps) => <View testID="native-picker" {...pickerProps} /> };
+  return {
+    __esModule: true,
+    default: (pickerProps) => <View testID="native-picker" {...pickerProps} />,
+    DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+  };
 });
 
 const PICKED_DAY = new Date('2027-06-01T07:00:00Z');
 const PICKED_TIME = new Date('2027-06-01T12:30:00Z');
 
-async function renderPicker() {
-  const onConfirm = jest.fn();
-  await render(
+function buildPicker(onConfirm = jest.fn()) {
+  return (
     <LocaleProvider language="en" timeZone="Europe/Paris">
       <DateTimePicker
         title="Start"
@@ -22,29 +26,42 @@ async function renderPicker() {
         onConfirm={onConfirm}
         onCancel={jest.fn()}
       />
-    </LocaleProvider>,
+    </LocaleProvider>
   );
-  return onConfirm;
 }
 
-function changeValue(value) {
-  return fireEvent(screen.getByTestId('native-picker'), 'valueChange', {}, value);
+function getNativeOptions() {
+  return Platform.OS === 'ios'
+    ? screen.getByTestId('native-picker').props
+    : DateTimePickerAndroid.open.mock.lastCall[0];
 }
+
+const changeValue = (value) => act(() => getNativeOptions().onValueChange({}, value));
 
 describe('the native date and time picker', () => {
   it("works in the organization's time zone", async () => {
-    await renderPicker();
+    await render(buildPicker());
 
-    expect(screen.getByTestId('native-picker')).toHaveProp('timeZoneName', 'Europe/Paris');
+    expect(getNativeOptions().timeZoneName).toBe('Europe/Paris');
   });
 
   it('confirms once, after the day and the time are picked', async () => {
-    const onConfirm = await renderPicker();
+    const onConfirm = jest.fn();
+    await render(buildPicker(onConfirm));
 
     await changeValue(PICKED_DAY);
     await changeValue(PICKED_TIME);
     if (Platform.OS === 'ios') await fireEvent.press(screen.getByRole('button', { name: 'Done' }));
 
     expect(onConfirm.mock.calls).toEqual([[PICKED_TIME]]);
+  });
+
+  it('opens no further dialog when the screen under it renders again', async () => {
+    await render(buildPicker());
+    DateTimePickerAndroid.open.mockClear();
+
+    await screen.rerender(buildPicker());
+
+    expect(DateTimePickerAndroid.open).not.toHaveBeenCalled();
   });
 });
