@@ -11,7 +11,7 @@ export function usePullToRefresh() {
 
   async function refreshScreen() {
     setIsRefreshing(true);
-    sessionStore.getState().sync?.requestSync();
+    sessionStore.getState().sync?.syncNow();
     await Promise.all([session.refreshAccount(), queryClient.invalidateQueries()]);
     setIsRefreshing(false);
   }

@@ -1,5 +1,6 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { isQueryDenied, subscribeToDeniedQueries } from './accessLoss';
 
 // Android allows about 2 MB a value and 6 MB in all, and the queues need most of that.
 export const MAX_CACHE_CHARACTERS = 500_000;
@@ -8,7 +9,7 @@ const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 const CACHE_VERSION = '1';
 
 function shouldPersistQuery(query) {
-  return query.state.data !== undefined && query.meta?.isPersisted !== false;
+  return query.state.data !== undefined && query.meta?.isPersisted !== false && !isQueryDenied(query);
 }
 
 /** Keeps the most recently fetched queries that fit, each as the success that last filled it. */
@@ -52,10 +53,12 @@ export async function persistQueryCache(queryClient, storage, userId) {
   });
   // The library discards a cache that it cannot read.
   await Promise.allSettled([restorePromise]);
+  const unsubscribeFromDeniedQueries = subscribeToDeniedQueries(queryClient);
 
   function stop() {
     isStopped = true;
     unsubscribe();
+    unsubscribeFromDeniedQueries();
   }
 
   async function clear() {

@@ -1,3 +1,5 @@
+import { ApiError } from '@redlane/common/api/ApiError';
+import { QueryObserver } from '@tanstack/react-query';
 import { createQueryClient } from '@redlane/common/queries/queryClient';
 import { createMemoryStorage } from '../../test/support/device/memoryStorage';
 import { MAX_CACHE_CHARACTERS, persistQueryCache } from './queryCache';
@@ -5,6 +7,11 @@ import { MAX_CACHE_CHARACTERS, persistQueryCache } from './queryCache';
 async function openCache(storage, userId) {
   const queryClient = createQueryClient({ gcTime: Infinity });
   return { queryClient, ...(await persistQueryCache(queryClient, storage, userId)) };
+}
+
+function refuseQuery(queryClient, queryKey) {
+  const error = new ApiError(404, { code: 'not_found', message: 'Not found' });
+  return queryClient.prefetchQuery({ queryKey, queryFn: () => Promise.reject(error) });
 }
 
 const flushThrottledWrites = () => jest.advanceTimersByTimeAsync(5000);
@@ -29,6 +36,30 @@ describe('the read cache', () => {
       data: ['AB-123'],
       error: null,
     });
+  });
+
+  it('does not store a record that the server has refused', async () => {
+    const storage = createMemoryStorage();
+    const { queryClient } = await openCache(storage, 'user-a');
+    queryClient.setQueryData(['vehicle'], 'AB-123');
+
+    await refuseQuery(queryClient, ['vehicle']);
+    await flushThrottledWrites();
+
+    expect((await openCache(storage, 'user-a')).queryClient.getQueryData(['vehicle'])).toBeUndefined();
+  });
+
+  it('drops a refused record when its screen closes', async () => {
+    const { queryClient } = await openCache(createMemoryStorage(), 'user-a');
+    queryClient.setQueryData(['vehicle'], 'AB-123');
+    const unsubscribe = new QueryObserver(queryClient, { queryKey: ['vehicle'], enabled: false }).subscribe(
+      jest.fn(),
+    );
+    await refuseQuery(queryClient, ['vehicle']);
+
+    unsubscribe();
+
+    expect(queryClient.getQueryData(['vehicle'])).toBeUndefined();
   });
 
   it('is hidden from another user', async () => {

@@ -53,7 +53,7 @@ export function createRuntime({ device, apiUrl }) {
   async function start() {
     connectionMonitor.start();
     unsubscribeFromForeground = device.subscribeToForeground(refreshAll);
-    await Promise.all([settingsStore.persist.rehydrate(), connectionMonitor.restoreClockOffset()]);
+    await Promise.allSettled([settingsStore.persist.rehydrate(), connectionMonitor.restoreClockOffset()]);
     await session.restore();
   }
 

@@ -1,5 +1,6 @@
 import { getAccount, signOut as requestSignOut } from '@redlane/common/api/auth';
 import { createUserSync } from '../sync/userSync';
+import { dropOutOfScopeQueries } from './accessLoss';
 import { persistQueryCache } from './queryCache';
 import { createSessionStorage } from './sessionStorage';
 
@@ -15,11 +16,14 @@ export function createSession({
 }) {
   const sessionStorage = createSessionStorage(device);
   let queryCache = null;
+  let isSuspended = false;
 
   const isCurrentToken = (token) => token !== null && token === sessionStore.getState().token;
 
   async function openSession(token, account) {
     const userId = account.user.id;
+    // A write that was answered after the last sign-out may have cached its record.
+    queryClient.clear();
     queryCache = await persistQueryCache(queryClient, device.storage, userId);
     // The queues get a client of their own, so that they can never send under the next user's token.
     const sync = await createUserSync({
@@ -30,9 +34,16 @@ export function createSession({
       settingsStore,
       sessionStore,
       connectionStore,
+    }).catch((cause) => {
+      queryCache.stop();
+      queryClient.clear();
+      throw Object.assign(new Error(`Cannot read the queues of user ${userId}`, { cause }), {
+        code: 'storage_read_failed',
+      });
     });
     sessionStore.setState({ isRestoring: false, token, account, sync, endReason: null });
-    sync.requestSync();
+    if (isSuspended) suspend();
+    else sync.requestSync();
   }
 
   /** Unsent work stays on the phone and is sent when its author signs in again. */
@@ -40,29 +51,33 @@ export function createSession({
     const { sync } = sessionStore.getState();
     sessionStore.setState({ token: null, account: null, sync: null, endReason });
     sync.stop();
-    await Promise.all([queryCache.clear(), sessionStorage.clear()]);
+    await Promise.allSettled([queryCache.clear(), sessionStorage.clear()]);
   }
 
+  /** Never rejects: when the stored session cannot be opened, Sign-in says why. */
   async function restore() {
     const storedSession = await sessionStorage.read();
     if (!storedSession) return sessionStore.setState({ isRestoring: false });
-    await openSession(storedSession.token, storedSession.account);
-    await refreshAccount();
+    await openSession(storedSession.token, storedSession.account).then(refreshAccount, (error) =>
+      sessionStore.setState({ isRestoring: false, endReason: error.code ?? 'unknown' }),
+    );
   }
 
   /** Starts the session of a token from sign-in, sign-up or set-password. */
   async function start(token) {
     const account = await getAccount(apiClient, token);
-    await sessionStorage.write({ token, account });
+    // On a full phone the session lasts until the app ends, which is enough to send the unsent work.
+    await Promise.allSettled([sessionStorage.write({ token, account })]);
     await openSession(token, account);
   }
 
   /** Never rejects: the last known account stays in use, and handleError has dealt with a 401. */
   async function refreshAccount() {
     const { token } = sessionStore.getState();
-    if (!token) return;
+    if (!token || isSuspended) return;
     const account = await getAccount(apiClient).catch(() => null);
     if (!account || !isCurrentToken(token)) return;
+    dropOutOfScopeQueries(queryClient, sessionStore.getState().account, account);
     sessionStore.setState({ account });
     await Promise.allSettled([sessionStorage.writeAccount(account)]);
   }
@@ -80,6 +95,7 @@ export function createSession({
 
   /** Stops all background work and keeps what is stored. */
   function suspend() {
+    isSuspended = true;
     sessionStore.getState().sync?.stop();
     queryCache?.stop();
   }

@@ -21,14 +21,16 @@ export function createSessionStorage({ storage, secureStorage }) {
       const account = await entryStorage.readEntry(ACCOUNT_KEY, storedAccountSchema);
       return token && account ? { token, account } : null;
     },
+    /** The previous token goes first, so that a failed write never pairs it with this account. */
     async write({ token, account }) {
+      await secureStorage.removeItem(TOKEN_KEY);
       await writeAccount(account);
       await secureStorage.setItem(TOKEN_KEY, token);
     },
     writeAccount,
+    /** Never rejects: either removal alone ends the stored session. */
     async clear() {
-      await secureStorage.removeItem(TOKEN_KEY);
-      await entryStorage.removeEntry(ACCOUNT_KEY);
+      await Promise.allSettled([secureStorage.removeItem(TOKEN_KEY), entryStorage.removeEntry(ACCOUNT_KEY)]);
     },
   };
 }

@@ -42,9 +42,18 @@ export async function createUserSync({
     entryStorage,
     requestSync,
   };
-  const trips = await createTripSync(dependencies);
   const reports = await createReportSync(dependencies);
+  const trips = await createTripSync(dependencies).catch((error) => {
+    reports.stop();
+    throw error;
+  });
   syncLoop = createSyncLoop({ queues: [trips, reports], syncStore, onPassCompleted: recordSyncTime });
+
+  /** The user's own request, which also retries the reports that got 403. */
+  function syncNow() {
+    reports.retryForbiddenReports();
+    return requestSync();
+  }
 
   function stop() {
     syncLoop.stop();
@@ -52,5 +61,5 @@ export async function createUserSync({
     reports.stop();
   }
 
-  return { trips, reports, syncStore, requestSync, stop };
+  return { trips, reports, syncStore, requestSync, syncNow, stop };
 }

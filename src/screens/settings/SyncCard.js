@@ -18,15 +18,14 @@ export function SyncCard() {
   const { t, formatDateTime } = useLocale();
   const navigation = useNavigation();
   const { session } = useRuntime();
-  const { reports, trips, syncStore, requestSync } = useSync();
+  const { reports, trips, syncStore, syncNow } = useSync();
   const { isSyncing, lastSyncAt } = useStore(syncStore);
   const unsentCount = useStore(reports.store, selectUnsentCount) + useStore(trips.store, selectUnsentCount);
   const isOffline = useIsOffline();
   const hasUnsentWork = unsentCount > 0;
 
-  function syncNow() {
-    reports.retryForbiddenReports();
-    requestSync();
+  function syncAndRefreshAccount() {
+    syncNow();
     session.refreshAccount();
   }
 
@@ -54,7 +53,7 @@ export function SyncCard() {
           label={t('sync.syncNow')}
           isBusy={isSyncing}
           isDisabled={isOffline}
-          onPress={syncNow}
+          onPress={syncAndRefreshAccount}
         />
       </CardActions>
     </Card>

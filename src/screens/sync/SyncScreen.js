@@ -71,13 +71,8 @@ function SyncProblems() {
 
 function SyncNowBar() {
   const { t } = useLocale();
-  const { reports, syncStore, requestSync } = useSync();
+  const { syncStore, syncNow } = useSync();
   const isSyncing = useStore(syncStore, (state) => state.isSyncing);
-
-  function syncNow() {
-    reports.retryForbiddenReports();
-    requestSync();
-  }
 
   return (
     <BottomBar>
