@@ -3,28 +3,38 @@ import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { fr } from 'date-fns/locale/fr';
 import { countDaysBetween, getLocalDate, getNoonOfDate } from './calendar';
+import { memoize } from './memoize';
 
+const MILLISECONDS_PER_MINUTE = 60_000;
 const DATE_LOCALES = { en: enGB, fr };
 const RELATIVE_DAY_KEYS = { '-1': 'time.yesterday', 0: 'time.today', 1: 'time.tomorrow' };
 
 function createCalendarFormatters({ t, language, timeZone }) {
-  function formatInstant(instant, pattern) {
-    return format(new TZDate(new Date(instant), timeZone), pattern, { locale: DATE_LOCALES[language] });
-  }
+  // On the phone, a conversion to the zone runs in a polyfill and takes milliseconds. A list needs hundreds a render.
+  const formatTimeMs = memoize((timeMs, pattern) =>
+    format(new TZDate(timeMs, timeZone), pattern, { locale: DATE_LOCALES[language] }),
+  );
+  const getDateOfMinute = memoize((minuteIndex) =>
+    getLocalDate(minuteIndex * MILLISECONDS_PER_MINUTE, timeZone),
+  );
+  const getNoon = memoize((date) => getNoonOfDate(date, timeZone));
+
+  const formatInstant = (instant, pattern) => formatTimeMs(new Date(instant).getTime(), pattern);
 
   /** The instant's calendar date in the organization's zone; today's by default. */
-  const getDate = (instant = Date.now()) => getLocalDate(instant, timeZone);
+  const getDate = (instant = Date.now()) =>
+    getDateOfMinute(Math.floor(new Date(instant) / MILLISECONDS_PER_MINUTE));
 
   /** 09:30 */
   const formatTime = (instant) => formatInstant(instant, 'HH:mm');
 
   /** 12 Jan 2027 */
-  const formatDate = (date) => formatInstant(getNoonOfDate(date, timeZone), 'd MMM yyyy');
+  const formatDate = (date) => formatInstant(getNoon(date), 'd MMM yyyy');
 
   /** Tue 12 Jan, with the year when it is not the current one. */
   function formatDay(date) {
     const isCurrentYear = date.slice(0, 4) === getDate().slice(0, 4);
-    return formatInstant(getNoonOfDate(date, timeZone), isCurrentYear ? 'EEE d MMM' : 'EEE d MMM yyyy');
+    return formatInstant(getNoon(date), isCurrentYear ? 'EEE d MMM' : 'EEE d MMM yyyy');
   }
 
   /** Yesterday, Today, Tomorrow, or as formatDay. */
