@@ -2,18 +2,27 @@ import { spacing } from '@redlane/common/theme';
 import { createContext, useContext, useRef } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useFocusedFieldInView } from './useFocusedFieldInView';
 
 const RevealFieldContext = createContext(null);
+const FocusedFieldContext = createContext(null);
 
 /** Returns the function that scrolls a field's view into sight. */
 export function useRevealField() {
   return useContext(RevealFieldContext);
 }
 
+/** Returns the function to call with the view of the field that gains the focus, and with null when it loses it. */
+export function useSetFocusedField() {
+  return useContext(FocusedFieldContext);
+}
+
 /** Gives the fields inside it their `form`, and scrolls to the first invalid one. */
 export function FormScrollView({ form, contentStyle, children }) {
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
+
+  const { setFocusedField, ...scrollHandlers } = useFocusedFieldInView(scrollViewRef, contentRef);
 
   function revealField(fieldView) {
     fieldView.measureLayout(contentRef.current, (_, top) => {
@@ -28,9 +37,10 @@ export function FormScrollView({ form, contentStyle, children }) {
           ref={scrollViewRef}
           contentContainerStyle={styles.container}
           keyboardShouldPersistTaps="handled"
+          {...scrollHandlers}
         >
           <View ref={contentRef} collapsable={false} style={[styles.content, contentStyle]}>
-            {children}
+            <FocusedFieldContext value={setFocusedField}>{children}</FocusedFieldContext>
           </View>
         </ScrollView>
       </RevealFieldContext>

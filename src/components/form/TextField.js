@@ -5,18 +5,25 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { Text } from '../Text';
 import { TextInput } from '../TextInput';
 import { Field, useInputFrameStyle } from './Field';
+import { useSetFocusedField } from './FormScrollView';
 import { useFormField } from './useFormField';
 
 /** `unit` is a text after the value and `trailing` an element. Other props go to the TextInput. */
 export function TextField({ name, label, isOptional, hint, icon: Icon, unit, trailing, ...inputProps }) {
   const { colors } = useTheme();
   const { value, setValue, errorMessage, containerRef, inputRef } = useFormField(name);
+  const setFocusedField = useSetFocusedField();
   const [isFocused, setIsFocused] = useState(false);
   const frameStyle = useInputFrameStyle({
     isInvalid: Boolean(errorMessage),
     isFocused,
     isDisabled: inputProps.readOnly,
   });
+
+  function changeFocus(hasFocus) {
+    setIsFocused(hasFocus);
+    setFocusedField(hasFocus ? containerRef.current : null);
+  }
 
   return (
     <Field ref={containerRef} label={label} isOptional={isOptional} hint={hint} errorMessage={errorMessage}>
@@ -27,8 +34,8 @@ export function TextField({ name, label, isOptional, hint, icon: Icon, unit, tra
           aria-label={label}
           value={value}
           onChangeText={setValue}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          onFocus={() => changeFocus(true)}
+          onBlur={() => changeFocus(false)}
           style={inputProps.multiline && styles.multiline}
           {...inputProps}
         />
