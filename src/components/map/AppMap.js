@@ -56,7 +56,11 @@ export function AppMap({
     <View style={[styles.container, style]}>
       {isAvailable() && (
         // A still map ignores touches, so that the page around it scrolls.
-        <View aria-hidden={hasFailed} style={[StyleSheet.absoluteFill, !isInteractive && styles.still]}>
+        <View
+          collapsable={false}
+          aria-hidden={hasFailed}
+          style={[StyleSheet.absoluteFill, !isInteractive && styles.still]}
+        >
           <MapView
             {...cameraProps}
             theme={theme}

@@ -51,7 +51,7 @@ export function LiveMapScreen({ route }) {
   return (
     <View style={styles.screen}>
       {/* The map stays mounted under the list, so that it keeps its view and its tiles. */}
-      <View aria-hidden={isListShown} style={styles.screen}>
+      <View collapsable={false} aria-hidden={isListShown} style={styles.screen}>
         <FleetMap
           query={positionsQuery}
           vehicles={vehicles}
