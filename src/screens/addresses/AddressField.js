@@ -12,8 +12,8 @@ import { createStyles } from '../../theme/ThemeProvider';
 import { AddressPicker } from './AddressPicker';
 import { PinMarker } from './PinMarker';
 
-/** A form's `{ label, lat, lng }`, picked with AddressPicker and shown on a small map. */
-export function AddressField({ name, label }) {
+/** A form's `{ label, lat, lng }`, picked with AddressPicker and shown on a small map. An optional one can be cleared. */
+export function AddressField({ name, label, isOptional, hint, placeholder }) {
   const { t } = useLocale();
   const styles = useStyles();
   const { value: address, setValue, errorMessage, containerRef } = useFormField(name);
@@ -25,14 +25,15 @@ export function AddressField({ name, label }) {
   }
 
   return (
-    <Field ref={containerRef} label={label} errorMessage={errorMessage}>
+    <Field ref={containerRef} label={label} isOptional={isOptional} hint={hint} errorMessage={errorMessage}>
       <PickerButton
         label={label}
         text={address?.label}
-        placeholder={t('savedAddresses.addressPlaceholder')}
+        placeholder={placeholder ?? t('savedAddresses.addressPlaceholder')}
         icon={MapPin}
         isInvalid={Boolean(errorMessage)}
         onPress={() => setIsOpen(true)}
+        onClear={isOptional ? () => setValue(null) : undefined}
       />
       {address && (
         <AppMap

@@ -18,7 +18,7 @@ import { TextField } from '../../components/form/TextField';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useToast } from '../../hooks/useToast';
-import { ParkedAtField } from './ParkedAtField';
+import { AddressField } from '../addresses/AddressField';
 import { useOpenAffectedTrips } from './useOpenAffectedTrips';
 
 function useVehicleSubmission(navigation, vehicle) {
@@ -85,7 +85,15 @@ export function VehicleFormScreen({ navigation, route }) {
         label={t('vehicle.status')}
         options={VEHICLE_BASE_STATUS_VALUES.map((value) => ({ value, label: t(`status.${value}`) }))}
       />
-      {vehicle?.status !== 'in_use' && <ParkedAtField hasPosition={Boolean(vehicle?.lastSeenAt)} />}
+      {vehicle?.status !== 'in_use' && (
+        <AddressField
+          name="parkedAt"
+          label={t('vehicle.parkedAt')}
+          hint={t('vehicleForm.parkedAtHint')}
+          placeholder={t(vehicle?.lastSeenAt ? 'vehicleForm.keepPosition' : 'form.notSet')}
+          isOptional
+        />
+      )}
     </FormScreen>
   );
 }
