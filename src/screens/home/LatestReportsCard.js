@@ -7,6 +7,7 @@ import { CardHeader } from '../../components/CardHeader';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { useAccount } from '../../hooks/useAccount';
+import { useRefreshWhileVisible } from '../../hooks/useRefreshWhileVisible';
 import { ReportTypeTile } from '../reports/ReportTypeTile';
 import { SyncBadge } from '../reports/SyncBadge';
 import { useMergedReports, useOpenReport } from '../reports/usePhoneReports';
@@ -19,7 +20,7 @@ export function LatestReportsCard() {
   const { user } = useAccount();
   const navigation = useNavigation();
   const openReport = useOpenReport();
-  const { query, reports } = useMergedReports({});
+  const { query, reports } = useMergedReports({}, useRefreshWhileVisible());
 
   return (
     <Card>

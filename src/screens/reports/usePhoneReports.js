@@ -18,11 +18,11 @@ export function useReportEntry(reportId) {
 }
 
 /** The server's `query`, and `reports`: its items merged with the phone's. */
-export function useMergedReports(filters) {
+export function useMergedReports(filters, queryOptions) {
   const { getDate } = useLocale();
   const { user } = useAccount();
   const entries = useStore(useSync().reports.store, (state) => state.entries);
-  const query = useReports(filters);
+  const query = useReports(filters, queryOptions);
   const reports = mergeReportList({
     entries,
     fetchedReports: query.data ?? [],
