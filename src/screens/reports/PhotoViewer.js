@@ -5,15 +5,14 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
-import { FlatList, Modal, ScrollView, useWindowDimensions, View } from 'react-native';
+import { FlatList, Modal, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { createStyles } from '../../theme/ThemeProvider';
 import { ReportPhoto } from './ReportPhoto';
-
-const MAX_ZOOM_SCALE = 4;
+import { ZoomView } from './ZoomView';
 
 function PageControls({ index, pageCount, onChange }) {
   const { t } = useLocale();
@@ -42,7 +41,7 @@ function PageControls({ index, pageCount, onChange }) {
   );
 }
 
-/** The photos at full size, one a page, open while mounted. iOS also zooms with a pinch. */
+/** The photos at full size, one a page, open while mounted. */
 export function PhotoViewer({ photos, initialIndex, onClose }) {
   const { t } = useLocale();
   const styles = useStyles();
@@ -58,9 +57,9 @@ export function PhotoViewer({ photos, initialIndex, onClose }) {
 
   function renderPage({ item: photo }) {
     return (
-      <ScrollView style={{ width }} contentContainerStyle={styles.grow} maximumZoomScale={MAX_ZOOM_SCALE}>
+      <ZoomView width={width}>
         <ReportPhoto photo={photo} size="full" />
-      </ScrollView>
+      </ZoomView>
     );
   }
 
@@ -94,5 +93,4 @@ export function PhotoViewer({ photos, initialIndex, onClose }) {
 const useStyles = createStyles(({ colors }) => ({
   viewer: { flex: 1, backgroundColor: colors.night },
   bar: { padding: spacing.sm },
-  grow: { flexGrow: 1 },
 }));
