@@ -1,4 +1,4 @@
-/** @import { ApplyDayPlan, CreateDayPlan, CreatedDayPlan, DayPlan } from './generated/schema' */
+/** @import { CreateDayPlan, CreatedDayPlan, DayPlan } from './generated/schema' */
 
 /**
  * @param {CreateDayPlan} values
@@ -13,10 +13,7 @@ export function getDayPlan(client, dayPlanId) {
   return client.get(`/day-plans/${dayPlanId}`);
 }
 
-/**
- * @param {ApplyDayPlan} [values]
- * @returns {Promise<DayPlan>}
- */
-export function applyDayPlan(client, dayPlanId, values = {}) {
-  return client.post(`/day-plans/${dayPlanId}/apply`, values);
+/** @returns {Promise<DayPlan>} */
+export function applyDayPlan(client, dayPlanId) {
+  return client.post(`/day-plans/${dayPlanId}/apply`);
 }

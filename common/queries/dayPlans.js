@@ -23,11 +23,8 @@ export function useDayPlan(dayPlanId) {
   });
 }
 
-/**
- * Takes `{ excludedReservationIds }` or nothing. It fails with `day_plan_stale` when the day has changed, and with
- * `day_plan_selection_conflict` and `details.reservationIds` when those trips need an excluded change.
- */
+/** It fails with `day_plan_stale` when the day has changed. */
 export function useApplyDayPlan(dayPlanId) {
   const client = useApiClient();
-  return useMutation({ mutationFn: (values) => applyDayPlan(client, dayPlanId, values) });
+  return useMutation({ mutationFn: () => applyDayPlan(client, dayPlanId) });
 }

@@ -2,5 +2,4 @@ export const DAY_PLAN_ERRORS = {
   day_plan_too_large: { status: 422 },
   day_plan_not_ready: { status: 409 },
   day_plan_stale: { status: 409 },
-  day_plan_selection_conflict: { status: 409 },
 };

@@ -1,11 +1,6 @@
 import { defineRoute } from '../http/defineRoute.js';
 import { idParamsSchema } from '../schemas/common.js';
-import {
-  applyDayPlanSchema,
-  createDayPlanSchema,
-  createdDayPlanSchema,
-  dayPlanSchema,
-} from '../schemas/dayPlans.js';
+import { createDayPlanSchema, createdDayPlanSchema, dayPlanSchema } from '../schemas/dayPlans.js';
 import { applyDayPlan } from '../services/dayPlanApplication.js';
 import { createDayPlan, getDayPlan } from '../services/dayPlans.js';
 
@@ -38,9 +33,8 @@ export const dayPlanRoutes = [
     summary: 'Store the changes of a day plan in one transaction',
     anyPrivilege: ['reservations.assign'],
     params: idParamsSchema,
-    body: applyDayPlanSchema,
     response: dayPlanSchema,
     transaction: 'schedule',
-    handler: (context, { params, body }) => applyDayPlan(context, params.id, body),
+    handler: (context, { params }) => applyDayPlan(context, params.id),
   }),
 ];

@@ -1,21 +1,10 @@
 import { z } from 'zod';
 import { UNSERVED_CAUSES } from '../rules/dayPlan/unservedCauses.js';
 import { dateSchema, idSchema, timestampSchema } from './common.js';
-import { LIMITS } from './limits.js';
 
 export const createDayPlanSchema = z.object({ date: dateSchema }).meta({ id: 'CreateDayPlan' });
 
 export const createdDayPlanSchema = z.object({ id: idSchema }).meta({ id: 'CreatedDayPlan' });
-
-export const applyDayPlanSchema = z
-  .object({
-    excludedReservationIds: z
-      .array(idSchema)
-      .max(LIMITS.maxDayPlanTrips)
-      .default([])
-      .describe('The changes to leave out. The others must keep every rule without them'),
-  })
-  .meta({ id: 'ApplyDayPlan' });
 
 const metricsSchema = z
   .object({
@@ -65,7 +54,7 @@ export const dayPlanSchema = z
     status: z.enum(['pending', 'ready', 'applied', 'failed']).meta({ id: 'DayPlanStatus' }),
     createdAt: timestampSchema,
     unservedTrips: z.array(unservedTripSchema).describe('In start order'),
-    changes: z.array(changeSchema).describe('In start order. Once applied, without the excluded ones'),
+    changes: z.array(changeSchema).describe('In start order'),
     assignments: z
       .array(z.object({ reservationId: idSchema, vehicleId: idSchema, driverId: idSchema }))
       .describe('Every trip that has a vehicle in the proposal, changed or not'),

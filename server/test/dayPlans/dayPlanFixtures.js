@@ -13,8 +13,8 @@ export async function createSolvedPlan({ dispatcher, dependencies, organization 
   return requireSuccess(dispatcher.get(`/day-plans/${id}`));
 }
 
-export function applyPlan(caller, dayPlan, body) {
-  return caller.post(`/day-plans/${dayPlan.id}/apply`, body);
+export function applyPlan(caller, dayPlan) {
+  return caller.post(`/day-plans/${dayPlan.id}/apply`);
 }
 
 /** Books a trip between two points of one meridian, given in km north of PICKUP. */

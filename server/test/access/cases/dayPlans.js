@@ -5,10 +5,5 @@ const DISPATCHERS = ['reservations.assign'];
 export const DAY_PLAN_CASES = {
   createDayPlan: { access: DISPATCHERS, buildRequest: () => ({ body: { date: '2027-01-12' } }) },
   getDayPlan: { access: DISPATCHERS, buildRequest: targetRecord('dayPlan') },
-  applyDayPlan: {
-    access: DISPATCHERS,
-    buildRequest: targetRecord('dayPlan', {}),
-    // A list that is compared with the plan's own changes only. test/dayPlans covers its 422.
-    exemptIdFields: ['excludedReservationIds[]'],
-  },
+  applyDayPlan: { access: DISPATCHERS, buildRequest: targetRecord('dayPlan') },
 };
