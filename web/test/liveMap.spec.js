@@ -5,6 +5,7 @@ import { createStartedTrip } from '../../test/support/startedTrip.js';
 import { expectNoSeriousAxeFindings, openConsole, test } from './support/fixtures.js';
 
 const DEMO_TOWN_CENTER = { lat: -34.9, lng: -56.17 };
+const WEST_OF_PICKUP = [2.372, 2.371, 2.37].map((lng) => ({ lat: PICKUP.lat, lng }));
 
 const getMarker = (page, plate) => page.locator('.maplibregl-marker').getByLabel(plate);
 const getVehicleRows = (page) => page.getByRole('list', { name: 'Vehicles' }).getByRole('link');
@@ -27,6 +28,22 @@ test('a ping moves the vehicle on the open map', async ({ page }) => {
     /Marco Silva · 38 km\/h · Live.*At pickup about/,
   );
   await expectNoSeriousAxeFindings(page);
+});
+
+test('a position outlasts an older response that arrives after it', async ({ page }) => {
+  const { administrator, sendPings } = await createStartedTrip();
+  const [olderVehicle] = (await administrator.api.get('/vehicles/positions')).items;
+  await page.route('**/api/vehicles/positions', (route) =>
+    route.fulfill({ json: { items: [olderVehicle] } }),
+  );
+  await Promise.all([page.waitForResponse('**/api/stream'), openConsole(page, administrator, '/map')]);
+  await sendPings([PICKUP]);
+  await expect(getVehicleRows(page)).toContainText('38 km/h');
+
+  olderVehicle.model = 'Master';
+  await administrator.api.patch(`/vehicles/${olderVehicle.id}`, { model: 'Master' });
+
+  await expect(getVehicleRows(page)).toContainText(/Master.*38 km\/h/);
 });
 
 test('the legend, the search and the selection are in the URL', async ({ page }) => {
@@ -89,4 +106,21 @@ test('without WebGL, a card replaces the map and the list still works', async ({
 
   await expect(page.getByText('Map unavailable')).toBeVisible();
   await expect(page.getByRole('complementary', { name: 'TS 1' })).toBeVisible();
+});
+
+test('a completed trip is replayed by keyboard', async ({ page }) => {
+  const { requester, driver, reservationId, sendPings } = await createStartedTrip();
+  await sendPings(WEST_OF_PICKUP);
+  await driver.api.post(`/reservations/${reservationId}/complete`, {});
+  await openConsole(page, requester, `/reservations/${reservationId}`);
+  const slider = page.getByRole('slider', { name: 'Time in the trip' });
+  const leftEdge = await getLeftEdge(getMarker(page, 'TS 1'));
+
+  await page.getByRole('button', { name: 'Replay the trip' }).press('Enter');
+
+  await expect(slider).toHaveAttribute('aria-valuenow', '100');
+  expect(await getLeftEdge(getMarker(page, 'TS 1'))).toBeLessThan(leftEdge);
+  await slider.press('Home');
+  await expect.poll(() => getLeftEdge(getMarker(page, 'TS 1'))).toBe(leftEdge);
+  await expectNoSeriousAxeFindings(page);
 });

@@ -2,6 +2,8 @@ import { getBoundsAround, getBoundsOf, getCorners, isWithinBounds } from '@redla
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 const ANIMATION_DURATION_MS = 500;
+// The zoom buttons are on the right, and the map's credit and the markers' tags at the bottom.
+const DEFAULT_PADDING = { top: 4, right: 32, bottom: 16, left: 8 };
 
 export function convertToBoundsArray({ west, south, east, north }) {
   return [west, south, east, north];
@@ -25,15 +27,21 @@ function fillsViewAtZoom(map, bounds, zoom) {
   );
 }
 
+function limitView(map, bounds) {
+  map.getMap().setMaxBounds(bounds ? convertToBoundsArray(bounds) : null);
+}
+
 /** The view stays inside the basemap's `coverage`, unless that would hide some of the points. */
 function framePoints(map, { points, padding, coverage }, duration) {
   const bounds = getBoundsAround(points);
-  const camera = bounds && map.cameraForBounds(convertToBoundsArray(bounds), { padding: padding ?? 0 });
+  const camera =
+    bounds &&
+    map.cameraForBounds(convertToBoundsArray(bounds), { padding: { ...DEFAULT_PADDING, ...padding } });
   if (!camera) return;
 
   const isCovered =
     coverage && containsBounds(coverage, bounds) && fillsViewAtZoom(map, coverage, camera.zoom);
-  map.getMap().setMaxBounds(isCovered ? convertToBoundsArray(coverage) : null);
+  limitView(map, isCovered ? coverage : null);
   map.easeTo({ ...camera, duration });
 }
 
@@ -45,6 +53,7 @@ export function useMapCamera(map, view) {
 
   function resumeFollowing() {
     isFollowingRef.current = true;
+    if (!hasPoints && !hasFramedRef.current) limitView(map, view.coverage);
     framePoints(map, view, hasFramedRef.current ? ANIMATION_DURATION_MS : 0);
     hasFramedRef.current = true;
   }

@@ -19,8 +19,8 @@ import { SelectedVehicleCard } from './SelectedVehicleCard';
 import { VehicleList } from './VehicleList';
 
 // The selected vehicle's card covers this much of the map.
-const VEHICLE_CARD_PADDING = { top: 0, right: 0, bottom: 130, left: 0 };
-const TRIP_CARD_PADDING = { ...VEHICLE_CARD_PADDING, bottom: 260 };
+const VEHICLE_CARD_PADDING = { bottom: 130 };
+const TRIP_CARD_PADDING = { bottom: 260 };
 
 function EmptyFleet() {
   const { t } = useLocale();

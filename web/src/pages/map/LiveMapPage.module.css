@@ -1,7 +1,7 @@
 section.panel {
   display: grid;
   flex: 1;
-  grid-template: auto minmax(0, 1fr) / clamp(260px, 28%, 360px) minmax(0, 1fr);
+  grid-template: auto minmax(0, 1fr) / clamp(296px, 30%, 360px) minmax(0, 1fr);
   min-height: 480px;
 }
 

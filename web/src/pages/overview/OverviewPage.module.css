@@ -136,6 +136,7 @@ a.row:hover p {
 
 .chart {
   --chart-bar: var(--color-slate-raised);
+  --chart-weekend-bar: var(--marker-retired);
 
   position: relative;
   flex: 1;
@@ -144,7 +145,8 @@ a.row:hover p {
 }
 
 [data-mantine-color-scheme='dark'] .chart {
-  --chart-bar: var(--color-text-secondary);
+  --chart-bar: var(--color-text-tertiary);
+  --chart-weekend-bar: var(--color-slate-raised);
 }
 
 /* Out of the flow, so that a chart follows its panel's size and never holds it. */

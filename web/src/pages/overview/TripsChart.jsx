@@ -22,7 +22,9 @@ const TODAY_TEXT = { fill: 'var(--color-text)', fontWeight: 700 };
 
 function describeDay({ formatInstant, timeZone }, { date, count }, isToday) {
   const noon = getNoonOfDate(date, timeZone);
-  const pastFill = WEEKEND_ISO_DAYS.includes(formatInstant(noon, 'i')) ? '--marker-retired' : '--chart-bar';
+  const pastFill = WEEKEND_ISO_DAYS.includes(formatInstant(noon, 'i'))
+    ? '--chart-weekend-bar'
+    : '--chart-bar';
   return {
     date,
     count,
