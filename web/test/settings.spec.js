@@ -60,3 +60,16 @@ test('keeping positions for fewer days asks first', async ({ page }) => {
 
   await expect(page.getByRole('main')).toContainText('30 days');
 });
+
+test('Escape closes only the question above a form', async ({ page }) => {
+  await openSettings(page);
+  await page.getByRole('button', { name: 'Edit organization' }).click();
+  await page.getByLabel('Keep positions for').fill('30');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('dialog', { name: 'Delete older positions?' })).toBeVisible();
+
+  await page.keyboard.press('Escape');
+
+  await expect(page.getByRole('dialog')).toHaveCount(1);
+  await expect(page.getByLabel('Keep positions for')).toHaveValue('30');
+});

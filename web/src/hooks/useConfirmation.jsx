@@ -18,7 +18,8 @@ export function useConfirmation() {
         withCloseButton: false,
         zIndex: CONFIRMATION_Z_INDEX,
         onConfirm: () => resolve(true),
-        onClose: () => resolve(false),
+        // In a later task: otherwise the dialog below would act on the same Escape key event.
+        onClose: () => setTimeout(() => resolve(false)),
       });
     });
   };
