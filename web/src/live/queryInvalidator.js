@@ -9,12 +9,18 @@ const MIN_REFETCH_INTERVAL_MS = 1000;
 const QUERY_NAMES_BY_RECORD_TYPE = {
   reservation: {
     own: ['reservations', 'timeline', 'tracks'],
-    related: ['reservationCounts', 'candidates', 'dashboard'],
+    related: ['reservationCounts', 'candidates', 'dashboard', 'schedule'],
   },
-  vehicle: { own: ['vehicles'], related: ['vehiclePositions', 'reservations', 'candidates', 'dashboard'] },
-  absence: { own: ['absences'], related: ['reservations', 'candidates', 'dashboard'] },
+  vehicle: {
+    own: ['vehicles'],
+    related: ['vehiclePositions', 'reservations', 'candidates', 'dashboard', 'schedule'],
+  },
+  absence: { own: ['absences'], related: ['reservations', 'candidates', 'dashboard', 'schedule'] },
   report: { own: ['reports'], related: ['timeline'] },
-  user: { own: ['users'], related: ['people', 'profiles', 'reservations', 'candidates', 'dashboard'] },
+  user: {
+    own: ['users'],
+    related: ['people', 'profiles', 'reservations', 'candidates', 'dashboard', 'schedule'],
+  },
   profile: { own: ['profiles'], related: ['users'] },
   client: { own: ['clients'], related: ['users', 'reservations', 'savedAddresses'] },
   savedAddress: { own: ['savedAddresses'], related: [] },
