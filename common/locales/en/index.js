@@ -9,6 +9,7 @@ import consoleShell from './console.json';
 import consoleAccounts from './consoleAccounts.json';
 import consoleDispatch from './consoleDispatch.json';
 import consoleOverview from './consoleOverview.json';
+import consolePlanner from './consolePlanner.json';
 import consoleRecords from './consoleRecords.json';
 import dayPlans from './dayPlans.json';
 import driving from './driving.json';
@@ -38,6 +39,7 @@ export const ENGLISH_BUNDLES = [
   consoleAccounts,
   consoleDispatch,
   consoleOverview,
+  consolePlanner,
   consoleRecords,
   dayPlans,
   driving,

@@ -4,6 +4,7 @@ import { DAY_PLAN_ERRORS } from './dayPlanErrors.js';
 import { GENERAL_ERRORS } from './generalErrors.js';
 import { REPORT_ERRORS } from './reportErrors.js';
 import { RESERVATION_ERRORS } from './reservationErrors.js';
+import { SCHEDULE_ERRORS } from './scheduleErrors.js';
 import { TRIP_ERRORS } from './tripErrors.js';
 
 /**
@@ -15,6 +16,7 @@ export const ERROR_CATALOGUE = {
   ...ACCOUNT_ERRORS,
   ...RESERVATION_ERRORS,
   ...DAY_PLAN_ERRORS,
+  ...SCHEDULE_ERRORS,
   ...TRIP_ERRORS,
   ...REPORT_ERRORS,
   ...ADDRESS_ERRORS,

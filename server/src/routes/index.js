@@ -16,6 +16,7 @@ import { reportRoutes } from './reportRoutes.js';
 import { reservationRoutes } from './reservationRoutes.js';
 import { savedAddressRoutes } from './savedAddressRoutes.js';
 import { seriesRoutes } from './seriesRoutes.js';
+import { scheduleRoutes } from './scheduleRoutes.js';
 import { streamRoutes } from './streamRoutes.js';
 import { tripRoutes } from './tripRoutes.js';
 import { userRoutes } from './userRoutes.js';
@@ -38,6 +39,7 @@ export const routes = [
   ...seriesRoutes,
   ...assignmentRoutes,
   ...dayPlanRoutes,
+  ...scheduleRoutes,
   ...tripRoutes,
   ...reportRoutes,
   ...photoRoutes,

@@ -97,7 +97,7 @@ function isFree(candidate) {
   return !candidate.unavailableReason && !candidate.hasFinishedEarly;
 }
 
-function selectCandidate(rankedCandidates, currentId, assignMode) {
+export function selectCandidate(rankedCandidates, currentId, assignMode) {
   const current = rankedCandidates.find((candidate) => candidate.id === currentId);
   // A dispatcher who picked a candidate that finished early has accepted it.
   const isCurrentKept = current && (assignMode === 'manual' ? !current.unavailableReason : isFree(current));

@@ -30,6 +30,7 @@ export const LIMITS = {
   maxCountedDays: 31,
   maxDayPlanTrips: 2000,
   maxDayPlanVehicles: 1000,
+  maxScheduleItems: 5000,
   maxPingsPerRequest: 500,
   maxTrackPoints: 1000,
   streamHeartbeatSeconds: 15,

@@ -36,7 +36,7 @@ function createUnknownResourceError(resourceType, resourceId) {
   );
 }
 
-function assertCandidateAvailable(resourceType, resourceId, candidate) {
+export function assertCandidateAvailable(resourceType, resourceId, candidate) {
   if (!candidate) throw createUnknownResourceError(resourceType, resourceId);
   const fieldName = `${resourceType}Id`;
   const { unavailableReason } = candidate;

@@ -7,6 +7,7 @@ import { PEOPLE_CASES } from './people.js';
 import { REPORT_CASES } from './reports.js';
 import { RESERVATION_CASES } from './reservations.js';
 import { SERIES_CASES } from './series.js';
+import { SCHEDULE_CASES } from './schedule.js';
 import { TRIP_CASES } from './trips.js';
 
 /**
@@ -28,6 +29,7 @@ export const ACCESS_CASES = {
   ...RESERVATION_CASES,
   ...SERIES_CASES,
   ...DAY_PLAN_CASES,
+  ...SCHEDULE_CASES,
   ...TRIP_CASES,
   ...REPORT_CASES,
   ...ADDRESS_CASES,
