@@ -3,6 +3,7 @@ import {
   CalendarDays,
   CalendarOff,
   CarFront,
+  ChartGantt,
   FileText,
   History,
   LayoutDashboard,
@@ -45,6 +46,15 @@ export const SECTIONS = [
     isAllowed: ({ user, hasPrivilege }) =>
       user.isDriver || hasPrivilege('reservations.create', 'reservations.viewAll', 'reservations.assign'),
     Page: loadLazily(() => import('./pages/reservations/ReservationsPage'), 'ReservationsPage'),
+  },
+  {
+    name: 'planner',
+    group: 'dispatch',
+    path: '/planner',
+    hasRecords: true,
+    icon: ChartGantt,
+    isAllowed: requireAnyPrivilege('reservations.assign'),
+    Page: loadLazily(() => import('./pages/planner/PlannerPage'), 'PlannerPage'),
   },
   {
     name: 'liveMap',
