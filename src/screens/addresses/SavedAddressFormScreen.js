@@ -1,11 +1,6 @@
-import { useSchemaForm } from '@redlane/common/forms/useSchemaForm';
+import { useSavedAddressForm } from '@redlane/common/forms/useSavedAddressForm';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import {
-  useCreateSavedAddress,
-  useDeleteSavedAddress,
-  useUpdateSavedAddress,
-} from '@redlane/common/queries/addresses';
-import { createSavedAddressFormSchema, getSavedAddressFormValues } from '@redlane/common/schemas/addresses';
+import { useDeleteSavedAddress } from '@redlane/common/queries/addresses';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -60,14 +55,11 @@ export function SavedAddressFormScreen({ navigation, route }) {
   const { t } = useLocale();
   const { organization } = useAccount();
   const { showSuccess } = useToast();
-  const createMutation = useCreateSavedAddress();
-  const updateMutation = useUpdateSavedAddress(savedAddress?.id);
-  const schemaForm = useSchemaForm(createSavedAddressFormSchema, getSavedAddressFormValues(savedAddress));
-  const submission = useFormSubmit(schemaForm, async (values) => {
-    const { name } = await (savedAddress ? updateMutation : createMutation).mutateAsync(values);
-    showSuccess(t(savedAddress ? 'savedAddresses.saved' : 'savedAddresses.added', { name }));
-    navigation.goBack();
+  const { schemaForm, saveValues } = useSavedAddressForm(savedAddress, {
+    showSuccess,
+    onClose: navigation.goBack,
   });
+  const submission = useFormSubmit(schemaForm, saveValues);
   const { isSubmittingRef } = submission;
 
   function leaveWithoutConfirmation() {

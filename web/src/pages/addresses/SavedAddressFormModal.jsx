@@ -1,8 +1,6 @@
 import { useFormSubmit } from '@redlane/common/forms/useFormSubmit';
-import { useSchemaForm } from '@redlane/common/forms/useSchemaForm';
+import { useSavedAddressForm } from '@redlane/common/forms/useSavedAddressForm';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useCreateSavedAddress, useUpdateSavedAddress } from '@redlane/common/queries/addresses';
-import { createSavedAddressFormSchema, getSavedAddressFormValues } from '@redlane/common/schemas/addresses';
 import { AddressField } from '../../components/form/AddressField';
 import { TextField } from '../../components/form/fields';
 import { FormModal } from '../../components/form/FormModal';
@@ -15,14 +13,8 @@ export function SavedAddressFormModal({ savedAddress, onClose }) {
   const { t } = useLocale();
   const { organization } = useAccount();
   const { showSuccess } = useToast();
-  const createMutation = useCreateSavedAddress();
-  const updateMutation = useUpdateSavedAddress(savedAddress?.id);
-  const schemaForm = useSchemaForm(createSavedAddressFormSchema, getSavedAddressFormValues(savedAddress));
-  const submission = useFormSubmit(schemaForm, async (values) => {
-    const { name } = await (savedAddress ? updateMutation : createMutation).mutateAsync(values);
-    showSuccess(t(savedAddress ? 'savedAddresses.saved' : 'savedAddresses.added', { name }));
-    onClose();
-  });
+  const { schemaForm, saveValues } = useSavedAddressForm(savedAddress, { showSuccess, onClose });
+  const submission = useFormSubmit(schemaForm, saveValues);
 
   return (
     <FormModal

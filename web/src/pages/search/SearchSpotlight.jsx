@@ -145,6 +145,7 @@ export function SearchSpotlight({ label, search, onClose }) {
       <Input
         size="lg"
         variant="unstyled"
+        styles={{ input: { border: 0 } }}
         autoComplete="off"
         data-autofocus
         autoFocus

@@ -42,6 +42,7 @@ export function ActionMenu({ actions }) {
         <ActionIcon
           variant="subtle"
           color="var(--color-text-secondary)"
+          mx={-6}
           aria-label={t('reservationDetail.moreActions')}
         >
           <Ellipsis size={18} />
