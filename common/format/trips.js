@@ -7,3 +7,20 @@ export function describePassengers({ requester, passengers }) {
 export function describeActualDuration({ formatDuration }, { startedAt, completedAt }) {
   return formatDuration(Math.max(1, (Date.parse(completedAt) - Date.parse(startedAt)) / 60_000));
 }
+
+/** The `pickup` and `destination` of a from/to block, each with the time at which the trip reached it. */
+export function describeStops(
+  { t, formatTime },
+  { pickupAddress, pickupReachedAt, destAddress, completedAt },
+) {
+  return {
+    pickup: {
+      address: pickupAddress,
+      note: pickupReachedAt && t('reservationDetail.pickedUpAt', { time: formatTime(pickupReachedAt) }),
+    },
+    destination: {
+      address: destAddress,
+      note: completedAt && t('reservationDetail.endedAt', { time: formatTime(completedAt) }),
+    },
+  };
+}

@@ -1,5 +1,6 @@
 import { joinDetails } from '@redlane/common/format/names';
 import { describeTripProgress } from '@redlane/common/format/tripProgress';
+import { describeStops } from '@redlane/common/format/trips';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { spacing } from '@redlane/common/theme';
 import { StyleSheet, View } from 'react-native';
@@ -27,8 +28,8 @@ function describeHeadline(locale, { progress, passengers, startAt, endAt }, now)
 /** When, in what state, and from where to where. */
 export function SummaryCard({ reservation, now }) {
   const locale = useLocale();
-  const { t, formatTime } = locale;
-  const { status, pickupAddress, pickupReachedAt, destAddress, completedAt, cancelReason } = reservation;
+  const { t } = locale;
+  const { status, cancelReason } = reservation;
   const { title, subtitle } = describeHeadline(locale, reservation, now);
 
   return (
@@ -46,17 +47,7 @@ export function SummaryCard({ reservation, now }) {
           </Text>
         </View>
         <TripProgress reservation={reservation} isBarOnly />
-        <RouteStops
-          maxLines={3}
-          pickup={{
-            address: pickupAddress,
-            note: pickupReachedAt && t('reservationDetail.pickedUpAt', { time: formatTime(pickupReachedAt) }),
-          }}
-          destination={{
-            address: destAddress,
-            note: completedAt && t('reservationDetail.endedAt', { time: formatTime(completedAt) }),
-          }}
-        />
+        <RouteStops maxLines={3} {...describeStops(locale, reservation)} />
       </CardSection>
       {cancelReason && (
         <CardSection>

@@ -8,6 +8,7 @@ import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { canChooseClient } from '@redlane/common/queries/reservationFilters';
 import { useWatch } from 'react-hook-form';
 import { useLocation, useNavigate } from 'react-router';
+import { v4 as createId } from 'uuid';
 import { CountField, FieldRow, MultilineField, SegmentedField } from '../../../components/form/fields';
 import { FormModal } from '../../../components/form/FormModal';
 import { Notice } from '../../../components/Notice';
@@ -16,11 +17,6 @@ import { useToast } from '../../../hooks/useToast';
 import { buildReservationUrl } from '../reservationUrl';
 import { PartyFields } from './PartyFields';
 import { RouteFields, WindowFields } from './TripFields';
-
-/** crypto.randomUUID is missing when the console is served over plain HTTP. */
-function createId() {
-  return crypto.getRandomValues(new Uint32Array(4)).join('-');
-}
 
 function focusElement(element) {
   element?.focus();

@@ -1,7 +1,7 @@
 import { Anchor, Group, Text } from '@mantine/core';
 import { formatVehicleName, joinDetails } from '@redlane/common/format/names';
 import { describeWindow } from '@redlane/common/format/reservations';
-import { describeActualDuration, describePassengers } from '@redlane/common/format/trips';
+import { describeActualDuration, describePassengers, describeStops } from '@redlane/common/format/trips';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { Clock } from 'lucide-react';
 import { Link } from 'react-router';
@@ -27,23 +27,6 @@ function ReservationNotices({ reservation }) {
     // A status, because an alert would be read out again each time its duration changes.
     <Notice key={code} role="status" tone={tone} title={title} message={detail} />
   ));
-}
-
-function ReservationRoute({ reservation: { pickupAddress, pickupReachedAt, destAddress, completedAt } }) {
-  const { t, formatTime } = useLocale();
-
-  return (
-    <RouteStops
-      pickup={{
-        address: pickupAddress,
-        note: pickupReachedAt && t('reservationDetail.pickedUpAt', { time: formatTime(pickupReachedAt) }),
-      }}
-      destination={{
-        address: destAddress,
-        note: completedAt && t('reservationDetail.endedAt', { time: formatTime(completedAt) }),
-      }}
-    />
-  );
 }
 
 function PhoneLink({ contact: { phone, displayName } }) {
@@ -125,13 +108,14 @@ function ReservationFacts({ reservation }) {
 }
 
 export function ReservationDetails({ reservation }) {
+  const locale = useLocale();
   const TripMap = reservation.status === 'completed' ? TripReplay : ReservationMap;
 
   return (
     <>
       <ReservationNotices reservation={reservation} />
       <TripMap reservation={reservation} />
-      <ReservationRoute reservation={reservation} />
+      <RouteStops {...describeStops(locale, reservation)} />
       {reservation.vehicle && (
         <DetailSection>
           <DriverAndVehicle reservation={reservation} />
