@@ -106,9 +106,13 @@ export function useAbsenceColumns({ openAffectedTrips }) {
   }
 
   return [
-    { header: t('absence.driverId'), renderCell: (absence) => <DriverCell absence={absence} /> },
+    {
+      header: t('absence.driverId'),
+      width: '26%',
+      renderCell: (absence) => <DriverCell absence={absence} />,
+    },
     { header: t('absenceTable.period'), renderCell: (absence) => <PeriodCell absence={absence} /> },
-    { header: t('affectedTrips.title'), width: 200, renderCell: renderAffectedTrips },
+    { header: t('affectedTrips.title'), width: 188, renderCell: renderAffectedTrips },
     {
       header: <VisuallyHidden>{t('actions.delete')}</VisuallyHidden>,
       width: 60,

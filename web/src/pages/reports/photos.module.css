@@ -66,6 +66,7 @@ button.tile:hover {
 .progress {
   position: absolute;
   inset: auto 8px 8px;
+  outline: 2px solid var(--color-card);
 }
 
 .viewer {
