@@ -1,11 +1,10 @@
+import { useLastDayFollowing } from '@redlane/common/forms/useLastDayFollowing';
 import { useSchemaForm } from '@redlane/common/forms/useSchemaForm';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useCreateAbsence } from '@redlane/common/queries/absences';
 import { usePeople } from '@redlane/common/queries/users';
 import { createAbsenceFormSchema, getAbsenceFormValues } from '@redlane/common/schemas/absences';
 import Info from 'lucide-react-native/icons/info';
-import { useEffect } from 'react';
-import { useWatch } from 'react-hook-form';
 import { DateField } from '../../components/form/DateField';
 import { FieldRow } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -33,15 +32,6 @@ function DriverField() {
       search={search}
     />
   );
-}
-
-/** Moves the last day along when the first day passes it. */
-function useLastDayFollowing(form) {
-  const fromDate = useWatch({ control: form.control, name: 'fromDate' });
-
-  useEffect(() => {
-    if (form.getValues('toDate') < fromDate) form.setValue('toDate', fromDate, { shouldValidate: true });
-  }, [form, fromDate]);
 }
 
 export function AbsenceFormScreen({ navigation }) {

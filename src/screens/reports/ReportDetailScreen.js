@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { useReportApproval } from '@redlane/common/hooks/useReportApproval';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useApproveReport } from '@redlane/common/queries/reports';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Clock from 'lucide-react-native/icons/clock';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
@@ -60,17 +60,7 @@ function SyncStateNotice({ report }) {
 function ApproveBar({ report, onRefused }) {
   const { t } = useLocale();
   const { showSuccess, showError } = useToast();
-  const approveMutation = useApproveReport(report.id);
-
-  async function approveReport() {
-    try {
-      await approveMutation.mutateAsync(report.version);
-      showSuccess(t('reportDetail.approvedToast'));
-    } catch (error) {
-      showError(error);
-      onRefused();
-    }
-  }
+  const { approveReport, isApproving } = useReportApproval(report, { showSuccess, showError, onRefused });
 
   return (
     <BottomBar>
@@ -78,7 +68,7 @@ function ApproveBar({ report, onRefused }) {
         variant="success"
         icon={BadgeCheck}
         label={t('reportDetail.approve')}
-        isBusy={approveMutation.isPending}
+        isBusy={isApproving}
         isDisabled={useIsOffline()}
         onPress={approveReport}
       />

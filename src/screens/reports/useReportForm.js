@@ -1,8 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useMileagePrefill } from '@redlane/common/forms/useMileagePrefill';
 import { useSchemaForm } from '@redlane/common/forms/useSchemaForm';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { createReportFormSchema } from '@redlane/common/schemas/reports';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useSync } from '../../hooks/useAccount';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useDevice, useIsOffline } from '../../hooks/useRuntime';
@@ -39,9 +40,9 @@ export function useReportForm(reportId, start) {
   const { showSuccess } = useToast();
   const isOffline = useIsOffline();
   const [reservation, setReservation] = useState(start.reservation);
-  const prefilledMileageRef = useRef(start.isNew ? start.values.mileageStartKm : '');
   const schemaForm = useSchemaForm(createReportFormSchema, start.values);
   const { form } = schemaForm;
+  const prefillMileage = useMileagePrefill(form, start.isNew ? start.values.mileageStartKm : '');
 
   const buildInput = (values) => ({ values, reservation, baseReport: start.baseReport });
   const draft = useReportDraft({ form, reportId, savedValues: start.savedValues, buildInput });
@@ -58,12 +59,9 @@ export function useReportForm(reportId, start) {
     navigation.goBack();
   });
 
-  /** Prefills the start mileage from the vehicle, unless the user has typed one. */
   function selectReservation(selectedReservation) {
     setReservation(selectedReservation && summarizeReservation(selectedReservation));
-    if (!['', prefilledMileageRef.current].includes(form.getValues('mileageStartKm'))) return;
-    prefilledMileageRef.current = String(selectedReservation?.vehicle?.mileageKm ?? '');
-    form.setValue('mileageStartKm', prefilledMileageRef.current);
+    prefillMileage(selectedReservation);
   }
 
   return { submission, draft, selectReservation };

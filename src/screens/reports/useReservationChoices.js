@@ -1,18 +1,11 @@
 import { formatReservationNumber } from '@redlane/common/format/names';
-import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useReservations } from '@redlane/common/queries/reservations';
+import { useLinkableReservations } from '@redlane/common/queries/reports';
 import { useQueryClient } from '@tanstack/react-query';
 import { containsWords } from '../../sync/reports/mergeReports';
 
-/** A report is about a trip that has taken place or is about to, so only a search looks past today. */
-function useRecentReservations(q, options) {
-  const { getDate } = useLocale();
-  return useReservations({ q, toDate: q ? null : getDate(), order: 'desc' }, options);
-}
-
 /** Fills the read cache, so that the form can offer reservations after the connection is lost. */
 export function usePrefetchedReservations(isEnabled) {
-  useRecentReservations('', { enabled: isEnabled });
+  useLinkableReservations({ q: '' }, { enabled: isEnabled });
 }
 
 /** Every reservation that any screen has loaded, latest start first. */
@@ -35,7 +28,7 @@ function matchesSearch(reservation, q) {
 /** The server's `reservations` with their `query`, or the cached ones, without a query, when it does not answer. */
 export function useReservationChoices(q) {
   const queryClient = useQueryClient();
-  const query = useRecentReservations(q);
+  const query = useLinkableReservations({ q });
   if (!query.error?.isUnreachable) return { reservations: query.data ?? [], query };
   return { reservations: listCachedReservations(queryClient).filter((item) => matchesSearch(item, q)) };
 }

@@ -1,8 +1,8 @@
 import { Button } from '@mantine/core';
 import { useApiClient } from '@redlane/common/api/ApiClientContext';
 import { downloadReportPdf } from '@redlane/common/api/reports';
+import { useReportApproval } from '@redlane/common/hooks/useReportApproval';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useApproveReport } from '@redlane/common/queries/reports';
 import { Check, Download } from 'lucide-react';
 import { useState } from 'react';
 import { useAccount } from '../../hooks/useAccount';
@@ -47,24 +47,14 @@ function PdfButton({ reportId }) {
 function ApproveButton({ report, onRefused }) {
   const { t } = useLocale();
   const { showSuccess, showError } = useToast();
-  const approveMutation = useApproveReport(report.id);
-
-  async function approveReport() {
-    try {
-      await approveMutation.mutateAsync(report.version);
-      showSuccess(t('reportDetail.approvedToast'));
-    } catch (error) {
-      showError(error);
-      onRefused();
-    }
-  }
+  const { approveReport, isApproving } = useReportApproval(report, { showSuccess, showError, onRefused });
 
   return (
     <Button
       color="green"
       px="md"
       leftSection={<Check size={16} />}
-      loading={approveMutation.isPending}
+      loading={isApproving}
       onClick={approveReport}
     >
       {t('reportPanel.approve')}
