@@ -83,6 +83,18 @@ describe('the read cache', () => {
     expect(restoredQueries.map((query) => query.queryKey)).toEqual([['newer']]);
   });
 
+  it('leaves no timer running after stop', async () => {
+    const { queryClient, stop } = await openCache(createMemoryStorage(), 'user-a');
+    queryClient.setQueryData(['vehicles'], ['AB-123']);
+    await jest.advanceTimersByTimeAsync(10);
+    queryClient.setQueryData(['vehicles'], ['CD-456']);
+    await jest.advanceTimersByTimeAsync(10);
+
+    stop();
+
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
   it('stays erased when a throttled write was waiting', async () => {
     const storage = createMemoryStorage();
     const { queryClient, clear } = await openCache(storage, 'user-a');
