@@ -51,6 +51,9 @@ const useStyles = createStyles(({ colors, shadow }) => ({
     marginHorizontal: spacing.lg,
     padding: spacing.md,
     borderRadius: radii.card,
+    // Home's tiles and the offline banner have the same fill.
+    borderWidth: 1,
+    borderColor: colors.textTertiary,
     backgroundColor: colors.slate,
     boxShadow: shadow,
   },

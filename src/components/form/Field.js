@@ -2,9 +2,11 @@ import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { heights, radii, spacing } from '@redlane/common/theme';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Children } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createStyles, useTheme } from '../../theme/ThemeProvider';
 import { Text } from '../Text';
+
+const MAX_ROW_FONT_SCALE = 1.3;
 
 export function FieldError({ message }) {
   const styles = useStyles();
@@ -48,14 +50,15 @@ export function Field({ ref, label, isOptional, hint, errorMessage, children }) 
   );
 }
 
-/** Fields side by side, in equal columns. */
+/** Fields side by side, in equal columns. With large text, a column would clip its value, so they stack. */
 export function FieldRow({ children }) {
   const styles = useStyles();
+  const isStacked = useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE;
 
   return (
-    <View style={styles.row}>
+    <View style={isStacked ? styles.stack : styles.row}>
       {Children.toArray(children).map((child) => (
-        <View key={child.key} style={styles.column}>
+        <View key={child.key} style={!isStacked && styles.column}>
           {child}
         </View>
       ))}
@@ -77,6 +80,7 @@ export function useInputFrameStyle({ isInvalid, isFocused, isDisabled }) {
 const useStyles = createStyles(({ colors }) => ({
   field: { gap: 6 },
   row: { flexDirection: 'row', gap: spacing.sm },
+  stack: { gap: spacing.lg },
   column: { flex: 1 },
   error: { flexDirection: 'row', gap: 6 },
   errorIcon: { marginTop: 1 },
