@@ -38,6 +38,11 @@ function buildStyle(theme) {
   return buildBasemapStyle({ theme, tilesUrl: `${SERVICES_URL}/basemap.pmtiles`, fontUrl });
 }
 
+/** Offline, every tile fails, which is expected. */
+function logMapError({ error }) {
+  if (navigator.onLine) console.error(`The map failed: ${error.message}`);
+}
+
 /** MapLibre on the demo basemap, with the props of src/device/map/MapView.js. */
 export function MapView({
   ref,
@@ -78,6 +83,7 @@ export function MapView({
         attributionControl={false}
         style={{ isolation: 'isolate' }}
         onLoad={onReady}
+        onError={logMapError}
         onSourceData={({ tile, source }) => tile && source.type === 'vector' && onTilesLoad()}
         onClick={({ lngLat }) => onPress?.({ lat: lngLat.lat, lng: lngLat.lng })}
         onMoveStart={({ originalEvent }) => originalEvent && onGesture()}
