@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { pullToRefresh, tapControl, typeInto } from '../support/gestures';
 import { createTestOrganization } from '../support/organization';
 import { launchPhone } from '../support/phone';
+import { createReport } from '../support/reports';
 import { createReservation } from '../support/reservations';
 import { createStartedTrip } from '../support/startedTrip';
 
@@ -212,4 +213,16 @@ describe("a technician's Home", () => {
 
     await waitForTileValue('Pending reports', '0 · All synced');
   });
+});
+
+it('refreshes the latest reports on the return to Home', async () => {
+  const technician = await (await createTestOrganization()).createUser('Technician');
+  await launchPhone({ user: technician });
+  await screen.findByText('No report yet');
+  await tapControl('Write a report');
+  await createReport(technician, { title: 'Written on the web' });
+
+  await tapControl('Close');
+
+  expect(await screen.findByText('Written on the web')).toBeVisible();
 });
