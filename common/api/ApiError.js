@@ -16,9 +16,14 @@ export class ApiError extends Error {
     return this.status === null;
   }
 
+  /** A malformed id, as in a mistyped URL, names no record either. */
+  get isNotFound() {
+    return this.status === 404 || 'id' in this.fieldErrors;
+  }
+
   /** True when the record is gone or the user may no longer read it. A cached copy must then stay hidden. */
   get isAccessDenied() {
-    return this.status === 403 || this.status === 404;
+    return this.status === 403 || this.isNotFound;
   }
 
   /** True when the same request may succeed later. */

@@ -34,7 +34,8 @@ export function App({ runtime }) {
               getStyleNonce={getStyleNonce}
             >
               <ModalsProvider>
-                <RouterProvider router={router} />
+                {/* In a transition, a row's link would keep the previous filters until the table has rendered. */}
+                <RouterProvider router={router} useTransitions={false} />
               </ModalsProvider>
               <Notifications position="bottom-center" />
             </MantineProvider>

@@ -7,13 +7,13 @@ import { EmptyState } from './EmptyState';
 /** Takes the place of content that could not be loaded. */
 export function QueryErrorState({ query: { error, refetch, isFetching } }) {
   const { t } = useLocale();
-  const message = describeError(t, error);
+  const message = error.isNotFound ? t('states.goneMessage') : describeError(t, error);
 
   if (error.isAccessDenied) {
     return (
       <EmptyState
         icon={Lock}
-        title={t(error.status === 404 ? 'states.goneTitle' : 'states.accessLostTitle')}
+        title={t(error.isNotFound ? 'states.goneTitle' : 'states.accessLostTitle')}
         message={message}
       />
     );

@@ -1,4 +1,8 @@
 import { useSearchParams } from 'react-router';
+import { z } from 'zod';
+
+/** A URL can hold anything: a filter that is no date counts as none. */
+export const dateFilterSchema = z.iso.date().catch(null);
 
 /**
  * Keeps a list's filters in the URL's query. `defaults` names them; null and '' mean no filter.

@@ -2,7 +2,7 @@ import { Select } from '@mantine/core';
 import { RECORD_TYPE_VALUES } from '@redlane/common/api/generated/constants';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { PersonSelect } from '../../components/form/RecordSelect';
-import { DateFilter } from '../reservations/DateFilter';
+import { DateFilter } from '../../components/DateFilter';
 
 const ALL_RECORD_TYPES = 'all';
 

@@ -3,11 +3,10 @@ import { describeEvent } from '@redlane/common/format/activity';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useEvents } from '@redlane/common/queries/events';
 import { History } from 'lucide-react';
-import { z } from 'zod';
 import { DataTable, StackedCell } from '../../components/DataTable';
 import { EmptyState, NoMatchState } from '../../components/EmptyState';
 import { Page, Toolbar } from '../../components/Page';
-import { useUrlFilters } from '../../hooks/useUrlFilters';
+import { dateFilterSchema, useUrlFilters } from '../../hooks/useUrlFilters';
 import { ActivityFilters } from './ActivityFilters';
 import { ActorAvatar } from './ActorAvatar';
 import { ChangeList } from './ChangeList';
@@ -16,7 +15,6 @@ import { useEventRecordUrl } from './useEventRecordUrl';
 const DEFAULT_FILTERS = { actorId: null, recordType: null, date: null };
 
 // A date from an edited URL could not be formatted.
-const dateFilterSchema = z.iso.date().catch(null);
 
 function buildColumns(locale) {
   const { t, formatDateTime } = locale;

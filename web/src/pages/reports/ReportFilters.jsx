@@ -5,7 +5,7 @@ import { FilterChips } from '../../components/FilterChips';
 import { PersonSelect } from '../../components/form/RecordSelect';
 import { SearchInput } from '../../components/SearchInput';
 import { useAccount } from '../../hooks/useAccount';
-import { DateFilter } from '../reservations/DateFilter';
+import { DateFilter } from '../../components/DateFilter';
 
 function AuthorFilter({ value, onChange }) {
   const { t } = useLocale();

@@ -8,7 +8,7 @@ import { ClientSelect, PersonSelect } from '../../components/form/RecordSelect';
 import { Toolbar } from '../../components/Page';
 import { SearchInput } from '../../components/SearchInput';
 import { useAccount } from '../../hooks/useAccount';
-import { DateFilter } from './DateFilter';
+import { DateFilter } from '../../components/DateFilter';
 
 const SELECT_STYLES = { input: { fontWeight: 600 } };
 

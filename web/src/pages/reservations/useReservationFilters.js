@@ -1,6 +1,5 @@
 import { resolveReservationFilters } from '@redlane/common/queries/reservationFilters';
-import { z } from 'zod';
-import { useUrlFilters } from '../../hooks/useUrlFilters';
+import { dateFilterSchema, useUrlFilters } from '../../hooks/useUrlFilters';
 
 const NO_FILTERS = {
   q: '',
@@ -14,7 +13,6 @@ const NO_FILTERS = {
 };
 
 // A date from an edited URL could not be formatted.
-const dateFilterSchema = z.iso.date().catch(null);
 
 /** The list's filters, from the URL. `status` is the selected chip, and `query` is for the API. */
 export function useReservationFilters() {
