@@ -17,11 +17,6 @@ export function listSavedAddresses(client, query) {
   return client.get('/saved-addresses', { params: query });
 }
 
-/** @returns {Promise<SavedAddress>} */
-export function getSavedAddress(client, savedAddressId) {
-  return client.get(`/saved-addresses/${savedAddressId}`);
-}
-
 /**
  * @param {CreateSavedAddress} values
  * @returns {Promise<SavedAddress>}

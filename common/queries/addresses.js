@@ -1,15 +1,13 @@
-import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import {
   createSavedAddress,
   deleteSavedAddress,
-  getSavedAddress,
   listSavedAddresses,
   searchAddresses,
   updateSavedAddress,
 } from '../api/addresses';
 import { useApiClient } from '../api/ApiClientContext';
 import { LIMITS } from '../api/generated/constants';
-import { startFromListedRecord } from './listedRecord';
 import { usePagedQuery } from './usePagedQuery';
 
 // Every keystroke makes a cache entry, so they are dropped soon.
@@ -45,15 +43,6 @@ export function useAddressSearch(text, near, options) {
 
 export function useSavedAddresses(filters, options) {
   return usePagedQuery(['savedAddresses'], listSavedAddresses, filters, options);
-}
-
-export function useSavedAddress(savedAddressId) {
-  const client = useApiClient();
-  return useQuery({
-    queryKey: ['savedAddresses', savedAddressId],
-    queryFn: () => getSavedAddress(client, savedAddressId),
-    ...startFromListedRecord(useQueryClient(), ['savedAddresses'], savedAddressId),
-  });
 }
 
 export function useCreateSavedAddress() {

@@ -6,7 +6,7 @@ const UNSUPPORTED_YEAR_MESSAGE = 'Expected a year from 1900 to 2199';
 const MAX_CURSOR_LENGTH = 2000;
 
 /** A string that PostgreSQL can store: it rejects NUL in text and unpaired surrogates in JSON. */
-export const storableStringSchema = z
+const storableStringSchema = z
   .string()
   .refine((text) => !text.includes('\0') && text.isWellFormed(), 'Expected well-formed Unicode without NUL');
 

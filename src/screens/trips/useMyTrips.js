@@ -7,8 +7,6 @@ import { applyQueuedActions } from '../../sync/trips/queuedActions';
 const OPEN_STATUSES = ['assigned', 'in_progress'];
 const FINAL_STATUSES = ['completed', 'cancelled'];
 
-export const isTripOpen = ({ status }) => OPEN_STATUSES.includes(status);
-
 const compareStartTimes = (first, second) => Date.parse(first.startAt) - Date.parse(second.startAt);
 
 /** The driver's trips in `statuses`, with the queued ones that the server does not list there yet. */

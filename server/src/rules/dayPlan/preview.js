@@ -49,7 +49,7 @@ function listUnservedTrips(day, schedule) {
     }));
 }
 
-export function listAssignments(day, { assignments }) {
+function listAssignments(day, { assignments }) {
   return day.trips
     .filter((trip) => assignments.has(trip.id))
     .map((trip) => ({ reservationId: trip.id, ...assignments.get(trip.id) }));
