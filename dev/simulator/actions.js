@@ -27,7 +27,13 @@ async function assignTrip({ dispatcher, ledger, userIdsByName, now }, trip) {
   if (!vehicle || !driver) return;
 
   const assignment = { version: trip.version, vehicleId: vehicle.id, driverId: driver.id };
-  await ledger.updateVersion(await dispatcher.post(`/reservations/${trip.id}/assign`, assignment));
+  const assignedTrip = await dispatcher.post(`/reservations/${trip.id}/assign`, assignment);
+  await ledger.updateVersion(assignedTrip);
+  if (trip.kind !== 'regular') return;
+
+  // "Optimize day" leaves manual trips alone.
+  const changes = { version: assignedTrip.version, assignMode: 'auto' };
+  await ledger.updateVersion(await dispatcher.patch(`/reservations/${trip.id}`, changes));
 }
 
 async function cancelTrip({ dispatcher }, { id, version }) {

@@ -9,7 +9,7 @@ const MIN_BLOCK_WIDTH = 12;
 
 // `day` is `{ startMs, endMs }`. Offsets count elapsed time, so a day of 23 or 25 hours needs no special case.
 
-export function convertToPixels(durationMs) {
+function convertToPixels(durationMs) {
   return (durationMs / MS_PER_HOUR) * HOUR_WIDTH;
 }
 
