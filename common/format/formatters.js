@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { fr } from 'date-fns/locale/fr';
 import { countDaysBetween, getLocalDate, getNoonOfDate } from './calendar';
-import { memoize } from './memoize';
+import { memoizeFunction } from './memoize';
 
 const MILLISECONDS_PER_MINUTE = 60_000;
 const DATE_LOCALES = { en: enGB, fr };
@@ -11,13 +11,13 @@ const RELATIVE_DAY_KEYS = { '-1': 'time.yesterday', 0: 'time.today', 1: 'time.to
 
 function createCalendarFormatters({ t, language, timeZone }) {
   // On the phone, a conversion to the zone runs in a polyfill and takes milliseconds. A list needs hundreds a render.
-  const formatTimeMs = memoize((timeMs, pattern) =>
+  const formatTimeMs = memoizeFunction((timeMs, pattern) =>
     format(new TZDate(timeMs, timeZone), pattern, { locale: DATE_LOCALES[language] }),
   );
-  const getDateOfMinute = memoize((minuteIndex) =>
+  const getDateOfMinute = memoizeFunction((minuteIndex) =>
     getLocalDate(minuteIndex * MILLISECONDS_PER_MINUTE, timeZone),
   );
-  const getNoon = memoize((date) => getNoonOfDate(date, timeZone));
+  const getNoon = memoizeFunction((date) => getNoonOfDate(date, timeZone));
 
   const formatInstant = (instant, pattern) => formatTimeMs(new Date(instant).getTime(), pattern);
 

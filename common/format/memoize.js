@@ -1,7 +1,7 @@
 const MAX_ENTRY_COUNT = 5000;
 
 /** Caches the results of a function of primitive arguments. The cache starts again past MAX_ENTRY_COUNT. */
-export function memoize(computeResult) {
+export function memoizeFunction(computeResult) {
   const resultsByKey = new Map();
 
   return function getResult(...values) {

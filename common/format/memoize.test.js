@@ -1,8 +1,8 @@
-import { memoize } from './memoize';
+import { memoizeFunction } from './memoize';
 
 it('computes once for each list of arguments', () => {
   const joinValues = jest.fn((first, second) => `${first}-${second}`);
-  const getResult = memoize(joinValues);
+  const getResult = memoizeFunction(joinValues);
 
   const results = [getResult(1, 23), getResult(12, 3), getResult(1, 23)];
 

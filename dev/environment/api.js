@@ -24,9 +24,9 @@ export async function startApi({ publicUrl, databaseUrl, port, host, mailbox, cl
   const server = await startServer({ config, logger, clock, createGeocoder: createFixedGeocoder });
   const ledger = await openLedger(databaseUrl);
 
-  async function close() {
+  async function closeApi() {
     await Promise.all([ledger.close(), server.close()]);
   }
 
-  return { sessions: createSessions(`http://127.0.0.1:${server.port}/api`), ledger, clock, close };
+  return { sessions: createSessions(`http://127.0.0.1:${server.port}/api`), ledger, clock, close: closeApi };
 }

@@ -8,10 +8,10 @@ const FIXED_RESULTS = TOWN_ADDRESSES.map((address) =>
 
 /** Answers with the demo town's addresses first, then with those of the server's own index. */
 export function createFixedGeocoder(indexGeocoder) {
-  async function search(query) {
+  async function searchAddresses(query) {
     const indexResults = await indexGeocoder.search(query);
     return [...filterByLabel(FIXED_RESULTS, query.text), ...indexResults].slice(0, query.limit);
   }
 
-  return { search };
+  return { search: searchAddresses };
 }

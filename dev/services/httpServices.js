@@ -27,10 +27,10 @@ export async function startHttpServices(port, mailbox) {
   const httpServer = app.listen(port, '127.0.0.1');
   await once(httpServer, 'listening');
 
-  async function close() {
+  async function closeServer() {
     httpServer.close().closeAllConnections();
     await once(httpServer, 'close');
   }
 
-  return { port: httpServer.address().port, close };
+  return { port: httpServer.address().port, close: closeServer };
 }

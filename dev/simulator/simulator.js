@@ -82,10 +82,10 @@ export async function startSimulator(api) {
   await startTick();
   const timer = setInterval(startTick, TICK_INTERVAL_MS);
 
-  async function stop() {
+  async function stopSimulator() {
     clearInterval(timer);
     await tickPromise;
   }
 
-  return { stop };
+  return { stop: stopSimulator };
 }

@@ -30,7 +30,7 @@ export async function startServer({
   const jobRunner = await startJobRunner(dependencies);
   const townLoader = await startTownLoader(dependencies);
 
-  async function close() {
+  async function closeServer() {
     townLoader.stop();
     await Promise.all([
       promisify(httpServer.close).call(httpServer),
@@ -41,5 +41,5 @@ export async function startServer({
     await pool.end();
   }
 
-  return { port: httpServer.address().port, close };
+  return { port: httpServer.address().port, close: closeServer };
 }

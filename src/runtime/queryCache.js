@@ -59,17 +59,17 @@ export async function persistQueryCache(queryClient, storage, userId) {
     if (CHANGE_EVENT_TYPES.includes(type)) saveTimer ??= setTimeout(saveCache, SAVE_DELAY_MS);
   });
 
-  function stop() {
+  function stopPersisting() {
     clearTimeout(saveTimer);
     unsubscribeFromChanges();
     unsubscribeFromDeniedQueries();
   }
 
-  async function clear() {
-    stop();
+  async function clearCache() {
+    stopPersisting();
     queryClient.clear();
     await persister.removeClient();
   }
 
-  return { stop, clear };
+  return { stop: stopPersisting, clear: clearCache };
 }

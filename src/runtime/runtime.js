@@ -50,14 +50,14 @@ export function createRuntime({ device, apiUrl }) {
     sessionStore.getState().sync?.requestSync();
   }
 
-  async function start() {
+  async function startRuntime() {
     connectionMonitor.start();
     unsubscribeFromForeground = device.subscribeToForeground(refreshAll);
     await Promise.allSettled([settingsStore.persist.rehydrate(), connectionMonitor.restoreClockOffset()]);
     await session.restore();
   }
 
-  function stop() {
+  function stopRuntime() {
     connectionMonitor.stop();
     unsubscribeFromForeground();
     session.suspend();
@@ -72,7 +72,7 @@ export function createRuntime({ device, apiUrl }) {
     sessionStore,
     connectionStore,
     session,
-    start,
-    stop,
+    start: startRuntime,
+    stop: stopRuntime,
   };
 }

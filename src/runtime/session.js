@@ -42,7 +42,7 @@ export function createSession({
       });
     });
     sessionStore.setState({ isRestoring: false, token, account, sync, endReason: null });
-    if (isSuspended) suspend();
+    if (isSuspended) suspendSession();
     else sync.requestSync();
   }
 
@@ -55,7 +55,7 @@ export function createSession({
   }
 
   /** Never rejects: when the stored session cannot be opened, Sign-in says why. */
-  async function restore() {
+  async function restoreSession() {
     const storedSession = await sessionStorage.read();
     if (!storedSession) return sessionStore.setState({ isRestoring: false });
     await openSession(storedSession.token, storedSession.account).then(refreshAccount, (error) =>
@@ -64,7 +64,7 @@ export function createSession({
   }
 
   /** Starts the session of a token from sign-in, sign-up or set-password. */
-  async function start(token) {
+  async function startSession(token) {
     const account = await getAccount(apiClient, token);
     // On a full phone the session lasts until the app ends, which is enough to send the unsent work.
     await Promise.allSettled([sessionStorage.write({ token, account })]);
@@ -94,11 +94,18 @@ export function createSession({
   }
 
   /** Stops all background work and keeps what is stored. */
-  function suspend() {
+  function suspendSession() {
     isSuspended = true;
     sessionStore.getState().sync?.stop();
     queryCache?.stop();
   }
 
-  return { restore, start, refreshAccount, signOut, handleError, suspend };
+  return {
+    restore: restoreSession,
+    start: startSession,
+    refreshAccount,
+    signOut,
+    handleError,
+    suspend: suspendSession,
+  };
 }

@@ -62,10 +62,10 @@ export function createSyncLoop({ queues, syncStore, onPassCompleted }) {
     return runPromise;
   }
 
-  function stop() {
+  function stopLoop() {
     isStopped = true;
     clearTimeout(retryTimer);
   }
 
-  return { requestSync, stop };
+  return { requestSync, stop: stopLoop };
 }

@@ -55,11 +55,11 @@ export async function createUserSync({
     return requestSync();
   }
 
-  function stop() {
+  function stopUserSync() {
     syncLoop.stop();
     trips.stop();
     reports.stop();
   }
 
-  return { trips, reports, syncStore, requestSync, syncNow, stop };
+  return { trips, reports, syncStore, requestSync, syncNow, stop: stopUserSync };
 }

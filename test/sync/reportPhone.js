@@ -21,7 +21,7 @@ export async function launchReportPhone() {
   /** Resolves when a whole pass has ended. */
   const runSync = () => getSync().requestSync();
 
-  async function restart() {
+  async function restartPhone() {
     runtime?.stop();
     runtime = createRuntime({ device, apiUrl: network.apiUrl });
     await runtime.start();
@@ -49,7 +49,7 @@ export async function launchReportPhone() {
     return id;
   }
 
-  await restart();
+  await restartPhone();
   addCleanup(() => runtime.stop());
   const token = await signIn();
 
@@ -65,7 +65,7 @@ export async function launchReportPhone() {
     getReport: (reportId) => mergeReport(getEntry(reportId), undefined, author),
     listWrites: () => network.requestLines.filter((line) => line.startsWith('PUT')),
     runSync,
-    restart,
+    restart: restartPhone,
     signIn,
     takePhotos,
     saveReport,

@@ -48,7 +48,7 @@ export async function startReportSimulation({ author, reviewer, reportCount }) {
     return result.value;
   }
 
-  async function restart() {
+  async function restartPhone() {
     queue?.stop();
     queue = await createReportSync({
       userId: author.id,
@@ -79,7 +79,7 @@ export async function startReportSimulation({ author, reviewer, reportCount }) {
   }
 
   const steps = {
-    restart,
+    restart: restartPhone,
     async save(model, step) {
       const input = await fillForm(model, createTitle('Saved'), step);
       await queue.saveReport(model.id, input);
@@ -104,7 +104,7 @@ export async function startReportSimulation({ author, reviewer, reportCount }) {
       await queue.sendNext().catch((error) => expect(Object.values(FAULT_ERRORS)).toContain(error));
       nextRequest = {};
       // A 401 ends the session, and signing in opens the queue again.
-      if (fault === 'unauthorized') await restart();
+      if (fault === 'unauthorized') await restartPhone();
     },
   };
 
@@ -114,11 +114,11 @@ export async function startReportSimulation({ author, reviewer, reportCount }) {
 
   /** Restarts, then sends without faults until nothing is left. */
   async function drainQueue() {
-    await restart();
+    await restartPhone();
     let hasSent = true;
     while (hasSent) hasSent = await queue.sendNext();
   }
 
-  await restart();
+  await restartPhone();
   return { device, models, getEntry, runStep, drainQueue, isOnServer: (model) => modelsOnServer.has(model) };
 }

@@ -62,7 +62,7 @@ function presentMatch({ entry, house }, countryCode, language) {
 export function createIndexGeocoder(pool) {
   const db = createDatabase(pool);
 
-  async function search({ text, near, language, limit }) {
+  async function searchIndex({ text, near, language, limit }) {
     const tokens = parseQuery(text);
     if (tokens.length === 0) return [];
 
@@ -74,5 +74,5 @@ export function createIndexGeocoder(pool) {
     return matches.map((match, index) => presentMatch(match, countryCodes[index], language));
   }
 
-  return { search };
+  return { search: searchIndex };
 }

@@ -28,12 +28,12 @@ export async function startTownLoader({ config, logger, pool }) {
     child.once('close', handleClose);
   }
 
-  function stop() {
+  function stopLoader() {
     clearTimeout(retryTimer);
     child?.off('close', handleClose).kill();
   }
 
   const { isComplete } = await findTownLoadProgress(createDatabase(pool));
   if (!isComplete) startChild();
-  return { stop };
+  return { stop: stopLoader };
 }

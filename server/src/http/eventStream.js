@@ -23,11 +23,11 @@ export async function startEventStream(request, response) {
     if (isOpen() && session.isConnected) session.push(data, eventName);
   }
 
-  function end() {
+  function endStream() {
     if (!isOpen()) return;
     response.end();
     setTimeout(() => response.destroy(), END_TIMEOUT_MS).unref();
   }
 
-  return { sendEvent, end, onClose: (callback) => finished(response, callback) };
+  return { sendEvent, end: endStream, onClose: (callback) => finished(response, callback) };
 }

@@ -19,7 +19,7 @@ export async function startLiveHub(dependencies, onStop) {
 
   function handleLostConnection(error) {
     dependencies.logger.warn({ err: error }, 'The LISTEN connection failed');
-    stop();
+    stopHub();
   }
 
   const listener = await startListener({
@@ -34,7 +34,7 @@ export async function startLiveHub(dependencies, onStop) {
     channelsByOrgId.forEach((channel) => channel.sendHeartbeat());
   }, LIMITS.streamHeartbeatSeconds * 1000);
 
-  async function stop() {
+  async function stopHub() {
     if (!isRunning()) return;
     clearInterval(heartbeatTimer);
     heartbeatTimer = null;
@@ -62,5 +62,5 @@ export async function startLiveHub(dependencies, onStop) {
     stream.sendEvent('ready', {});
   }
 
-  return { addSubscriber, stop };
+  return { addSubscriber, stop: stopHub };
 }

@@ -24,11 +24,11 @@ export async function startServerProcess(environment) {
   const exitPromise = once(child, 'exit');
   const port = await waitForPort(child);
 
-  async function stop(signal = 'SIGTERM') {
+  async function stopProcess(signal = 'SIGTERM') {
     child.kill(signal);
     const [exitCode] = await exitPromise;
     return exitCode;
   }
 
-  return { origin: `http://127.0.0.1:${port}`, pid: child.pid, stop };
+  return { origin: `http://127.0.0.1:${port}`, pid: child.pid, stop: stopProcess };
 }

@@ -111,9 +111,9 @@ export function createReportSender({ apiClient, connectionStore, repository, pho
     return true;
   }
 
-  function stop() {
+  function stopSender() {
     isStopped = true;
   }
 
-  return { sendNext, stop };
+  return { sendNext, stop: stopSender };
 }

@@ -97,7 +97,7 @@ export async function createReportSync(dependencies) {
   });
 
   /** The actions keep working, so that a form that closes with the session still stores its draft. */
-  function stop() {
+  function stopReportSync() {
     sender.stop();
     unsubscribeFromSession();
     if (sessionStore.getState().token === null) device.clearDownloads();
@@ -110,6 +110,6 @@ export async function createReportSync(dependencies) {
     getPhotoPath: photoFiles.getPath,
     retryForbiddenReports,
     sendNext: sender.sendNext,
-    stop,
+    stop: stopReportSync,
   };
 }

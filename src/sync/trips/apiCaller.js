@@ -21,9 +21,9 @@ export function createApiCaller(apiClient) {
     return { result, refusal: error };
   }
 
-  function stop() {
+  function stopCalls() {
     isStopped = true;
   }
 
-  return { callApi, stop };
+  return { callApi, stop: stopCalls };
 }

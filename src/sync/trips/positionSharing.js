@@ -82,7 +82,7 @@ export function createPositionSharing({ device, tripQueue, settingsStore, connec
   });
   followActiveTrip();
 
-  function stop() {
+  function stopSharing() {
     isStopped = true;
     recorder = null;
     clearInterval(accessTimer);
@@ -91,5 +91,5 @@ export function createPositionSharing({ device, tripQueue, settingsStore, connec
     location.stopUpdates();
   }
 
-  return { positionStore, refreshSharing, queueLastFix: () => recorder?.queueLastFix(), stop };
+  return { positionStore, refreshSharing, queueLastFix: () => recorder?.queueLastFix(), stop: stopSharing };
 }

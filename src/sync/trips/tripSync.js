@@ -57,7 +57,7 @@ export async function createTripSync(dependencies) {
     return true;
   }
 
-  function stop() {
+  function stopTripSync() {
     stopApiCalls();
     sharing.stop();
   }
@@ -71,6 +71,6 @@ export async function createTripSync(dependencies) {
     endTrip,
     requestServerCheck,
     sendNext,
-    stop,
+    stop: stopTripSync,
   };
 }

@@ -54,10 +54,13 @@ export function createQueryInvalidator(queryClient) {
   let isRunning = false;
 
   async function invalidateTargets(targets) {
-    const predicate = ({ queryKey }) => isTargetedKey(targets, queryKey);
+    const isTargetedQuery = ({ queryKey }) => isTargetedKey(targets, queryKey);
     // A request that is under way may predate the change, so it finishes first.
-    await queryClient.refetchQueries({ predicate, fetchStatus: 'fetching' }, { cancelRefetch: false });
-    await queryClient.invalidateQueries({ predicate });
+    await queryClient.refetchQueries(
+      { predicate: isTargetedQuery, fetchStatus: 'fetching' },
+      { cancelRefetch: false },
+    );
+    await queryClient.invalidateQueries({ predicate: isTargetedQuery });
   }
 
   async function runRounds() {

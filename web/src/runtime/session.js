@@ -26,7 +26,7 @@ export function createSession({ apiClient, queryClient }) {
   }
 
   /** Starts the session of a token from sign-in, sign-up or set-password. */
-  async function start(token) {
+  async function startSession(token) {
     const account = await getAccount(apiClient, token);
     localStorage.setItem(TOKEN_KEY, token);
     replaceSession({ token, account });
@@ -63,5 +63,5 @@ export function createSession({ apiClient, queryClient }) {
     refreshAccount();
   });
 
-  return { store, start, refreshAccount, signOut, handleError };
+  return { store, start: startSession, refreshAccount, signOut, handleError };
 }

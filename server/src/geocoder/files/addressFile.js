@@ -34,14 +34,15 @@ export async function* readAddressFile(filePath, onProgress) {
   const { size } = await stat(filePath);
   const isGzip = await isGzipFile(filePath);
   // pipeline destroys its last stream with any error, which the reader of that stream then throws.
-  const decompress = (fileStream) => (isGzip ? pipeline(fileStream, createGunzip(), () => {}) : fileStream);
+  const decompressStream = (fileStream) =>
+    isGzip ? pipeline(fileStream, createGunzip(), () => {}) : fileStream;
 
   let lineNumber = 0;
   try {
-    const head = await readHead(decompress(createReadStream(filePath)));
+    const head = await readHead(decompressStream(createReadStream(filePath)));
     const readRecords = isGeoJson(head) ? readGeoJsonRecords : readCsvRecords;
     const fileStream = createReadStream(filePath);
-    for await (const record of readRecords(decompress(fileStream), head)) {
+    for await (const record of readRecords(decompressStream(fileStream), head)) {
       lineNumber = record.lineNumber;
       onProgress(fileStream.bytesRead / size);
       yield record;

@@ -49,7 +49,7 @@ export function PlannerPage() {
 
   function startOptimization() {
     if (recordId) closeRecord();
-    optimizer.optimize();
+    optimizer.optimizeDay();
   }
 
   const renderBoard = (schedule) => (

@@ -25,7 +25,7 @@ function PendingState() {
   );
 }
 
-function ProblemState({ optimizer: { status, error, optimize } }) {
+function ProblemState({ optimizer: { status, error, optimizeDay } }) {
   const { t } = useLocale();
 
   return (
@@ -35,7 +35,7 @@ function ProblemState({ optimizer: { status, error, optimize } }) {
         title={t(status === 'stale' ? 'dayPlan.staleTitle' : 'dayPlan.failedTitle')}
         message={error ? describeError(t, error) : t('dayPlan.failedMessage')}
       >
-        <Button variant="default" onClick={optimize}>
+        <Button variant="default" onClick={optimizeDay}>
           {t('dayPlan.optimizeAgain')}
         </Button>
       </EmptyState>

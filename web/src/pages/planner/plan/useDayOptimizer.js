@@ -28,7 +28,7 @@ export function useDayOptimizer(date) {
     [changes],
   );
 
-  function optimize() {
+  function optimizeDay() {
     application.reset();
     creation.mutate({ date });
   }
@@ -44,7 +44,7 @@ export function useDayOptimizer(date) {
     changesById,
     error: application.error ?? loadError,
     isApplying: application.isPending,
-    optimize,
+    optimizeDay,
     apply: () => application.mutate({}, { onSuccess: handleApplied }),
     discard: creation.reset,
   };
