@@ -1,4 +1,5 @@
 import { TZDate } from '@date-fns/tz';
+import { addYears } from 'date-fns/addYears';
 import { formatISO } from 'date-fns/formatISO';
 
 const MILLISECONDS_PER_DAY = 86_400_000;
@@ -23,6 +24,15 @@ export function parseLocalDateTime(text, timeZone) {
 
 export function addDaysToDate(date, dayCount) {
   return getLocalDate(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY, 'UTC');
+}
+
+export function addYearsToDate(date, yearCount) {
+  return getLocalDate(addYears(new TZDate(Date.parse(date), 'UTC'), yearCount), 'UTC');
+}
+
+/** Monday is 1 and Sunday is 7. */
+export function getIsoWeekday(date) {
+  return new Date(date).getUTCDay() || 7;
 }
 
 /** Negative when `toDate` is earlier. */

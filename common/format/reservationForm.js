@@ -1,4 +1,5 @@
 import { describeConflictChange } from '../forms/reservationConflict';
+import { formatReservationNumber, joinDetails } from './names';
 
 // `locale` comes from useLocale.
 
@@ -25,6 +26,21 @@ export function describeConflict(locale, { currentReservation, changes }) {
     ...changes.map((change) => describeConflictChange(locale, currentReservation, change)),
     locale.t(isEditable ? 'reservationConflict.review' : 'errors.invalid_transition'),
   ].join('\n');
+}
+
+/** `recurrence` is useReservationForm's. */
+export function describeSubmitAction({ t }, isNew, { occurrences }) {
+  if (occurrences) return t('series.create', { count: occurrences.count });
+  return t(isNew ? 'reservationForm.create' : 'actions.save');
+}
+
+/** The confirmation of a creation (`isNew`) or an edit, as `{ title, detail }`. */
+export function describeSavedReservation({ t }, reservation, isNew) {
+  const number = formatReservationNumber(reservation);
+  return {
+    title: t(isNew ? 'reservationForm.created' : 'reservationForm.saved', { number }),
+    detail: joinDetails(reservation.vehicle?.plate, reservation.driver?.displayName),
+  };
 }
 
 export function listAssignModeOptions({ t }, canAssign) {

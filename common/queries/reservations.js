@@ -9,6 +9,7 @@ import {
   getTravelEstimate,
   listReservations,
 } from '../api/reservations';
+import { cancelFollowingOccurrences } from '../api/series';
 import { completeTrip } from '../api/trips';
 import { startFromListedRecord } from './listedRecord';
 import { usePagedQuery } from './usePagedQuery';
@@ -17,13 +18,13 @@ export function useReservations(filters, options) {
   return usePagedQuery(['reservations'], listReservations, filters, options);
 }
 
-/** Runs only when `filters` hold `date`, or `fromDate` and `toDate`. Every status is counted. */
+/** Runs only when `filters` hold `date`, `seriesId`, or `fromDate` and `toDate`. Every status is counted. */
 export function useReservationCounts({ status, order, ...filters }, options) {
   const client = useApiClient();
   return useQuery({
     queryKey: ['reservationCounts', filters],
     queryFn: () => countReservations(client, filters),
-    enabled: Boolean(filters.date || (filters.fromDate && filters.toDate)),
+    enabled: Boolean(filters.date || filters.seriesId || (filters.fromDate && filters.toDate)),
     ...options,
   });
 }
@@ -61,7 +62,7 @@ export function useTravelEstimate(pickup, destination) {
 }
 
 /** A write that answers with a reservation. The detail's cache takes it, and also the one of a version conflict. */
-export function useReservationMutation(sendRequest) {
+export function useReservationMutation(sendRequest, selectReservation = (response) => response) {
   const client = useApiClient();
   const queryClient = useQueryClient();
 
@@ -71,18 +72,25 @@ export function useReservationMutation(sendRequest) {
 
   return useMutation({
     mutationFn: (values) => sendRequest(client, values),
-    onSuccess: cacheReservation,
+    onSuccess: (response) => cacheReservation(selectReservation(response)),
     onError: (error) => cacheReservation(error.details?.currentReservation),
   });
 }
 
 /** `saver` comes from createReservationSaver, and lives as long as the form. */
 export function useSaveReservation(saver) {
-  return useReservationMutation(saver.saveReservation);
+  return useReservationMutation(saver.saveReservation, (outcome) => outcome.reservation);
 }
 
 export function useCancelReservation(reservationId) {
   return useReservationMutation((client, values) => cancelReservation(client, reservationId, values));
+}
+
+export function useCancelFollowingOccurrences(reservationId) {
+  return useReservationMutation(
+    (client, values) => cancelFollowingOccurrences(client, reservationId, values),
+    (seriesResult) => seriesResult.reservation,
+  );
 }
 
 /** A dispatcher's completion. A driver's End goes through the phone's queue instead. */

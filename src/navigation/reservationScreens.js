@@ -4,6 +4,7 @@ import { AssignmentScreen } from '../screens/reservations/AssignmentScreen';
 import { ReservationDetailScreen } from '../screens/reservations/ReservationDetailScreen';
 import { ReservationFormScreen } from '../screens/reservations/ReservationFormScreen';
 import { ReservationListScreen } from '../screens/reservations/ReservationListScreen';
+import { SeriesResultScreen } from '../screens/reservations/SeriesResultScreen';
 import { Stack } from './Stack';
 
 // On iOS, `modal` is the system's page sheet. Its `formSheet` gives the content no height, which a footer needs.
@@ -35,6 +36,11 @@ export function renderReservationScreens({ t, hasPrivilege, getFormOptions }) {
           options={getFormOptions(t('reservationActions.create'))}
         />
       )}
+      <Stack.Screen
+        name="SeriesResult"
+        component={SeriesResultScreen}
+        options={{ title: t('series.title') }}
+      />
       {hasPrivilege('reservations.assign') && (
         <Stack.Screen
           name="Assignment"

@@ -15,6 +15,7 @@ export function ActiveFilters({ listFilters: { filters, filterLabels, applyFilte
 
   function getFilterLabel(name, value) {
     if (name === 'date') return formatRelativeDay(value);
+    if (name === 'seriesId') return t('series.filter');
     const matchLabels = { driverId: firstMatch?.driver?.displayName, vehicleId: firstMatch?.vehicle?.plate };
     return filterLabels[value] ?? matchLabels[name] ?? t(`reservation.fields.${name}`);
   }

@@ -1,8 +1,6 @@
 import { formatReservationNumber } from '@redlane/common/format/names';
-import { useSchemaForm } from '@redlane/common/forms/useSchemaForm';
+import { useCancelForm } from '@redlane/common/forms/useCancelForm';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useCancelReservation } from '@redlane/common/queries/reservations';
-import { createCancelFormSchema } from '@redlane/common/schemas/reservations';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
@@ -14,6 +12,7 @@ import { Sheet } from '../../components/Sheet';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useIsOffline } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
+import { SeriesScopeField } from './SeriesScopeField';
 
 /** A card's action that asks for the reason in a sheet. A typed reason stays when the sheet is closed. */
 export function CancelAction({ reservation }) {
@@ -22,22 +21,17 @@ export function CancelAction({ reservation }) {
   const isOffline = useIsOffline();
   const [isOpen, setIsOpen] = useState(false);
   const number = formatReservationNumber(reservation);
-  const cancelMutation = useCancelReservation(reservation.id);
-  const submission = useFormSubmit(useSchemaForm(createCancelFormSchema, { reason: '' }), async (values) => {
-    await cancelMutation.mutateAsync({ ...values, version: reservation.version });
+  const { schemaForm, cancelTrips, hasScopeChoice, confirmLabel, keepLabel } = useCancelForm(reservation);
+  const submission = useFormSubmit(schemaForm, async (values) => {
+    showSuccess(await cancelTrips(values));
     setIsOpen(false);
-    showSuccess(t('reservationDetail.cancelled', { number }));
   });
 
   const footer = (
     <>
       <SubmitError submission={submission} />
-      <Button
-        label={t('reservationDetail.confirmCancel')}
-        isBusy={submission.isSubmitting}
-        onPress={submission.submitForm}
-      />
-      <Button variant="secondary" label={t('reservationDetail.keepTrip')} onPress={() => setIsOpen(false)} />
+      <Button label={confirmLabel} isBusy={submission.isSubmitting} onPress={submission.submitForm} />
+      <Button variant="secondary" label={keepLabel} onPress={() => setIsOpen(false)} />
     </>
   );
 
@@ -58,6 +52,7 @@ export function CancelAction({ reservation }) {
           onClose={() => setIsOpen(false)}
         >
           <FormScrollView form={submission.form}>
+            {hasScopeChoice && <SeriesScopeField action="cancel" />}
             <TextField
               name="reason"
               label={t('reservationDetail.cancelReason')}

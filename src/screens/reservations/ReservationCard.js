@@ -6,6 +6,7 @@ import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { spacing } from '@redlane/common/theme';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Users from 'lucide-react-native/icons/users';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,6 +20,17 @@ import { Text } from '../../components/Text';
 import { useReservationWithQueuedActions } from '../../hooks/useReservationWithQueuedActions';
 import { useTheme } from '../../theme/ThemeProvider';
 import { WarningStrip } from './WarningStrip';
+
+function SeriesMark() {
+  const { t } = useLocale();
+  const { colors } = useTheme();
+
+  return (
+    <View role="img" aria-label={t('series.recurring')}>
+      <Repeat size={14} color={colors.textTertiary} />
+    </View>
+  );
+}
 
 function CardRoute({ reservation }) {
   const { t } = useLocale();
@@ -116,6 +128,7 @@ export const ReservationCard = memo(function ReservationCard({ reservation: cach
             {formatTimeRange(reservation.startAt, reservation.endAt)}
             <Text variant="small" color="textTertiary">{`  ${formatReservationNumber(reservation)}`}</Text>
           </Text>
+          {reservation.seriesId && <SeriesMark />}
           <StatusBadge status={status} />
         </Row>
         <CardRoute reservation={reservation} />

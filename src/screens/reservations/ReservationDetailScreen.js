@@ -20,6 +20,7 @@ import { DetailMenu } from './DetailMenu';
 import { DriverCard } from './DriverCard';
 import { FactsCard } from './FactsCard';
 import { MainActionBar } from './MainActionBar';
+import { SeriesCard } from './SeriesCard';
 import { SummaryCard } from './SummaryCard';
 import { TimelineCard } from './TimelineCard';
 
@@ -60,6 +61,7 @@ function ReservationContent({ query, refetchInterval }) {
         <QueryErrorNotice query={query} />
         <ReservationNotices reservation={reservation} now={now} />
         {reservation.vehicle && <DriverCard reservation={reservation} />}
+        {reservation.series && <SeriesCard reservation={reservation} />}
         <TimelineCard reservation={reservation} refetchInterval={refetchInterval} />
         <FactsCard reservation={reservation} />
         <LinkedReports reservationId={reservation.id} />

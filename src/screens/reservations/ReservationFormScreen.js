@@ -1,6 +1,11 @@
 import { LIMITS } from '@redlane/common/api/generated/constants';
-import { formatReservationNumber, joinDetails } from '@redlane/common/format/names';
-import { listAssignModeOptions } from '@redlane/common/format/reservationForm';
+import { formatReservationNumber } from '@redlane/common/format/names';
+import {
+  describeSavedReservation,
+  describeSubmitAction,
+  listAssignModeOptions,
+} from '@redlane/common/format/reservationForm';
+import { describeSeriesResult } from '@redlane/common/format/series';
 import { useReservationForm } from '@redlane/common/forms/useReservationForm';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import Users from 'lucide-react-native/icons/users';
@@ -18,7 +23,9 @@ import { useToast } from '../../hooks/useToast';
 import { ConflictNotice } from './ConflictNotice';
 import { useCanChooseClient } from './partyChoices';
 import { PartyFields } from './PartyFields';
+import { RepeatFields } from './RepeatFields';
 import { RouteField } from './RouteField';
+import { SeriesScopeField } from './SeriesScopeField';
 import { WindowFields } from './WindowFields';
 
 function PurposeField() {
@@ -49,15 +56,32 @@ function navigateToDetail(navigation, reservationId) {
   else navigation.replace('ReservationDetail', { reservationId });
 }
 
+/** Returns the function that tells the outcome of a save and leaves the form. */
+function useSaveOutcome(navigation, isNew) {
+  const locale = useLocale();
+  const { showSuccess } = useToast();
+
+  return function showOutcome({ reservation, seriesResult }) {
+    if (seriesResult?.unassigned.length > 0)
+      return navigation.replace('SeriesResult', { seriesResult, isNew });
+    const { title, detail } = seriesResult
+      ? describeSeriesResult(locale, seriesResult, isNew)
+      : describeSavedReservation(locale, reservation, isNew);
+    showSuccess(title, detail);
+    return navigateToDetail(navigation, reservation.id);
+  };
+}
+
 /** Edits `route.params.reservation`, books `route.params.template` again, or starts a new reservation. */
 export function ReservationFormScreen({ navigation, route }) {
   const { reservation, template } = route.params ?? {};
-  const { t } = useLocale();
-  const { showSuccess } = useToast();
+  const locale = useLocale();
+  const { t } = locale;
+  const showOutcome = useSaveOutcome(navigation, !reservation);
   const { createId, haptics } = useDevice();
   const { user, hasPrivilege } = useAccount();
   const canAssign = hasPrivilege('reservations.assign');
-  const { schemaForm, saveValues, conflict } = useReservationForm({
+  const { schemaForm, saveValues, conflict, recurrence } = useReservationForm({
     reservation,
     template,
     userId: user.id,
@@ -68,33 +92,24 @@ export function ReservationFormScreen({ navigation, route }) {
   const sourceReservation = conflict?.currentReservation ?? reservation ?? template;
 
   const submission = useFormSubmit(schemaForm, async (values) => {
-    const savedReservation = await saveValues(values);
-    if (!savedReservation) return haptics.signalError();
-    const { id, vehicle, driver } = savedReservation;
-    showSuccess(
-      t(reservation ? 'reservationForm.saved' : 'reservationForm.created', {
-        number: formatReservationNumber(savedReservation),
-      }),
-      joinDetails(vehicle?.plate, driver?.displayName),
-    );
-    return navigateToDetail(navigation, id);
+    const outcome = await saveValues(values);
+    return outcome ? showOutcome(outcome) : haptics.signalError();
   });
 
   return (
-    <FormScreen
-      submission={submission}
-      submitLabel={t(reservation ? 'actions.save' : 'reservationForm.create')}
-    >
+    <FormScreen submission={submission} submitLabel={describeSubmitAction(locale, !reservation, recurrence)}>
       {reservation && (
         <ScreenHeader
           title={t('reservationForm.editTitle', { number: formatReservationNumber(reservation) })}
         />
       )}
       {conflict && <ConflictNotice key={conflict.currentReservation.version} conflict={conflict} />}
+      {reservation?.seriesId && <SeriesScopeField action="edit" />}
       <PurposeField />
       <PartyFields reservation={sourceReservation} />
       <RouteField />
       <WindowFields hasChosenEnd={Boolean(sourceReservation)} />
+      {!reservation && <RepeatFields recurrence={recurrence} />}
       <StepperField
         name="passengers"
         label={t('reservation.fields.passengers')}

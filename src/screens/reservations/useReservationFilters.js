@@ -2,7 +2,7 @@ import { resolveReservationFilters } from '@redlane/common/queries/reservationFi
 import { useState } from 'react';
 import { useSearchText } from '../../hooks/useSearchText';
 
-export const NO_FILTERS = { date: null, clientId: null, driverId: null, vehicleId: null };
+export const NO_FILTERS = { date: null, clientId: null, driverId: null, vehicleId: null, seriesId: null };
 
 /** The list's search, status chip and filters, starting from the route's params. `query` is for the API. */
 export function useReservationFilters({ status: initialStatus = null, ...initialFilters } = {}) {

@@ -58,6 +58,9 @@ function LinkedFilters({ listFilters }) {
           listFilters={listFilters}
         />
       )}
+      {filters.seriesId && (
+        <RemovableFilter label={t('series.filter')} onRemove={() => setFilters({ seriesId: null })} />
+      )}
       {filters.needsAttention && (
         <RemovableFilter
           label={t('reservationTable.needsAttention')}

@@ -7,3 +7,9 @@ export function buildReservationUrl({ pathname, search }, reservation, { isAssig
   else searchParams.delete('assign');
   return { pathname: `${SECTION_PATH}/${reservation.id}`, search: searchParams.toString() };
 }
+
+/** The list of a series' trips, with `reservationId` open when it is given. */
+export function buildSeriesUrl(seriesId, reservationId) {
+  const pathname = reservationId ? `${SECTION_PATH}/${reservationId}` : SECTION_PATH;
+  return { pathname, search: `seriesId=${seriesId}` };
+}

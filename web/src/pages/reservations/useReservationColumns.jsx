@@ -9,6 +9,7 @@ import { StackedCell } from '../../components/DataTable';
 import { RouteStops } from '../../components/RouteStops';
 import { useAccount } from '../../hooks/useAccount';
 import { buildReservationUrl } from './reservationUrl';
+import { SeriesMark } from './series/SeriesMark';
 import { useProblems } from './useProblems';
 
 function TimeCell({ reservation, filterDate }) {
@@ -17,7 +18,12 @@ function TimeCell({ reservation, filterDate }) {
 
   return (
     <StackedCell
-      primary={formatTimeRange(reservation.startAt, reservation.endAt)}
+      primary={
+        <>
+          {formatTimeRange(reservation.startAt, reservation.endAt)}
+          {reservation.seriesId && <SeriesMark />}
+        </>
+      }
       secondary={joinDetails(
         date !== filterDate && formatRelativeDay(date),
         formatReservationNumber(reservation),

@@ -9,6 +9,7 @@ const NO_FILTERS = {
   driverId: null,
   vehicleId: null,
   requesterId: null,
+  seriesId: null,
   needsAttention: null,
 };
 

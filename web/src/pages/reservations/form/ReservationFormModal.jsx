@@ -1,11 +1,18 @@
 import { LIMITS, PURPOSE_VALUES } from '@redlane/common/api/generated/constants';
 import { formatReservationNumber, joinDetails } from '@redlane/common/format/names';
-import { describeConflict, listAssignModeOptions } from '@redlane/common/format/reservationForm';
+import {
+  describeConflict,
+  describeSavedReservation,
+  describeSubmitAction,
+  listAssignModeOptions,
+} from '@redlane/common/format/reservationForm';
 import { describeUnassignedCause } from '@redlane/common/format/reservations';
+import { describeSeriesResult } from '@redlane/common/format/series';
 import { useFormSubmit } from '@redlane/common/forms/useFormSubmit';
 import { useReservationForm } from '@redlane/common/forms/useReservationForm';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { canChooseClient } from '@redlane/common/queries/reservationFilters';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useLocation, useNavigate } from 'react-router';
 import { v4 as createId } from 'uuid';
@@ -15,6 +22,9 @@ import { Notice } from '../../../components/Notice';
 import { useAccount } from '../../../hooks/useAccount';
 import { useToast } from '../../../hooks/useToast';
 import { buildReservationUrl } from '../reservationUrl';
+import { RepeatFields } from '../series/RepeatFields';
+import { SeriesResultModal } from '../series/SeriesResultModal';
+import { SeriesScopeField } from '../series/SeriesScopeField';
 import { PartyFields } from './PartyFields';
 import { RouteFields, WindowFields } from './TripFields';
 
@@ -58,27 +68,27 @@ function useSaveOutcome(isNew) {
   const navigate = useNavigate();
   const location = useLocation();
 
-  return function showOutcome(reservation) {
-    const { vehicle, driver, unassignedCause, assignMode, allowedActions } = reservation;
-    const number = formatReservationNumber(reservation);
-    const title = locale.t(isNew ? 'reservationForm.created' : 'reservationForm.saved', { number });
+  return function showOutcome({ reservation, seriesResult }) {
+    const { unassignedCause, assignMode, allowedActions } = reservation;
+    const { title, detail } = seriesResult
+      ? describeSeriesResult(locale, seriesResult, isNew)
+      : describeSavedReservation(locale, reservation, isNew);
     const problem = unassignedCause && !user.clientId && describeUnassignedCause(locale, unassignedCause);
     if (problem) showWarning(joinDetails(title, problem.title), problem.detail);
-    else showSuccess(title, joinDetails(vehicle?.plate, driver?.displayName));
+    else showSuccess(title, detail);
 
     const isAssigning = isNew && assignMode === 'manual' && allowedActions.includes('assign');
     if (isNew) navigate(buildReservationUrl(location, reservation, { isAssigning }));
   };
 }
 
-/** Edits `reservation`, books `template` again, or starts a new reservation. */
-export function ReservationFormModal({ reservation, template, onClose }) {
-  const { t } = useLocale();
+function ReservationForm({ reservation, template, onSave, onClose }) {
+  const locale = useLocale();
+  const { t } = locale;
   const account = useAccount();
   const { user, hasPrivilege } = account;
   const canAssign = hasPrivilege('reservations.assign');
-  const showOutcome = useSaveOutcome(!reservation);
-  const { schemaForm, saveValues, conflict } = useReservationForm({
+  const { schemaForm, saveValues, conflict, recurrence } = useReservationForm({
     reservation,
     template,
     userId: user.id,
@@ -88,10 +98,8 @@ export function ReservationFormModal({ reservation, template, onClose }) {
   });
   const sourceReservation = conflict?.currentReservation ?? reservation ?? template;
   const submission = useFormSubmit(schemaForm, async (values) => {
-    const savedReservation = await saveValues(values);
-    if (!savedReservation) return;
-    onClose();
-    showOutcome(savedReservation);
+    const outcome = await saveValues(values);
+    if (outcome) onSave(outcome);
   });
 
   return (
@@ -102,12 +110,13 @@ export function ReservationFormModal({ reservation, template, onClose }) {
           : t('reservationActions.create')
       }
       submission={submission}
-      submitLabel={t(reservation ? 'actions.save' : 'reservationForm.create')}
+      submitLabel={describeSubmitAction(locale, !reservation, recurrence)}
       onClose={onClose}
     >
       {conflict && <ConflictNotice key={conflict.currentReservation.version} conflict={conflict} />}
       <RouteFields />
       <WindowFields hasChosenEnd={Boolean(sourceReservation)} />
+      {!reservation && <RepeatFields recurrence={recurrence} />}
       <PartyFields reservation={sourceReservation} />
       <FieldRow>
         <SegmentedField
@@ -130,6 +139,25 @@ export function ReservationFormModal({ reservation, template, onClose }) {
         placeholder={t('reservationForm.notesPlaceholder')}
         isOptional
       />
+      {reservation?.seriesId && <SeriesScopeField action="edit" />}
     </FormModal>
+  );
+}
+
+/** Edits `reservation`, books `template` again, or starts a new reservation. */
+export function ReservationFormModal({ reservation, template, onClose }) {
+  const isNew = !reservation;
+  const showOutcome = useSaveOutcome(isNew);
+  const [seriesResult, setSeriesResult] = useState(null);
+
+  function handleSave(outcome) {
+    if (outcome.seriesResult?.unassigned.length > 0) return setSeriesResult(outcome.seriesResult);
+    onClose();
+    return showOutcome(outcome);
+  }
+
+  if (seriesResult) return <SeriesResultModal seriesResult={seriesResult} isNew={isNew} onClose={onClose} />;
+  return (
+    <ReservationForm reservation={reservation} template={template} onSave={handleSave} onClose={onClose} />
   );
 }

@@ -14,6 +14,7 @@ import { RouteStops } from '../../../components/RouteStops';
 import { UserAvatar } from '../../../components/UserAvatar';
 import { useAccount } from '../../../hooks/useAccount';
 import { LinkedReports } from '../../reports/LinkedReports';
+import { SeriesLink } from '../series/SeriesLink';
 import { useProblems } from '../useProblems';
 import { Timeline } from './Timeline';
 
@@ -116,6 +117,7 @@ export function ReservationDetails({ reservation }) {
       <ReservationNotices reservation={reservation} />
       <TripMap reservation={reservation} />
       <RouteStops {...describeStops(locale, reservation)} />
+      {reservation.series && <SeriesLink reservation={reservation} />}
       {reservation.vehicle && (
         <DetailSection>
           <DriverAndVehicle reservation={reservation} />
