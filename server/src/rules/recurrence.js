@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
-import { TZDate } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { InvalidFieldError } from '../errors/ApiError.js';
 import { LIMITS } from '../schemas/limits.js';
 import { addDaysToDate, addYearsToDate, getIsoWeekday, getLocalDate } from './calendar.js';
@@ -31,15 +32,32 @@ export function listOccurrenceDates(firstDate, { weekdays, endDate }) {
   return dates;
 }
 
-/** The window with the same local start time and duration on `date`. A time that the clocks skip moves later. */
-export function moveWindowToDate({ startAt, endAt }, date, timeZone) {
-  // On its own date, a local time can name two instants.
-  if (getLocalDate(startAt, timeZone) === date) return { startAt, endAt };
+function getOffsetMs(instantMs, timeZone) {
+  return tzOffset(timeZone, new Date(instantMs)) * millisecondsInMinute;
+}
 
-  const [year, month, day] = date.split('-').map(Number);
-  const localStart = new TZDate(startAt, timeZone);
-  const time = [localStart.getHours(), localStart.getMinutes(), localStart.getSeconds()];
-  const movedStartAt = new Date(new TZDate(year, month - 1, day, ...time, timeZone));
+/**
+ * The instant of a local time, which `localTimeMs` holds as if it were UTC. A skipped time moves later, and a repeated
+ * one is its first instant. TZDate's constructor would resolve both by the host's time zone.
+ */
+function resolveLocalTime(localTimeMs, timeZone) {
+  const [previousOffsetMs, nextOffsetMs] = [-millisecondsInDay, millisecondsInDay].map((shiftMs) =>
+    getOffsetMs(localTimeMs + shiftMs, timeZone),
+  );
+  const validOffsetMs = [previousOffsetMs, nextOffsetMs].find(
+    (offsetMs) => getOffsetMs(localTimeMs - offsetMs, timeZone) === offsetMs,
+  );
+  return new Date(localTimeMs - (validOffsetMs ?? previousOffsetMs));
+}
+
+/** The window with the same local start time and duration on `date`. */
+export function moveWindowToDate({ startAt, endAt }, date, timeZone) {
+  const shiftMs = Date.parse(date) - Date.parse(getLocalDate(startAt, timeZone));
+  // On its own date, the start may be the second instant of a repeated time.
+  if (shiftMs === 0) return { startAt, endAt };
+
+  const localStartMs = startAt.getTime() + getOffsetMs(startAt.getTime(), timeZone);
+  const movedStartAt = resolveLocalTime(localStartMs + shiftMs, timeZone);
   return { startAt: movedStartAt, endAt: addMilliseconds(movedStartAt, endAt - startAt) };
 }
 
