@@ -1,8 +1,7 @@
-import { TZDate } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 import { addYears } from 'date-fns/addYears';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
-
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 // A "date" is a calendar date, YYYY-MM-DD. An "instant" is a Date, an ISO time or epoch milliseconds.
 
@@ -10,20 +9,25 @@ export function getLocalDate(instant, timeZone) {
   return formatISO(new TZDate(new Date(instant), timeZone), { representation: 'date' });
 }
 
-/** Noon exists on every date, also where daylight saving starts at midnight. */
-export function getNoonOfDate(date, timeZone) {
-  const [year, month, day] = date.split('-').map(Number);
-  return new Date(new TZDate(year, month - 1, day, 12, timeZone));
+/**
+ * The instant of a wall-clock time, YYYY-MM-DDTHH:mm, in `timeZone`. As on the server, a skipped time moves later and
+ * a repeated one is its first instant. TZDate's constructor would resolve both by the device's time zone.
+ */
+export function parseLocalDateTime(text, timeZone) {
+  const getOffsetMs = (instantMs) => tzOffset(timeZone, new Date(instantMs)) * millisecondsInMinute;
+  const localTimeMs = Date.parse(`${text}Z`);
+  const offsetsMs = [localTimeMs - millisecondsInDay, localTimeMs + millisecondsInDay].map(getOffsetMs);
+  const validOffsetMs = offsetsMs.find((offsetMs) => getOffsetMs(localTimeMs - offsetMs) === offsetMs);
+  return new Date(localTimeMs - (validOffsetMs ?? offsetsMs[0]));
 }
 
-/** The instant of a wall-clock time, YYYY-MM-DDTHH:mm, in `timeZone`. */
-export function parseLocalDateTime(text, timeZone) {
-  const [year, month, day, hours, minutes] = text.split(/\D/).map(Number);
-  return new Date(new TZDate(year, month - 1, day, hours, minutes, timeZone));
+/** Noon exists on every date, also where daylight saving starts at midnight. */
+export function getNoonOfDate(date, timeZone) {
+  return parseLocalDateTime(`${date}T12:00`, timeZone);
 }
 
 export function addDaysToDate(date, dayCount) {
-  return getLocalDate(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY, 'UTC');
+  return getLocalDate(Date.parse(date) + dayCount * millisecondsInDay, 'UTC');
 }
 
 export function addYearsToDate(date, yearCount) {
@@ -37,5 +41,5 @@ export function getIsoWeekday(date) {
 
 /** Negative when `toDate` is earlier. */
 export function countDaysBetween(fromDate, toDate) {
-  return (Date.parse(toDate) - Date.parse(fromDate)) / MILLISECONDS_PER_DAY;
+  return (Date.parse(toDate) - Date.parse(fromDate)) / millisecondsInDay;
 }

@@ -1,12 +1,30 @@
-import { TZDate } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { addYears } from 'date-fns/addYears';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
 
-function getStartOfDate(date, timeZone) {
-  const [year, month, day] = date.split('-').map(Number);
-  return new TZDate(year, month - 1, day, timeZone);
+export function getOffsetMs(instantMs, timeZone) {
+  return tzOffset(timeZone, new Date(instantMs)) * millisecondsInMinute;
+}
+
+/**
+ * The instant of a local time, which `localTimeMs` holds as if it were UTC. A skipped time moves later, and a repeated
+ * one is its first instant. TZDate's constructor would resolve both by the host's time zone.
+ */
+export function resolveLocalTime(localTimeMs, timeZone) {
+  const [previousOffsetMs, nextOffsetMs] = [-millisecondsInDay, millisecondsInDay].map((shiftMs) =>
+    getOffsetMs(localTimeMs + shiftMs, timeZone),
+  );
+  const validOffsetMs = [previousOffsetMs, nextOffsetMs].find(
+    (offsetMs) => getOffsetMs(localTimeMs - offsetMs, timeZone) === offsetMs,
+  );
+  return new Date(localTimeMs - (validOffsetMs ?? previousOffsetMs));
+}
+
+function parseUtcDate(date) {
+  return new TZDate(Date.parse(date), 'UTC');
 }
 
 /** The calendar date (YYYY-MM-DD) of an instant in `timeZone`. */
@@ -15,22 +33,22 @@ export function getLocalDate(instant, timeZone) {
 }
 
 export function addDaysToDate(date, dayCount) {
-  return formatISO(addDays(getStartOfDate(date, 'UTC'), dayCount), { representation: 'date' });
+  return formatISO(addDays(parseUtcDate(date), dayCount), { representation: 'date' });
 }
 
 export function addYearsToDate(date, yearCount) {
-  return formatISO(addYears(getStartOfDate(date, 'UTC'), yearCount), { representation: 'date' });
+  return formatISO(addYears(parseUtcDate(date), yearCount), { representation: 'date' });
 }
 
 /** Monday is 1 and Sunday is 7. */
 export function getIsoWeekday(date) {
-  return getISODay(getStartOfDate(date, 'UTC'));
+  return getISODay(parseUtcDate(date));
 }
 
 /** The instants at which a calendar date starts (inclusive) and ends (exclusive) in `timeZone`. */
 export function getDayBounds(date, timeZone) {
   return {
-    startAt: new Date(getStartOfDate(date, timeZone)),
-    endAt: new Date(getStartOfDate(addDaysToDate(date, 1), timeZone)),
+    startAt: resolveLocalTime(Date.parse(date), timeZone),
+    endAt: resolveLocalTime(Date.parse(date) + millisecondsInDay, timeZone),
   };
 }

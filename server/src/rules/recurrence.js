@@ -1,10 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
-import { tzOffset } from '@date-fns/tz';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { InvalidFieldError } from '../errors/ApiError.js';
 import { LIMITS } from '../schemas/limits.js';
-import { addDaysToDate, addYearsToDate, getIsoWeekday, getLocalDate } from './calendar.js';
+import {
+  addDaysToDate,
+  addYearsToDate,
+  getIsoWeekday,
+  getLocalDate,
+  getOffsetMs,
+  resolveLocalTime,
+} from './calendar.js';
 
 /** Fields that only make sense together: a change to one of them applies the whole group. */
 const FIELD_GROUPS = [
@@ -30,24 +35,6 @@ export function listOccurrenceDates(firstDate, { weekdays, endDate }) {
     if (weekdays.includes(getIsoWeekday(date))) dates.push(date);
   }
   return dates;
-}
-
-function getOffsetMs(instantMs, timeZone) {
-  return tzOffset(timeZone, new Date(instantMs)) * millisecondsInMinute;
-}
-
-/**
- * The instant of a local time, which `localTimeMs` holds as if it were UTC. A skipped time moves later, and a repeated
- * one is its first instant. TZDate's constructor would resolve both by the host's time zone.
- */
-function resolveLocalTime(localTimeMs, timeZone) {
-  const [previousOffsetMs, nextOffsetMs] = [-millisecondsInDay, millisecondsInDay].map((shiftMs) =>
-    getOffsetMs(localTimeMs + shiftMs, timeZone),
-  );
-  const validOffsetMs = [previousOffsetMs, nextOffsetMs].find(
-    (offsetMs) => getOffsetMs(localTimeMs - offsetMs, timeZone) === offsetMs,
-  );
-  return new Date(localTimeMs - (validOffsetMs ?? previousOffsetMs));
 }
 
 /** The window with the same local start time and duration on `date`. */

@@ -12,4 +12,8 @@ describe('calendar', () => {
       endAt: new Date('2027-03-28T22:00:00Z'),
     });
   });
+
+  it('starts a day whose midnight is skipped at 01:00', () => {
+    expect(getDayBounds('2026-09-06', 'America/Santiago').startAt).toEqual(new Date('2026-09-06T04:00:00Z'));
+  });
 });
