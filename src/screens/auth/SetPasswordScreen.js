@@ -21,7 +21,8 @@ export function SetPasswordScreen({ route }) {
   const passwordMutation = useSetPassword();
   const schemaForm = useSchemaForm(createSetPasswordFormSchema, { code: '', password: '' });
   const submission = useFormSubmit(schemaForm, async (values) => {
-    const { token } = await passwordMutation.mutateAsync(values);
+    // The code works once, so a retry after a failed start of the session reuses its token.
+    const { token } = passwordMutation.data ?? (await passwordMutation.mutateAsync(values));
     await session.start(token);
   });
 

@@ -76,7 +76,8 @@ function SetPasswordForm({ linkCode }) {
   const schemaForm = useSchemaForm(createSetPasswordFormSchema, { code: linkCode, password: '' });
   const { errors } = useFormState({ control: schemaForm.form.control });
   const submission = useFormSubmit(schemaForm, async (values) => {
-    const { token } = await passwordMutation.mutateAsync(values);
+    // The code works once, so a retry after a failed start of the session reuses its token.
+    const { token } = passwordMutation.data ?? (await passwordMutation.mutateAsync(values));
     if (session.store.getState().token) await session.signOut();
     await session.start(token);
     await navigate('/', { replace: true });
