@@ -30,3 +30,8 @@ body {
 .mantine-Notification-root .mantine-Notification-description[data-with-title] {
   color: var(--color-text-secondary);
 }
+
+/* A focused field is scrolled clear of a dialog's sticky header and actions. */
+.mantine-Modal-content {
+  scroll-padding-block: 80px;
+}

@@ -4,6 +4,10 @@ import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { FormProvider } from 'react-hook-form';
 import { Notice } from '../Notice';
 
+function scrollIntoView(element) {
+  element?.scrollIntoView({ block: 'nearest' });
+}
+
 /** Gives the fields inside it the form of `submission` (from useFormSubmit), and shows why a save failed. */
 export function Form({ submission: { form, submitForm, submitError }, actions, children }) {
   const { t } = useLocale();
@@ -19,7 +23,7 @@ export function Form({ submission: { form, submitForm, submitError }, actions, c
     <FormProvider {...form}>
       <Stack component="form" noValidate gap="lg" onSubmit={handleSubmit}>
         {children}
-        {submitError && <Notice tone="danger" message={describeError(t, submitError)} />}
+        {submitError && <Notice ref={scrollIntoView} tone="danger" message={describeError(t, submitError)} />}
         {actions}
       </Stack>
     </FormProvider>

@@ -6,6 +6,7 @@ import { useFormState } from 'react-hook-form';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useFocusRestore } from '../../hooks/useFocusRestore';
 import { Form } from './Form';
+import classes from './FormModal.module.css';
 
 /** A form in a dialog, open while mounted. It asks before it discards input. */
 export function FormModal({
@@ -40,7 +41,7 @@ export function FormModal({
   }
 
   const actions = (
-    <Group justify="flex-end" gap="sm">
+    <Group justify="flex-end" gap="sm" className={classes.actions}>
       <Button variant="default" onClick={closeAfterConfirmation}>
         {cancelLabel ?? t('actions.cancel')}
       </Button>
