@@ -1,4 +1,4 @@
-import { formatReservationNumber, joinDetails } from '@redlane/common/format/names';
+import { formatReservationNumber, joinDetails, omitSharedLocality } from '@redlane/common/format/names';
 import { describeWindow } from '@redlane/common/format/reservations';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { StatusBadge } from '../../components/Badge';
@@ -9,7 +9,7 @@ import { useReservationWithQueuedActions } from '../../hooks/useReservationWithQ
 export function ReservationRow({ reservation: cachedReservation, onPress }) {
   const reservation = useReservationWithQueuedActions(cachedReservation);
   const locale = useLocale();
-  const route = `${reservation.pickupAddress} → ${reservation.destAddress}`;
+  const route = omitSharedLocality([reservation.pickupAddress, reservation.destAddress]).join(' → ');
 
   return (
     <ListRow

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { test as baseTest, expect } from '@playwright/test';
 
 // The browser logs every refused request by itself, also one that the page expects and explains.
