@@ -8,11 +8,19 @@ const CLOCK_OFFSET_TOLERANCE_MS = 5000;
 /** Keeps connectionStore current. "Offline" means that the API does not answer, whatever the network claims. */
 export function createConnectionMonitor({ device, apiClient, connectionStore, onReconnect }) {
   let probeTimer = null;
+  let runningProbeCount = 0;
   let unsubscribeFromNetwork = null;
 
   async function probeServer() {
-    // The outcome arrives through handleSuccess or handleError, like that of any call.
-    await Promise.allSettled([checkHealth(apiClient)]);
+    runningProbeCount += 1;
+    const [{ reason: error }] = await Promise.allSettled([checkHealth(apiClient)]);
+    runningProbeCount -= 1;
+    if (!error?.isUnreachable) setOffline(false);
+  }
+
+  /** An answer may have been on its way when the network dropped, so only a probe ends the offline state. */
+  function handleAnswer() {
+    if (connectionStore.getState().isOffline && runningProbeCount === 0) probeServer();
   }
 
   function setOffline(isOffline) {
@@ -50,10 +58,10 @@ export function createConnectionMonitor({ device, apiClient, connectionStore, on
       });
     },
     handleSuccess({ headers }) {
-      setOffline(false);
+      handleAnswer();
       // A response that may come from an HTTP cache carries an old Date.
       if (headers['cache-control'] === 'no-store') updateClockOffset(headers.date);
     },
-    handleError: (error) => setOffline(error.isUnreachable),
+    handleError: (error) => (error.isUnreachable ? setOffline(true) : handleAnswer()),
   };
 }
