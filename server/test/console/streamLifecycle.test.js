@@ -4,6 +4,7 @@ import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 import sql from 'sql-template-tag';
 import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { startEventStream } from '../../src/http/eventStream.js';
+import { createLogger } from '../../src/logger.js';
 import { requireSuccess } from '../support/apiClient.js';
 import { createTestApp } from '../support/testApp.js';
 import { createTestOrganization, TEST_PASSWORD } from '../support/testOrganization.js';
@@ -122,7 +123,10 @@ describe('a stream', () => {
   it('answers 503 when it cannot listen to the database', async () => {
     const { requester, dependencies } = await createTestOrganization();
     const missingDatabaseUrl = `${dependencies.config.databaseUrl}_missing`;
-    const testApp = await createTestApp({ environment: { DATABASE_URL: missingDatabaseUrl } });
+    const testApp = await createTestApp({
+      environment: { DATABASE_URL: missingDatabaseUrl },
+      logger: createLogger('silent'),
+    });
 
     const response = await requestStream(await serveTestApp(testApp), requester);
 
