@@ -16,22 +16,33 @@ const EXPO_ENVIRONMENT = {
   BROWSER: 'none',
 };
 
-/** Runs `expo start`, with `name` before each line of its output. Returns a function that stops it. */
-function startExpo(name, args, environment) {
+const LISTENING_LINE_PATTERN = /Waiting on /;
+
+/** Prints the output with `name` before each line, and resolves when it says that Expo listens. */
+function forwardOutput(name, { stdout, stderr }) {
+  return new Promise((resolve) => {
+    for (const input of [stdout, stderr]) {
+      createInterface({ input }).on('line', (line) => {
+        if (line.trim()) console.log(`[${name}] ${line}`);
+        if (LISTENING_LINE_PATTERN.test(line)) resolve();
+      });
+    }
+  });
+}
+
+/** Runs `expo start`. Once it listens or has exited, resolves to a function that stops it. */
+async function startExpo(name, args, environment) {
   const childProcess = spawn(process.execPath, [EXPO_CLI_PATH, 'start', ...args], {
     cwd: ROOT_DIRECTORY,
     env: { ...EXPO_ENVIRONMENT, ...process.env, ...environment },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
-  for (const input of [childProcess.stdout, childProcess.stderr]) {
-    createInterface({ input }).on('line', (line) => line.trim() && console.log(`[${name}] ${line}`));
-  }
-
   const exitPromise = once(childProcess, 'exit').then(([exitCode]) => {
     if (exitCode) console.error(`[${name}] Exited with code ${exitCode}.`);
   });
   // Also covers an exit that skips the orderly shutdown.
   process.once('exit', () => childProcess.kill());
+  await Promise.race([forwardOutput(name, childProcess), exitPromise]);
 
   return function stopExpo() {
     childProcess.kill();
