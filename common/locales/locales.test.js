@@ -1,3 +1,4 @@
+import { globSync, readFileSync } from 'node:fs';
 import { ERROR_CODE_VALUES } from '../api/generated/constants';
 import { ENGLISH_BUNDLES } from './en';
 import { createTranslator, i18n } from './translator';
@@ -17,6 +18,12 @@ function listSignatures(language) {
   return signatures.sort();
 }
 
+function listLiteralKeys() {
+  return globSync('{src,common,web/src}/**/*.{js,jsx}').flatMap((sourceFile) =>
+    Array.from(readFileSync(sourceFile, 'utf8').matchAll(/\bt\('([\w.]+)'/g), ([, key]) => key),
+  );
+}
+
 describe('the locales', () => {
   it('have the same keys and placeholders in English and French', () => {
     expect(listSignatures('fr')).toEqual(listSignatures('en'));
@@ -26,6 +33,13 @@ describe('the locales', () => {
     const keys = ENGLISH_BUNDLES.flatMap((bundle) => listTexts(bundle).map(([key]) => key));
 
     expect(keys.filter((key, index) => keys.indexOf(key) !== index)).toEqual([]);
+  });
+
+  it('hold every key that the apps name', () => {
+    const keys = listLiteralKeys();
+
+    expect(keys).toContain('signIn.title');
+    expect(keys.filter((key) => i18n.get(key) === undefined)).toEqual([]);
   });
 
   it("translate every one of the API's error codes", () => {

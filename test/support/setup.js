@@ -1,4 +1,5 @@
 import http from 'node:http';
+import { i18n } from '@redlane/common/locales/translator';
 import { configure } from '@testing-library/react-native';
 import { runCleanups } from './cleanups';
 
@@ -9,6 +10,9 @@ jest.mock(
 
 // A first render can block for longer than a server keeps an idle connection, which then fails when reused.
 http.globalAgent = new http.Agent({ keepAlive: false });
+
+// A text whose key is missing fails the test that shows it.
+i18n.missingBehavior = 'error';
 
 configure({ asyncUtilTimeout: 30_000 });
 

@@ -9,7 +9,7 @@ function describeConsequence(t, { reports, trips }) {
   const tripUpdateCount = trips.store.getState().unsentCount;
   const unsentWork = [
     reportCount > 0 && t('signOut.reportCount', { count: reportCount }),
-    tripUpdateCount > 0 && t('sync.tripUpdates', { count: tripUpdateCount }),
+    tripUpdateCount > 0 && t('signOut.tripUpdateCount', { count: tripUpdateCount }),
   ]
     .filter(Boolean)
     .join(', ');
