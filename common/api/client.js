@@ -36,7 +36,7 @@ function convertToApiError({ response, code, message }) {
  * @param {object} options
  * @param {string} options.baseUrl Ends in /api.
  * @param {() => string | null} options.getToken
- * @param {(response: import('axios').AxiosResponse) => void} [options.onSuccess]
+ * @param {(response: import('axios').AxiosResponse) => void} [options.onSuccess] Its `config` has `sentAtMs`.
  * @param {(error: ApiError, token: string | null) => void} [options.onError] Gets the token that the call carried.
  */
 export function createApiClient({ baseUrl, getToken, onSuccess, onError }) {
@@ -51,6 +51,7 @@ export function createApiClient({ baseUrl, getToken, onSuccess, onError }) {
   client.interceptors.request.use(
     (config) => {
       config.token ??= getToken();
+      config.sentAtMs = Date.now();
       if (config.token) config.headers.Authorization = `Bearer ${config.token}`;
       return config;
     },

@@ -8,23 +8,17 @@ const CLOCK_OFFSET_TOLERANCE_MS = 5000;
 /** Keeps connectionStore current. "Offline" means that the API does not answer, whatever the network claims. */
 export function createConnectionMonitor({ device, apiClient, connectionStore, onReconnect }) {
   let probeTimer = null;
-  let runningProbeCount = 0;
+  let offlineSinceMs = 0;
   let unsubscribeFromNetwork = null;
 
   async function probeServer() {
-    runningProbeCount += 1;
     const [{ reason: error }] = await Promise.allSettled([checkHealth(apiClient)]);
-    runningProbeCount -= 1;
     if (!error?.isUnreachable) setOffline(false);
-  }
-
-  /** An answer may have been on its way when the network dropped, so only a probe ends the offline state. */
-  function handleAnswer() {
-    if (connectionStore.getState().isOffline && runningProbeCount === 0) probeServer();
   }
 
   function setOffline(isOffline) {
     if (!unsubscribeFromNetwork || connectionStore.getState().isOffline === isOffline) return;
+    offlineSinceMs = isOffline ? Date.now() : 0;
     connectionStore.setState({ isOffline });
     clearInterval(probeTimer);
     if (isOffline) probeTimer = setInterval(probeServer, PROBE_INTERVAL_MS);
@@ -57,11 +51,14 @@ export function createConnectionMonitor({ device, apiClient, connectionStore, on
         clockOffsetMs: Number(await device.storage.getItem(CLOCK_OFFSET_KEY)) || 0,
       });
     },
-    handleSuccess({ headers }) {
-      handleAnswer();
+    handleSuccess({ headers, config }) {
+      // The answer to a call that preceded the outage says nothing about the connection now.
+      if (config.sentAtMs >= offlineSinceMs) setOffline(false);
       // A response that may come from an HTTP cache carries an old Date.
       if (headers['cache-control'] === 'no-store') updateClockOffset(headers.date);
     },
-    handleError: (error) => (error.isUnreachable ? setOffline(true) : handleAnswer()),
+    handleError(error) {
+      if (error.isUnreachable) setOffline(true);
+    },
   };
 }

@@ -27,10 +27,18 @@ describe('the connection monitor', () => {
   it('stays offline after an answer that was already on its way', async () => {
     const { monitor, connectionStore } = startOfflineMonitor(() => Promise.reject(NETWORK_ERROR));
 
-    monitor.handleSuccess({ headers: {} });
+    monitor.handleSuccess({ headers: {}, config: { sentAtMs: Date.now() - 1 } });
     await jest.advanceTimersByTimeAsync(0);
 
     expect(connectionStore.getState().isOffline).toBe(true);
+  });
+
+  it('reconnects on the answer to a later call', () => {
+    const { monitor, connectionStore } = startOfflineMonitor(() => Promise.reject(NETWORK_ERROR));
+
+    monitor.handleSuccess({ headers: {}, config: { sentAtMs: Date.now() + 1 } });
+
+    expect(connectionStore.getState().isOffline).toBe(false);
   });
 
   it('reconnects once when a probe is answered, whatever the network claims', async () => {
@@ -45,7 +53,10 @@ describe('the connection monitor', () => {
     const { monitor, connectionStore } = startOfflineMonitor(async () => '');
     const serverTime = new Date('2031-03-04T05:06:07Z');
 
-    monitor.handleSuccess({ headers: { 'cache-control': 'no-store', date: serverTime.toUTCString() } });
+    monitor.handleSuccess({
+      headers: { 'cache-control': 'no-store', date: serverTime.toUTCString() },
+      config: {},
+    });
 
     expect(connectionStore.getState().getServerTimeMs()).toBe(serverTime.getTime());
   });

@@ -75,6 +75,8 @@ export async function launchReportPhone() {
     },
     /** Ends every fault and waits for a pass. */
     async reconnect() {
+      // A request that is still failing would put the phone offline again.
+      await getSync()?.requestSync();
       network.clearFault();
       device.setConnected(true);
       await runtime.session.refreshAccount();
