@@ -37,7 +37,7 @@ export async function startServer({
       jobRunner.stop(),
       liveUpdates.closeStreams(),
     ]);
-    await liveUpdates.flushPositions();
+    await liveUpdates.flushMessages();
     await pool.end();
   }
 

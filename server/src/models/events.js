@@ -1,6 +1,16 @@
 import sql from 'sql-template-tag';
-import { buildInsertValues } from './sqlFragments.js';
 
-export async function insertEvent(db, event) {
-  await db.executeStatement(sql`INSERT INTO events ${buildInsertValues(event)}`, { prepare: true });
+/** Returns the new ids, in the order of `events`. */
+export async function insertEvents(db, { orgId, actorId, createdAt }, events) {
+  const rows = await db.queryRows(
+    sql`
+      INSERT INTO events (
+        org_id, actor_id, created_at, type, record_type, record_id, record_label, previous_values, new_values)
+      SELECT ${orgId}, ${actorId}, ${createdAt}, events.*
+      FROM json_to_recordset(${JSON.stringify(events)}) AS events (
+        type text, "recordType" text, "recordId" uuid, "recordLabel" text, "previousValues" jsonb, "newValues" jsonb)
+      RETURNING id`,
+    { prepare: true },
+  );
+  return rows.map((row) => row.id);
 }

@@ -1,32 +1,37 @@
-import { insertEvent } from '../models/events.js';
-import { sendLiveMessages } from '../models/liveMessages.js';
-import { pickScopeFields } from '../models/liveScopes.js';
+import { insertEvents } from '../models/events.js';
 import { AUDITED_RECORDS, diffAuditedFields, hasAuditedChanges } from '../rules/auditedRecords.js';
 
-/**
- * Records a change in the transaction that makes it. The open streams hear of it at the commit.
- *
- * @param {string} type The record type and a past participle, such as `vehicle.updated`.
- * @param {{ previousValues?: object, newValues?: object }} states The whole record before and after.
- */
-export async function recordEvent(context, type, { previousValues, newValues }) {
+function buildEvent({ type, previousValues, newValues }) {
   const [recordType] = type.split('.');
-  const record = newValues ?? previousValues;
+  return { type, recordType, recordId: (newValues ?? previousValues).id, previousValues, newValues };
+}
 
-  await insertEvent(context.db, {
-    orgId: context.organization.id,
-    actorId: context.actor?.userId ?? null,
+function buildStoredEvent({ type, recordType, recordId, previousValues, newValues }) {
+  return {
     type,
     recordType,
-    recordId: record.id,
-    recordLabel: AUDITED_RECORDS[recordType].getLabel(record),
+    recordId,
+    recordLabel: AUDITED_RECORDS[recordType].getLabel(newValues ?? previousValues),
     ...diffAuditedFields(recordType, previousValues, newValues),
-    createdAt: context.now,
-  });
-  const states = [previousValues, newValues].filter(Boolean).map(pickScopeFields);
-  await sendLiveMessages(context.db, [
-    { kind: 'record', orgId: context.organization.id, type, recordId: record.id, states },
-  ]);
+  };
+}
+
+/**
+ * Records changes in the write transaction that makes them, which hands them to the event consumers before it commits.
+ *
+ * @param {{ type: string, previousValues?: object, newValues?: object }[]} changes `type` is the record type and a past
+ *   participle, such as `vehicle.updated`. The values are the whole record before and after.
+ */
+export async function recordEvents(context, changes) {
+  const { db, actor, organization, now, recordedEvents } = context;
+  const events = changes.map(buildEvent);
+  const origin = { orgId: organization.id, actorId: actor?.userId ?? null, createdAt: now };
+  const ids = await insertEvents(db, origin, events.map(buildStoredEvent));
+  events.forEach((event, index) => recordedEvents.push({ ...event, id: ids[index], orgId: origin.orgId }));
+}
+
+export function recordEvent(context, type, { previousValues, newValues }) {
+  return recordEvents(context, [{ type, previousValues, newValues }]);
 }
 
 /** Records `<recordType>.updated`, unless no audited field differs. */

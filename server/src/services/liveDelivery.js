@@ -6,15 +6,7 @@ import { authenticateTokenHash } from './sessions.js';
 
 // A subscriber is `{ actor, organization, stream }`, with the actor as it was when the stream opened.
 
-const ACCESS_RECORD_TYPES = ['user', 'profile', 'client'];
-
 const getRecordType = ({ type }) => type.split('.')[0];
-
-function mayChangeAccess(message) {
-  return message.kind === 'record'
-    ? ACCESS_RECORD_TYPES.includes(getRecordType(message))
-    : message.kind === 'accessCheck';
-}
 
 async function hasSameAccess(context, { actor }) {
   try {
@@ -64,9 +56,8 @@ async function deliverPositions({ db }, messages, subscribers) {
 
 /** Sends one organization's messages to those who may read them. A stream that has lost access ends first. */
 export async function deliverMessages(context, messages, subscribers) {
-  if (messages.some(mayChangeAccess)) await endOutdatedStreams(context, subscribers);
-
   const messagesByKind = Object.groupBy(messages, (message) => message.kind);
+  if (messagesByKind.accessCheck) await endOutdatedStreams(context, subscribers);
   if (messagesByKind.record) await deliverRecords(context, messagesByKind.record, subscribers);
   if (messagesByKind.positions) await deliverPositions(context, messagesByKind.positions, subscribers);
 }

@@ -1,10 +1,9 @@
 import { ApiError } from '../errors/ApiError.js';
 import { startLiveHub } from './liveHub.js';
-import { createPositionPublisher } from './positionPublisher.js';
+import { createLivePublisher } from './livePublisher.js';
 
 /** This process's side of GET /stream. It starts to listen with its first stream, and again after a failure. */
 export function createLiveUpdates(dependencies) {
-  const { publishPositions, flushPositions } = createPositionPublisher(dependencies);
   let hubPromise = null;
   let areStreamsClosed = false;
 
@@ -32,5 +31,5 @@ export function createLiveUpdates(dependencies) {
     await hub?.stop();
   }
 
-  return { publishPositions, flushPositions, subscribeCaller, closeStreams };
+  return { ...createLivePublisher(dependencies), subscribeCaller, closeStreams };
 }

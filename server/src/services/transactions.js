@@ -1,5 +1,6 @@
 import PQueue from 'p-queue';
 import { acquireTransactionLock } from '../models/locks.js';
+import { runEventConsumers } from './eventConsumers.js';
 
 const scheduleQueuesByOrganizationId = new Map();
 
@@ -12,8 +13,17 @@ function getScheduleQueue(organizationId) {
   return scheduleQueuesByOrganizationId.get(organizationId);
 }
 
-export function runWriteTransaction(context, callback) {
-  return context.db.runTransaction((db) => callback({ ...context, db }));
+/** The events that `callback` records go to their consumers before the commit, and to the open streams after it. */
+export async function runWriteTransaction(context, callback) {
+  const recordedEvents = [];
+  const result = await context.db.runTransaction(async (db) => {
+    const transactionContext = { ...context, db, recordedEvents };
+    const callbackResult = await callback(transactionContext);
+    if (recordedEvents.length > 0) await runEventConsumers(transactionContext, recordedEvents);
+    return callbackResult;
+  });
+  if (recordedEvents.length > 0) context.liveUpdates.publishEvents(recordedEvents);
+  return result;
 }
 
 /**

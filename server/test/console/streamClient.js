@@ -7,6 +7,8 @@ import { requireSuccess } from '../support/apiClient.js';
 
 /** Serves a test app on a free port until the test ends. Returns its origin. */
 export async function serveTestApp({ dependencies }) {
+  // Otherwise the messages of the test's set-up would reach its streams.
+  await dependencies.liveUpdates.flushMessages();
   const httpServer = createApp(dependencies).listen(0, '127.0.0.1');
   await once(httpServer, 'listening');
   onTestFinished(() =>
@@ -51,7 +53,7 @@ export async function openStream(origin, user) {
 
 /** Every member hears of a change to the organization, so one marks the end of what each stream has been sent. */
 async function readSentEvents({ administrator, organization, dependencies }, streams) {
-  await dependencies.liveUpdates.flushPositions();
+  await dependencies.liveUpdates.flushMessages();
   await requireSuccess(administrator.patch(`/orgs/${organization.id}`, { name: crypto.randomUUID() }));
   return Promise.all(
     streams.map((stream) => stream.readEventsUntil(({ data }) => data.type === 'organization.updated')),

@@ -20,7 +20,8 @@ beforeAll(async () => {
 afterAll(() => otherProcess.stop());
 
 /** The other process runs on the system's clock, by which a session from the test clock may have expired. */
-async function openOtherStream({ db }, user, { origin } = otherProcess) {
+async function openOtherStream({ db, dependencies }, user, { origin } = otherProcess) {
+  await dependencies.liveUpdates.flushMessages();
   await db.executeStatement(sql`UPDATE sessions SET last_used_at = now() WHERE user_id = ${user.id}`);
   return openStream(origin, user);
 }

@@ -160,7 +160,7 @@ describe('positions.updated', () => {
   it('is not sent for a rejected ping', async () => {
     const { trip, dispatcher, technician, ...fixture } = await createStartedTrip();
     await trip.sendPings([15, 48.85]);
-    await fixture.dependencies.liveUpdates.flushPositions();
+    await fixture.dependencies.liveUpdates.flushMessages();
 
     const [events] = await captureEvents(fixture, [dispatcher], () =>
       technician.post('/positions', { pings: [trip.buildPing(30, 48.9)] }),
@@ -171,9 +171,9 @@ describe('positions.updated', () => {
 
   it('announces a trip once among more trips than one notification holds', async () => {
     const { trip, dispatcher, ...fixture } = await createStartedTrip();
-    const { publishPositions, flushPositions } = fixture.dependencies.liveUpdates;
+    const { publishPositions, flushMessages } = fixture.dependencies.liveUpdates;
     await trip.sendPings([15, 48.85]);
-    await flushPositions();
+    await flushMessages();
 
     const [events] = await captureEvents(fixture, [dispatcher], () => {
       publishPositions(fixture.organization.id, [

@@ -1,0 +1,13 @@
+import { announceAccessChanges } from './liveAccess.js';
+
+/**
+ * Each is called once per write transaction that recorded events, before the commit, so a series or an import is one call.
+ * An event holds the whole record before and after. `context.organization` is null while an account is being set up.
+ *
+ * @type {((context: object, events: { id, orgId, type, recordType, recordId, previousValues, newValues }[]) => Promise<void>)[]}
+ */
+const EVENT_CONSUMERS = [announceAccessChanges];
+
+export async function runEventConsumers(context, events) {
+  for (const consumeEvents of EVENT_CONSUMERS) await consumeEvents(context, events);
+}

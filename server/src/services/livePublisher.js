@@ -1,0 +1,71 @@
+import PQueue from 'p-queue';
+import { createDatabase } from '../database/database.js';
+import { sendLiveMessages } from '../models/liveMessages.js';
+import { pickScopeFields } from '../models/liveScopes.js';
+
+const COALESCING_DELAY_MS = 100;
+// An id takes 39 bytes of a notification's 8,000.
+const MAX_IDS_PER_MESSAGE = 150;
+
+function buildPositionMessages(orgId, reservationIds) {
+  return Array.from({ length: Math.ceil(reservationIds.length / MAX_IDS_PER_MESSAGE) }, (_, index) => ({
+    kind: 'positions',
+    orgId,
+    reservationIds: reservationIds.slice(index * MAX_IDS_PER_MESSAGE, (index + 1) * MAX_IDS_PER_MESSAGE),
+  }));
+}
+
+function buildRecordMessage({ orgId, type, recordId, previousValues, newValues }) {
+  const states = [previousValues, newValues].filter(Boolean).map(pickScopeFields);
+  return { kind: 'record', orgId, type, recordId, states };
+}
+
+/**
+ * Announces changed records and moved trips, together and after their commit. PostgreSQL commits the transactions
+ * that hold a NOTIFY one at a time, which would halve the throughput of every write.
+ */
+export function createLivePublisher({ pool, logger }) {
+  const db = createDatabase(pool);
+  const pendingRecordMessages = [];
+  const movedTripIdsByOrgId = new Map();
+  // One batch at a time keeps their order, and takes one connection at most.
+  const sendQueue = new PQueue({ concurrency: 1 });
+  let timer = null;
+
+  /** Never rejects: the changes are stored, and a console reads them with its next fetch. */
+  async function sendPendingMessages() {
+    const messages = [
+      ...pendingRecordMessages.splice(0),
+      ...[...movedTripIdsByOrgId].flatMap(([orgId, ids]) => buildPositionMessages(orgId, [...ids])),
+    ];
+    movedTripIdsByOrgId.clear();
+    if (messages.length === 0) return;
+    await sendLiveMessages(db, messages).catch((error) =>
+      logger.warn({ err: error }, 'Announcing live updates failed'),
+    );
+  }
+
+  function flushMessages() {
+    clearTimeout(timer);
+    timer = null;
+    return sendQueue.add(sendPendingMessages);
+  }
+
+  function scheduleFlush() {
+    timer ??= setTimeout(flushMessages, COALESCING_DELAY_MS);
+  }
+
+  function publishEvents(events) {
+    for (const event of events) pendingRecordMessages.push(buildRecordMessage(event));
+    scheduleFlush();
+  }
+
+  function publishPositions(orgId, reservationIds) {
+    const movedTripIds = movedTripIdsByOrgId.get(orgId) ?? new Set();
+    for (const reservationId of reservationIds) movedTripIds.add(reservationId);
+    movedTripIdsByOrgId.set(orgId, movedTripIds);
+    scheduleFlush();
+  }
+
+  return { publishEvents, publishPositions, flushMessages };
+}
