@@ -7,30 +7,43 @@ import { createJobLogger } from './jobLogger.js';
 import { positionJobs } from './positionJobs.js';
 import { reportJobs } from './reportJobs.js';
 
-const CONCURRENT_JOB_COUNT = 3;
+/** How many jobs of each lane a process runs at once. A slow SMTP server or receiver fills only its own lane. */
+const SLOT_COUNT_BY_LANE = { default: 3, mail: 3, webhooks: 8 };
+// One connection listens for new jobs, and one fetches and completes them. Handlers use the requests' pool.
+const LANE_POOL_SIZE = 2;
 
 /**
  * A job that throws is retried with exponential backoff. `schedule` is a cron expression in UTC.
- * @type {{ name: string, schedule?: string, handler: (context: object, payload: object) => Promise<void> }[]}
+ * @type {{
+ *   name: string,
+ *   lane?: 'default' | 'mail' | 'webhooks',
+ *   schedule?: string,
+ *   handler: (context: object, payload: object) => Promise<void>,
+ * }[]}
  */
 const JOBS = [...accountJobs, ...positionJobs, ...reportJobs, ...addressJobs, ...dayPlanJobs];
 
-export function buildTaskList(dependencies) {
+export function buildTaskList(dependencies, jobs = JOBS) {
   return Object.fromEntries(
-    JOBS.map(({ name, handler }) => [name, (payload) => handler(createContext(dependencies), payload)]),
+    jobs.map(({ name, handler }) => [name, (payload) => handler(createContext(dependencies), payload)]),
   );
 }
 
-export function startJobRunner(dependencies) {
-  const scheduledJobs = JOBS.filter((job) => job.schedule);
+function startLane(dependencies, lane, jobs) {
+  const scheduledJobs = jobs.filter((job) => job.schedule);
   return run({
-    // The runner has its own pool, so that its LISTEN connection does not count against requests.
     connectionString: dependencies.config.databaseUrl,
-    maxPoolSize: CONCURRENT_JOB_COUNT + 1,
-    concurrency: CONCURRENT_JOB_COUNT,
+    maxPoolSize: LANE_POOL_SIZE,
+    concurrency: SLOT_COUNT_BY_LANE[lane],
     noHandleSignals: true,
     logger: createJobLogger(dependencies.logger),
-    taskList: buildTaskList(dependencies),
+    taskList: buildTaskList(dependencies, jobs),
     parsedCronItems: parseCronItems(scheduledJobs.map((job) => ({ task: job.name, match: job.schedule }))),
   });
+}
+
+export async function startJobRunner(dependencies) {
+  const jobsByLane = Map.groupBy(JOBS, (job) => job.lane ?? 'default');
+  const lanes = await Promise.all([...jobsByLane].map(([lane, jobs]) => startLane(dependencies, lane, jobs)));
+  return { stop: () => Promise.all(lanes.map((lane) => lane.stop())) };
 }
