@@ -23,7 +23,7 @@ async function seedDatabase(settings, databaseUrl) {
     clock,
   });
   try {
-    const { tripCount, reportCount } = await seedOrganization(api);
+    const { tripCount, reportCount } = await seedOrganization(api, databaseUrl);
     const durationSeconds = ((performance.now() - startTimeMs) / 1000).toFixed(1);
     console.log(`Seeded ${tripCount} past trips and ${reportCount} reports in ${durationSeconds} s.`);
   } finally {

@@ -1,56 +1,47 @@
-import { subMinutes } from 'date-fns';
+import { DEMO_LOGINS } from '../organization/users.js';
 import { advanceTrip, getArrivalTime, getDepartureTime } from '../simulator/driving.js';
-import { createRandom } from '../simulator/random.js';
-import { buildTimetable, getLocalTime, getRelativeDate } from '../simulator/timetable.js';
+import { buildTimetable, getRelativeDate } from '../simulator/timetable.js';
+import { drawOutcome } from './tripOutcomes.js';
 
-export const HISTORY_DAY_COUNT = 30;
-const CANCELLATION_PROBABILITY = 0.06;
-const CANCEL_REASONS = [
-  'The meeting was moved online.',
-  'The flight was rescheduled.',
-  'Booked twice by mistake.',
-  'The site is closed today.',
-];
-
-/** The timetable's trips of the past days that end before `endTime`. */
-export function listPastTripRequests(endTime) {
-  return Array.from({ length: HISTORY_DAY_COUNT + 1 }, (_, index) => index - HISTORY_DAY_COUNT)
+/** The timetable's trips from `dayCount` days before the date of `endTime` that end before `endTime`. */
+export function listPastTripRequests(endTime, dayCount) {
+  return Array.from({ length: dayCount + 1 }, (_, index) => index - dayCount)
     .flatMap((dayOffset) => buildTimetable(getRelativeDate(endTime, dayOffset)))
     .filter(({ fields }) => fields.endAt < endTime);
 }
 
-/** A trip's requests as `{ time, run }` steps: booked in office hours the day before, then cancelled or driven. */
-export function listTripSteps({ sessions, membersById, completedTrips }, { key, requester, fields }) {
-  const random = createRandom(`${key}/outcome`);
-  const createdAt = getLocalTime(getRelativeDate(fields.startAt, -1), random.drawInteger(8 * 60, 18 * 60));
-  const requesterClient = sessions.getClient(requester);
+/** A trip's requests as `{ time, run }` steps: booked, then cancelled or driven. */
+export function listTripSteps({ sessions, membersById, completedTrips }, request) {
+  const { requester, fields } = request;
+  const { type, createdAt, cancelledAt, reason, positionShared } = drawOutcome(request);
+  const getDriverClient = () => sessions.getClient(membersById.get(reservation.driverId));
   let reservation;
 
   async function bookTrip() {
-    reservation = await requesterClient.post('/reservations', { ...fields, assignMode: 'auto' });
+    const assignMode = type === 'unserved' ? 'manual' : 'auto';
+    reservation = await sessions.getClient(requester).post('/reservations', { ...fields, assignMode });
   }
 
   async function cancelTrip() {
-    const body = { version: reservation.version, reason: random.drawItem(CANCEL_REASONS) };
-    await requesterClient.post(`/reservations/${reservation.id}/cancel`, body);
+    await sessions
+      .getClient(type === 'unserved' ? DEMO_LOGINS.dispatcher : requester)
+      .post(`/reservations/${reservation.id}/cancel`, { version: reservation.version, reason });
   }
 
-  async function driveTrip(now) {
-    reservation = await advanceTrip(
-      sessions.getClient(membersById.get(reservation.driverId)),
-      reservation,
-      now,
-    );
-    if (reservation.status === 'completed') completedTrips.push(reservation);
+  async function startTrip() {
+    reservation = await getDriverClient().post(`/reservations/${reservation.id}/start`, { positionShared });
+  }
+
+  async function completeTrip(now) {
+    if (positionShared) completedTrips.push(await advanceTrip(getDriverClient(), reservation, now));
+    else await getDriverClient().post(`/reservations/${reservation.id}/complete`);
   }
 
   const bookingStep = { time: createdAt, run: bookTrip };
-  if (random.drawFraction() < CANCELLATION_PROBABILITY) {
-    return [bookingStep, { time: subMinutes(fields.startAt, random.drawInteger(30, 120)), run: cancelTrip }];
-  }
+  if (cancelledAt) return [bookingStep, { time: cancelledAt, run: cancelTrip }];
   return [
     bookingStep,
-    { time: getDepartureTime({ ...fields, createdAt }), run: driveTrip },
-    { time: getArrivalTime({ ...fields, createdAt }), run: driveTrip },
+    { time: getDepartureTime({ ...fields, createdAt }), run: startTrip },
+    { time: getArrivalTime({ ...fields, createdAt }), run: completeTrip },
   ];
 }

@@ -1,15 +1,20 @@
-import { subMinutes } from 'date-fns';
+import { subDays, subMinutes } from 'date-fns';
 import { DEACTIVATED_USER, INVITED_USER, SIMULATED_DRIVERS } from '../organization/users.js';
 import { runTick } from '../simulator/simulator.js';
 import { getLocalTime, getRelativeDate } from '../simulator/timetable.js';
 import { inviteUser, seedAccounts } from './accounts.js';
+import { seedArchivedTrips } from './archivedTrips.js';
 import { moveVehicleToMaintenance, seedSavedAddresses, seedVehicles } from './fleet.js';
-import { HISTORY_DAY_COUNT, listPastTripRequests, listTripSteps } from './pastTrips.js';
+import { listPastTripRequests, listTripSteps } from './pastTrips.js';
 import { renderPhotos } from './photos/renderPhotos.js';
 import { REPORTS } from './reportTexts.js';
 import { listReportSteps } from './reports.js';
+import { seedSeries } from './series.js';
 
 const FOUNDING_MINUTE = 9 * 60;
+const REPLAYED_DAY_COUNT = 26;
+// The administrator's token must outlast the archived days: it expires after 90 days without use.
+const HISTORY_DAY_COUNT = REPLAYED_DAY_COUNT + 84;
 
 // The simulator's first trips leave this long before the seed's time, so that the map opens on trips under way.
 const SIMULATOR_HEAD_START_MINUTES = 8;
@@ -37,8 +42,8 @@ function throwError(error) {
 }
 
 /** Replays the organization's last weeks through the API, moving `api.clock` from the founding to its initial time. */
-export async function seedOrganization(api) {
-  const { sessions, clock } = api;
+export async function seedOrganization(api, databaseUrl) {
+  const { sessions, ledger, clock } = api;
   const seedTime = clock.now();
   const historyEndTime = subMinutes(seedTime, SIMULATOR_HEAD_START_MINUTES);
 
@@ -46,6 +51,8 @@ export async function seedOrganization(api) {
   const context = {
     ...(await seedAccounts(sessions)),
     sessions,
+    ledger,
+    databaseUrl,
     seedTime,
     historyEndTime,
     completedTrips: [],
@@ -54,12 +61,18 @@ export async function seedOrganization(api) {
   context.vehicleIdsByPlate = await seedVehicles(context);
   await seedSavedAddresses(context);
 
-  const tripRequests = listPastTripRequests(historyEndTime);
+  const tripRequests = listPastTripRequests(historyEndTime, HISTORY_DAY_COUNT);
+  const replayStartTime = getLocalTime(getRelativeDate(seedTime, -REPLAYED_DAY_COUNT), 0);
+  const { archived, replayed } = Object.groupBy(tripRequests, ({ fields }) =>
+    fields.startAt < replayStartTime ? 'archived' : 'replayed',
+  );
   await runSteps(clock, [
-    ...tripRequests.flatMap((request) => listTripSteps(context, request)),
+    { time: subDays(replayStartTime, 1), run: () => seedArchivedTrips(context, archived) },
+    ...replayed.flatMap((request) => listTripSteps(context, request)),
     ...REPORTS.flatMap((report) => listReportSteps(context, report)),
     { time: historyEndTime, run: () => moveVehicleToMaintenance(context) },
     { time: historyEndTime, run: () => seedStaffChanges(context) },
+    { time: historyEndTime, run: () => seedSeries(context) },
     { time: historyEndTime, run: () => runTick(api, throwError) },
     { time: seedTime, run: () => runTick(api, throwError) },
   ]);
