@@ -8,6 +8,7 @@ import { LIMITS } from '../schemas/limits.js';
 import { runIdempotently } from '../services/idempotency.js';
 import { runScheduleTransaction, runWriteTransaction } from '../services/transactions.js';
 import { startEventStream } from './eventStream.js';
+import { sendFile } from './fileResponse.js';
 
 const TRANSACTION_RUNNERS = {
   none: (context, callback) => callback(context),
@@ -30,9 +31,9 @@ function callHandler(context, route, request, input) {
   return runIdempotently(context, idempotentRequest, () => route.handler(context, input));
 }
 
-function sendResult(response, route, result) {
+async function sendResult(response, route, result, logger) {
   response.status(route.status).set('Cache-Control', 'no-store');
-  if (route.fileResponse) response.set(result.headers).send(result.content);
+  if (route.fileResponse) await sendFile(response, result, logger);
   else if (route.response) response.json(result);
   else response.end();
 }
@@ -51,7 +52,7 @@ function createRequestHandler(route, dependencies, runRateLimited) {
     const result = await (route.rateLimit
       ? runRateLimited({ route, context, input, ipAddress: request.ip }, runHandler)
       : runHandler());
-    sendResult(response, route, result);
+    await sendResult(response, route, result, context.logger);
   };
 }
 

@@ -5,7 +5,8 @@ import { LIMITS } from '../schemas/limits.js';
 const BINARY_SCHEMA = { type: 'string', format: 'binary' };
 
 function describeContent(jsonSchema, file) {
-  if (file) return { [file.contentType]: { schema: BINARY_SCHEMA } };
+  if (file)
+    return Object.fromEntries([file.contentType].flat().map((type) => [type, { schema: BINARY_SCHEMA }]));
   if (jsonSchema) return { 'application/json': { schema: jsonSchema } };
   return undefined;
 }
