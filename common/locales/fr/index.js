@@ -13,6 +13,7 @@ import consolePlanner from './consolePlanner.json';
 import consoleRecords from './consoleRecords.json';
 import dayPlans from './dayPlans.json';
 import driving from './driving.json';
+import exportTexts from './exports.json';
 import general from './general.json';
 import home from './home.json';
 import map from './map.json';
@@ -43,6 +44,7 @@ export const FRENCH_BUNDLES = [
   consoleRecords,
   dayPlans,
   driving,
+  exportTexts,
   general,
   home,
   map,

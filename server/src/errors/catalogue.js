@@ -1,6 +1,7 @@
 import { ACCOUNT_ERRORS } from './accountErrors.js';
 import { ADDRESS_ERRORS } from './addressErrors.js';
 import { DAY_PLAN_ERRORS } from './dayPlanErrors.js';
+import { EXPORT_ERRORS } from './exportErrors.js';
 import { GENERAL_ERRORS } from './generalErrors.js';
 import { REPORT_ERRORS } from './reportErrors.js';
 import { RESERVATION_ERRORS } from './reservationErrors.js';
@@ -19,5 +20,6 @@ export const ERROR_CATALOGUE = {
   ...SCHEDULE_ERRORS,
   ...TRIP_ERRORS,
   ...REPORT_ERRORS,
+  ...EXPORT_ERRORS,
   ...ADDRESS_ERRORS,
 };

@@ -7,6 +7,7 @@ import { clientRoutes } from './clientRoutes.js';
 import { dashboardRoutes } from './dashboardRoutes.js';
 import { dayPlanRoutes } from './dayPlanRoutes.js';
 import { eventRoutes } from './eventRoutes.js';
+import { exportRoutes } from './exportRoutes.js';
 import { healthRoutes } from './healthRoutes.js';
 import { organizationRoutes } from './organizationRoutes.js';
 import { photoRoutes } from './photoRoutes.js';
@@ -43,6 +44,7 @@ export const routes = [
   ...tripRoutes,
   ...reportRoutes,
   ...photoRoutes,
+  ...exportRoutes,
   ...addressRoutes,
   ...savedAddressRoutes,
   ...basemapRoutes,

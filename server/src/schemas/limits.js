@@ -35,6 +35,10 @@ export const LIMITS = {
   maxTrackPoints: 1000,
   streamHeartbeatSeconds: 15,
 
+  maxXlsxExportRows: 50_000,
+  maxXlsxExportBytes: 50_000_000,
+  maxStatementPdfTrips: 5000,
+
   maxReportBodyLength: 20_000,
   maxPhotosPerReport: 10,
   maxPhotoBytes: 10_000_000,

@@ -1,3 +1,4 @@
+import { buildAttachmentHeaders, splitIntoFileNameWords } from '../documents/attachments.js';
 import { renderReportPdfInWorker } from '../documents/pdfWorkerPool.js';
 import { findPhotos } from '../models/photos.js';
 import { findLinkableReservation, findReservationVehicle } from '../models/reportReservations.js';
@@ -6,11 +7,10 @@ import { getReport } from './reports.js';
 
 const MAX_FILE_NAME_TITLE_LENGTH = 60;
 
-/** Such as `2027-01-12-cooling-pump-seal.pdf`: ASCII letters and digits only, which every header and disk takes. */
-function buildFileName({ title, type, startedAt }, timeZone) {
-  const unaccentedTitle = title.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
-  const words = unaccentedTitle.slice(0, MAX_FILE_NAME_TITLE_LENGTH).match(/[a-z0-9]+/g) ?? [type];
-  return `${getLocalDate(startedAt, timeZone)}-${words.join('-')}.pdf`;
+/** Gives a file name such as `2027-01-12-cooling-pump-seal.pdf`. */
+function buildDocumentName({ title, type, startedAt }, timeZone) {
+  const shortTitle = splitIntoFileNameWords(title).join(' ').slice(0, MAX_FILE_NAME_TITLE_LENGTH);
+  return `${getLocalDate(startedAt, timeZone)} ${shortTitle || type}`;
 }
 
 /** The addresses and the client are left out for a caller who has no access to the reservation. */
@@ -27,9 +27,10 @@ export async function getReportPdfFile(context, reportId, language = context.act
 
   return {
     content: await renderReportPdfInWorker({ organization, language, report, trip, photos }),
-    headers: {
-      'Content-Type': 'application/pdf',
-      'Content-Disposition': `attachment; filename="${buildFileName(report, organization.timeZone)}"`,
-    },
+    headers: buildAttachmentHeaders({
+      contentType: 'application/pdf',
+      name: buildDocumentName(report, organization.timeZone),
+      extension: 'pdf',
+    }),
   };
 }

@@ -1,3 +1,4 @@
+import { buffer, json } from 'node:stream/consumers';
 import supertest from 'supertest';
 import { assertMatchesContract } from './contract.js';
 
@@ -10,12 +11,19 @@ function parseFirstChunk(response, callback) {
   });
 }
 
+/** superagent reads only the file types that it knows into a Buffer. */
+function parseWorkbook(response, callback) {
+  const parseBody = response.statusCode === 200 ? buffer : json;
+  parseBody(response).then((body) => callback(null, body), callback);
+}
+
 /** Calls the API as the holder of `token` and checks every response. `target` is an Express app or an origin. */
 export function createApiClient(target, token) {
   async function sendRequest(method, url, body, headers = {}) {
     const request = supertest(target)[method](`/api${url}`);
     if (token) request.auth(token, { type: 'bearer' });
     if (url === '/stream') request.buffer().parse(parseFirstChunk);
+    if (url.includes('format=xlsx')) request.buffer().parse(parseWorkbook);
 
     const response = await request.set(headers).send(body);
     assertMatchesContract(method, url, response);

@@ -2,6 +2,7 @@ import { ACCOUNT_CASES } from './accounts.js';
 import { ADDRESS_CASES } from './addresses.js';
 import { CONSOLE_CASES } from './console.js';
 import { DAY_PLAN_CASES } from './dayPlans.js';
+import { EXPORT_CASES } from './exports.js';
 import { FLEET_CASES } from './fleet.js';
 import { PEOPLE_CASES } from './people.js';
 import { REPORT_CASES } from './reports.js';
@@ -32,6 +33,7 @@ export const ACCESS_CASES = {
   ...SCHEDULE_CASES,
   ...TRIP_CASES,
   ...REPORT_CASES,
+  ...EXPORT_CASES,
   ...ADDRESS_CASES,
   ...CONSOLE_CASES,
 };

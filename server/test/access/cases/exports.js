@@ -1,0 +1,3 @@
+export const EXPORT_CASES = {
+  exportVehicles: { access: ['fleet.manage', 'fleet.track', 'reservations.assign'] },
+};
