@@ -1,5 +1,6 @@
 /** @import { Language, Photo, PhotoSize, Report, ReportPage, ReportVersionPage, SaveReport, operations } from './generated/schema' */
 import { FILE_TRANSFER_TIMEOUT_MS, withIdempotencyKey } from './client';
+import { isJsonResponse, parseFileName } from './files';
 
 function getPhotoPath(reportId, photoId) {
   return `/reports/${reportId}/photos/${photoId}`;
@@ -80,10 +81,8 @@ export function getPhotoUrl(client, { reportId, id }, size = 'full') {
 /** A refusal's JSON arrives as bytes too, and the client needs its `code`. */
 function parseFileResponse(data, headers) {
   const bytes = new Uint8Array(data);
-  if (headers['content-type']?.includes('application/json'))
-    return JSON.parse(new TextDecoder().decode(bytes));
-  const [, fileName] = /filename="([\w-]+\.pdf)"/.exec(headers['content-disposition']) ?? [];
-  return { bytes, fileName };
+  if (isJsonResponse(headers)) return JSON.parse(new TextDecoder().decode(bytes));
+  return { bytes, fileName: parseFileName(headers) };
 }
 
 function downloadFile(client, path, params) {

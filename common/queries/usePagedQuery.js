@@ -5,7 +5,7 @@ function selectItems({ pages }) {
   return pages.flatMap((page) => page.items);
 }
 
-function omitEmptyFilters(filters) {
+export function omitEmptyFilters(filters) {
   return Object.fromEntries(Object.entries(filters).filter(([, value]) => value !== '' && value !== null));
 }
 

@@ -7,14 +7,10 @@ import { Check, Download } from 'lucide-react';
 import { useState } from 'react';
 import { useAccount } from '../../hooks/useAccount';
 import { useToast } from '../../hooks/useToast';
+import { saveFile } from '../../runtime/files';
 
 function savePdfFile({ bytes, fileName }) {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([bytes], { type: 'application/pdf' }));
-  link.download = fileName;
-  link.click();
-  // Safari reads the URL after the current task.
-  setTimeout(() => URL.revokeObjectURL(link.href));
+  saveFile({ blob: new Blob([bytes], { type: 'application/pdf' }), fileName });
 }
 
 function PdfButton({ reportId }) {
