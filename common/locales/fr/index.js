@@ -17,6 +17,7 @@ import exportTexts from './exports.json';
 import general from './general.json';
 import home from './home.json';
 import map from './map.json';
+import notifications from './notifications.json';
 import profiles from './profiles.json';
 import reports from './reports.json';
 import reportScreens from './reportScreens.json';
@@ -48,6 +49,7 @@ export const FRENCH_BUNDLES = [
   general,
   home,
   map,
+  notifications,
   profiles,
   reports,
   reportScreens,

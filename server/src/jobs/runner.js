@@ -4,6 +4,7 @@ import { accountJobs } from './accountJobs.js';
 import { addressJobs } from './addressJobs.js';
 import { dayPlanJobs } from './dayPlanJobs.js';
 import { createJobLogger } from './jobLogger.js';
+import { notificationJobs } from './notificationJobs.js';
 import { positionJobs } from './positionJobs.js';
 import { reportJobs } from './reportJobs.js';
 
@@ -21,7 +22,14 @@ const LANE_POOL_SIZE = 2;
  *   handler: (context: object, payload: object) => Promise<void>,
  * }[]}
  */
-const JOBS = [...accountJobs, ...positionJobs, ...reportJobs, ...addressJobs, ...dayPlanJobs];
+const JOBS = [
+  ...accountJobs,
+  ...positionJobs,
+  ...reportJobs,
+  ...addressJobs,
+  ...dayPlanJobs,
+  ...notificationJobs,
+];
 
 export function buildTaskList(dependencies, jobs = JOBS) {
   return Object.fromEntries(

@@ -7,3 +7,16 @@ export async function enqueueJob(db, taskName, payload, { jobKey = null, runAt =
       ${taskName}, ${JSON.stringify(payload)}::json, job_key => ${jobKey}, run_at => ${runAt}
     )`);
 }
+
+/** One job for each of `payloads`, in one statement. */
+export async function enqueueJobs(db, taskName, payloads, { priority }) {
+  const specs = payloads.map((payload) => ({ identifier: taskName, payload, priority }));
+  await db.executeStatement(
+    sql`
+      SELECT FROM graphile_worker.add_jobs(ARRAY(
+        SELECT json_populate_record(NULL::graphile_worker.job_spec, spec)
+        FROM json_array_elements(${JSON.stringify(specs)}) AS spec
+      ))`,
+    { prepare: true },
+  );
+}

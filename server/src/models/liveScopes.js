@@ -29,6 +29,8 @@ const RECORD_SCOPES = {
   absence: { table: 'absences', buildScope: buildAbsenceScope },
   reservation: { table: 'reservations', buildScope: buildReservationScope },
   report: { table: 'reports', buildScope: buildReportScope },
+  // An inbox has its user's id.
+  inbox: { table: 'inboxes', buildScope: ({ actor }) => sql`inboxes.id = ${actor.userId}` },
   savedAddress: { table: 'saved_addresses', buildScope: buildSavedAddressScope },
 };
 

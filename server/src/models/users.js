@@ -15,7 +15,7 @@ const USER_STATUS = sql`
 const USER_COLUMNS = sql`
   users.id, users.org_id, users.display_name, users.email, users.phone, users.language,
   users.profile_id, profiles.name AS profile_name, users.client_id, clients.name AS client_name,
-  users.is_driver, users.active, users.created_at, ${USER_STATUS} AS status`;
+  users.is_driver, users.active, users.email_notifications, users.created_at, ${USER_STATUS} AS status`;
 
 const USER_TABLES = sql`
   users

@@ -102,7 +102,7 @@ export const authRoutes = [
     operationId: 'updateAccount',
     method: 'patch',
     path: '/me',
-    summary: "Edit the caller's name, phone and language",
+    summary: "Edit the caller's name, phone, language and e-mail preference",
     access: 'account',
     body: updateAccountSchema,
     response: accountSchema,

@@ -9,6 +9,7 @@ import { dayPlanRoutes } from './dayPlanRoutes.js';
 import { eventRoutes } from './eventRoutes.js';
 import { exportRoutes } from './exportRoutes.js';
 import { healthRoutes } from './healthRoutes.js';
+import { notificationRoutes } from './notificationRoutes.js';
 import { organizationRoutes } from './organizationRoutes.js';
 import { photoRoutes } from './photoRoutes.js';
 import { positionRoutes } from './positionRoutes.js';
@@ -32,6 +33,7 @@ export const routes = [
   ...profileRoutes,
   ...clientRoutes,
   ...eventRoutes,
+  ...notificationRoutes,
   ...dashboardRoutes,
   ...positionRoutes,
   ...vehicleRoutes,

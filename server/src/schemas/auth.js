@@ -32,7 +32,12 @@ export const accountSchema = z
   .meta({ id: 'Account' });
 
 export const updateAccountSchema = z
-  .object({ displayName: nameSchema, phone: phoneSchema, language: languageSchema })
+  .object({
+    displayName: nameSchema,
+    phone: phoneSchema,
+    language: languageSchema,
+    emailNotifications: z.boolean(),
+  })
   .partial()
   .meta({ id: 'UpdateAccount' });
 

@@ -39,6 +39,10 @@ export const LIMITS = {
   maxXlsxExportBytes: 50_000_000,
   maxStatementPdfTrips: 5000,
 
+  maxNotificationItems: 5,
+  maxUnreadCount: 100,
+  notificationRetentionDays: 90,
+
   maxReportBodyLength: 20_000,
   maxPhotosPerReport: 10,
   maxPhotoBytes: 10_000_000,

@@ -39,6 +39,7 @@ export const userSchema = z
     email: z.string(),
     phone: z.string().nullable(),
     language: languageSchema,
+    emailNotifications: z.boolean().describe('Whether notifications also go by e-mail'),
     profileId: idSchema.nullable(),
     profileName: z.string().nullable(),
     clientId: idSchema.nullable(),

@@ -1,4 +1,5 @@
 import { announceAccessChanges } from './liveAccess.js';
+import { notifyOfEvents } from './notifications.js';
 
 /**
  * Each is called once per write transaction that recorded events, before the commit, so a series or an import is one call.
@@ -6,7 +7,7 @@ import { announceAccessChanges } from './liveAccess.js';
  *
  * @type {((context: object, events: { id, orgId, type, recordType, recordId, previousValues, newValues }[]) => Promise<void>)[]}
  */
-const EVENT_CONSUMERS = [announceAccessChanges];
+const EVENT_CONSUMERS = [announceAccessChanges, notifyOfEvents];
 
 export async function runEventConsumers(context, events) {
   for (const consumeEvents of EVENT_CONSUMERS) await consumeEvents(context, events);

@@ -76,6 +76,7 @@ export async function createScenario() {
   const people = await createPeople(testOrganization);
   const trips = await createTrips(testOrganization, people);
   const records = { ...people, ...trips, ...(await createOtherRecords(testOrganization, people, trips)) };
+  [records.notification] = (await requireSuccess(people.driver.get('/notifications'))).items;
   records.dayPlan = await createSolvedPlan(testOrganization);
   return { ...testOrganization, ...records, privateIds: Object.values(records).map((record) => record.id) };
 }

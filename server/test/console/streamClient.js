@@ -38,11 +38,11 @@ export async function openStream(origin, user) {
     return streamEvent;
   }
 
-  /** The data of the events before the first one that meets `isLast`, or before the end of the stream. */
+  /** The data of the records' and positions' events before the first one that meets `isLast`, or before the end of the stream. */
   async function readEventsUntil(isLast = () => false) {
     const eventData = [];
     for (let next = await readEvent(); next && !isLast(next); next = await readEvent()) {
-      if (next.event !== 'heartbeat') eventData.push(next.data);
+      if (next.event !== 'heartbeat' && next.data.type !== 'inbox.updated') eventData.push(next.data);
     }
     return eventData;
   }

@@ -18,6 +18,8 @@ async function createSignedInUser({ db, clock, createCaller }, values) {
   const user = await insertUser(db, {
     email: `${randomUUID()}@example.com`,
     passwordHash,
+    // A test that expects notification mails switches them on and starts a mailbox.
+    emailNotifications: false,
     createdAt: now,
     ...values,
   });

@@ -23,6 +23,7 @@ const QUERY_NAMES_BY_RECORD_TYPE = {
   },
   profile: { own: ['profiles'], related: ['users'] },
   client: { own: ['clients'], related: ['users', 'reservations', 'savedAddresses'] },
+  inbox: { own: [], related: ['notifications', 'unreadCount'] },
   savedAddress: { own: ['savedAddresses'], related: [] },
 };
 

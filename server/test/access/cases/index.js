@@ -4,6 +4,7 @@ import { CONSOLE_CASES } from './console.js';
 import { DAY_PLAN_CASES } from './dayPlans.js';
 import { EXPORT_CASES } from './exports.js';
 import { FLEET_CASES } from './fleet.js';
+import { NOTIFICATION_CASES } from './notifications.js';
 import { PEOPLE_CASES } from './people.js';
 import { REPORT_CASES } from './reports.js';
 import { RESERVATION_CASES } from './reservations.js';
@@ -26,6 +27,7 @@ import { TRIP_CASES } from './trips.js';
 export const ACCESS_CASES = {
   ...ACCOUNT_CASES,
   ...PEOPLE_CASES,
+  ...NOTIFICATION_CASES,
   ...FLEET_CASES,
   ...RESERVATION_CASES,
   ...SERIES_CASES,
