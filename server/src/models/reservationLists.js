@@ -1,5 +1,5 @@
 import sql, { join } from 'sql-template-tag';
-import { getDayBounds } from '../rules/calendar.js';
+import { getDayBounds, getMonthBounds } from '../rules/calendar.js';
 import { buildPage } from './pages.js';
 import { buildMatchesSelect, listAlertRules, listAttentionRules } from './reservationAlerts.js';
 import { buildReservationScope, buildReservationSelect } from './reservations.js';
@@ -12,6 +12,11 @@ const SORT_ORDERS = {
   desc: { columns: sql`reservations.start_at DESC, reservations.id DESC`, cursorOperator: sql`<` },
 };
 
+function buildMonthCondition(month, timeZone) {
+  const { startAt, endAt } = getMonthBounds(month, timeZone);
+  return sql`reservations.start_at >= ${startAt} AND reservations.start_at < ${endAt}`;
+}
+
 function listColumnConditions(context, filters) {
   const { status, date, fromDate, toDate, clientId, driverId, vehicleId, requesterId, seriesId } = filters;
   const { timeZone } = context.organization;
@@ -22,6 +27,7 @@ function listColumnConditions(context, filters) {
     date && buildOverlapCondition(getDayBounds(date, timeZone)),
     fromDate && buildEndsAfterCondition(getDayBounds(fromDate, timeZone).startAt),
     toDate && sql`reservations.start_at < ${getDayBounds(toDate, timeZone).endAt}`,
+    filters.month && buildMonthCondition(filters.month, timeZone),
     clientId && sql`reservations.client_id = ${clientId}`,
     driverId && sql`reservations.driver_id = ${driverId}`,
     vehicleId && sql`reservations.vehicle_id = ${vehicleId}`,
@@ -39,7 +45,10 @@ function buildAnyMatchCondition(context, scope, rules, isMatchExpected) {
 }
 
 /** The caller's scope and the list's filters as one condition. */
-async function findFilterCondition(context, { q, alert, hasAlerts, needsAttention, ...columnFilters }) {
+export async function findFilterCondition(
+  context,
+  { q, alert, hasAlerts, needsAttention, ...columnFilters },
+) {
   const scope = joinConditions(listColumnConditions(context, columnFilters));
   return joinConditions([
     scope,
@@ -52,18 +61,29 @@ async function findFilterCondition(context, { q, alert, hasAlerts, needsAttentio
 }
 
 /** Every match when `limit` is null. The joins and the alerts are computed only for the rows within the limit. */
-function findSortedReservations(context, condition, { columns }, limit) {
+function findSortedReservations(
+  context,
+  condition,
+  { columns },
+  limit,
+  buildSelect = buildReservationSelect,
+) {
   const source = sql`(SELECT * FROM reservations WHERE ${condition} ORDER BY ${columns} LIMIT ${limit})`;
-  return context.db.queryRows(sql`${buildReservationSelect(context, source)} ORDER BY ${columns}`);
+  return context.db.queryRows(sql`${buildSelect(context, source)} ORDER BY ${columns}`);
 }
 
-export async function findReservationPage(context, { order = 'asc', cursor, limit, ...filters }) {
+/** `buildSelect` replaces buildReservationSelect, for a caller that needs other columns. */
+export async function findReservationPage(
+  context,
+  { order = 'asc', cursor, limit, ...filters },
+  buildSelect,
+) {
   const sortOrder = SORT_ORDERS[order];
   const condition = joinConditions([
     await findFilterCondition(context, filters),
     cursor && sql`(reservations.start_at, reservations.id) ${sortOrder.cursorOperator} (${join(cursor)})`,
   ]);
-  const rows = await findSortedReservations(context, condition, sortOrder, limit + 1);
+  const rows = await findSortedReservations(context, condition, sortOrder, limit + 1, buildSelect);
   return buildPage(rows, limit, (reservation) => [reservation.startAt, reservation.id]);
 }
 

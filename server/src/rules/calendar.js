@@ -1,5 +1,6 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { addYears } from 'date-fns/addYears';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
@@ -50,5 +51,14 @@ export function getDayBounds(date, timeZone) {
   return {
     startAt: resolveLocalTime(Date.parse(date), timeZone),
     endAt: resolveLocalTime(Date.parse(date) + millisecondsInDay, timeZone),
+  };
+}
+
+/** As getDayBounds, for a month given as YYYY-MM. */
+export function getMonthBounds(month, timeZone) {
+  const firstDay = parseUtcDate(`${month}-01`);
+  return {
+    startAt: resolveLocalTime(firstDay.getTime(), timeZone),
+    endAt: resolveLocalTime(addMonths(firstDay, 1).getTime(), timeZone),
   };
 }

@@ -29,6 +29,12 @@ export const dateSchema = z.iso
   .date()
   .refine((text) => SUPPORTED_YEAR_PATTERN.test(text), UNSUPPORTED_YEAR_MESSAGE);
 
+/** A calendar month, YYYY-MM. */
+export const monthSchema = z
+  .string()
+  .regex(/^\d{4}-(0[1-9]|1[0-2])$/, 'Expected a month as YYYY-MM')
+  .refine((text) => SUPPORTED_YEAR_PATTERN.test(text), UNSUPPORTED_YEAR_MESSAGE);
+
 /** An instant in a response. */
 export const timestampSchema = z.iso.datetime({ offset: true });
 

@@ -5,6 +5,7 @@ import {
   createPageSchema,
   dateSchema,
   idSchema,
+  monthSchema,
   searchTextSchema,
   timestampInputSchema,
 } from './common.js';
@@ -25,6 +26,7 @@ export const reservationCountsQuerySchema = z.object({
   date: dateSchema.optional().describe("A day that the trip touches, in the organization's time zone"),
   fromDate: dateSchema.optional(),
   toDate: dateSchema.optional(),
+  month: monthSchema.optional().describe('The month of startAt, so that each trip belongs to exactly one'),
   clientId: idSchema.optional(),
   driverId: idSchema.optional(),
   vehicleId: idSchema.optional(),

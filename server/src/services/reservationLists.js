@@ -12,10 +12,10 @@ export async function listReservations(context, query) {
 }
 
 /** A count reads every match, so it needs a bounded period. */
-function assertBoundedPeriod({ date, fromDate, toDate, seriesId }) {
-  if (date || seriesId) return;
+function assertBoundedPeriod({ date, month, fromDate, toDate, seriesId }) {
+  if (date || month || seriesId) return;
   if (!fromDate || !toDate)
-    throw new InvalidFieldError('date', 'required', 'Expected date, or fromDate and toDate');
+    throw new InvalidFieldError('date', 'required', 'Expected date, month, or fromDate and toDate');
   if (toDate >= addDaysToDate(fromDate, LIMITS.maxCountedDays)) {
     throw new InvalidFieldError(
       'toDate',
