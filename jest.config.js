@@ -1,3 +1,9 @@
+// jest-expo 59 warns unless React Native's preset has this pattern, which 0.89.1 has rewritten.
+// The value has no effect: createProject sets its own.
+require('@react-native/jest-preset').transformIgnorePatterns = [
+  'node_modules/(?!((jest-)?react-native|@react-native(-community)?)/)',
+];
+
 const TRANSFORMED_PACKAGES = [
   'react-native',
   '@react-native',
