@@ -22,11 +22,10 @@ const IOS_PERMISSION_TEXTS = {
 // Added by the project template and by libraries, for features that the app does not use.
 const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_WIFI_STATE',
-  'android.permission.POST_NOTIFICATIONS',
   'android.permission.READ_EXTERNAL_STORAGE',
-  'android.permission.RECEIVE_BOOT_COMPLETED',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.USE_LOCATION_BUTTON',
+  'com.google.android.c2dm.permission.RECEIVE',
 ];
 
 /** expo-task-manager adds the `fetch` background mode, with no option to leave it out. */
@@ -52,6 +51,8 @@ module.exports = {
   android: {
     package: 'app.redlane.mobile',
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_RED },
+    // Without it, Android 12 and later may deliver a reminder after its trip has started.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   plugins: [
@@ -84,6 +85,11 @@ module.exports = {
         photosPermission: IOS_PERMISSION_TEXTS.en.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
       },
+    ],
+    [
+      'expo-notifications',
+      // Reminders are local, so iOS needs no push entitlement.
+      { icon: './assets/notification-icon.png', color: BRAND_RED, enableRemoteNotifications: false },
     ],
     [
       'react-native-maps',

@@ -9,6 +9,9 @@ const ANDROID_PERMISSION_USES = {
   FOREGROUND_SERVICE: 'Position sharing with the screen locked',
   FOREGROUND_SERVICE_LOCATION: 'Position sharing with the screen locked',
   INTERNET: 'The API',
+  POST_NOTIFICATIONS: 'Trip reminders',
+  RECEIVE_BOOT_COMPLETED: 'Trip reminders after the phone restarts',
+  SCHEDULE_EXACT_ALARM: 'Trip reminders on time',
   VIBRATE: 'Haptics',
   WRITE_EXTERNAL_STORAGE: 'The camera before Android 10',
 };
@@ -61,6 +64,10 @@ describe('the generated native configuration', () => {
 
   it('has location as its only iOS background mode', () => {
     expect(getInfoPlist().UIBackgroundModes).toEqual(['location']);
+  });
+
+  it('has no push entitlement on iOS', () => {
+    expect(config._internal.modResults.ios.entitlements).not.toHaveProperty('aps-environment');
   });
 
   it.each(['en', 'fr'])('explains every iOS permission in %s', (language) => {

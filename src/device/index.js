@@ -10,6 +10,7 @@ import { locale } from './locale';
 import { mapAdapters } from './map';
 import { photoAdapters } from './photos';
 import { positionAdapters } from './positions';
+import { reminders } from './reminders';
 import { secureStorage } from './secureStorage';
 
 /** Everything that the app asks of the phone. Screens get it from useDevice(). */
@@ -22,6 +23,7 @@ export const nativeDevice = {
   dialogs,
   haptics,
   links,
+  reminders,
   hideSplashScreen,
   subscribeToForeground,
   subscribeToNetwork,

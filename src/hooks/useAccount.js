@@ -13,7 +13,7 @@ export function useAccount() {
   return { ...account, hasPrivilege };
 }
 
-/** The signed-in user's queues: `{ trips, reports, syncStore, requestSync, syncNow }`. */
+/** The signed-in user's queues: `{ trips, reports, reminders, syncStore, requestSync, syncNow }`. */
 export function useSync() {
   return useContext(SignedInContext).sync;
 }

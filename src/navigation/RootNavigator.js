@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { SignedInContext, useAccount } from '../hooks/useAccount';
 import { useRuntime } from '../hooks/useRuntime';
+import { ReminderMonitor } from '../screens/reminders/ReminderMonitor';
 import { TripMonitor } from '../screens/trips/TripMonitor';
 import { useTheme } from '../theme/ThemeProvider';
 import { AccessLossMonitor } from './AccessLossMonitor';
@@ -81,6 +82,7 @@ function SignedInStack() {
   return (
     <AppStack renderScreens={account.organization ? renderMemberScreens : renderSetupScreens}>
       {account.organization && <TripMonitor />}
+      {account.organization && <ReminderMonitor />}
       {account.organization && <AccessLossMonitor />}
     </AppStack>
   );

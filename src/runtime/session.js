@@ -4,7 +4,7 @@ import { dropOutOfScopeQueries } from './accessLoss';
 import { persistQueryCache } from './queryCache';
 import { createSessionStorage } from './sessionStorage';
 
-/** Opens and closes the signed-in user's session: token, account, read cache and queues. */
+/** Opens and closes the signed-in user's session: token, account, read cache, queues and reminders. */
 export function createSession({
   device,
   apiClient,
@@ -51,13 +51,18 @@ export function createSession({
     const { sync } = sessionStore.getState();
     sessionStore.setState({ token: null, account: null, sync: null, endReason });
     sync.stop();
-    await Promise.allSettled([queryCache.clear(), sessionStorage.clear()]);
+    await Promise.allSettled([queryCache.clear(), sessionStorage.clear(), sync.reminders.clear()]);
   }
 
   /** Never rejects: when the stored session cannot be opened, Sign-in says why. */
   async function restoreSession() {
     const storedSession = await sessionStorage.read();
-    if (!storedSession) return sessionStore.setState({ isRestoring: false });
+    if (!storedSession) {
+      // The app may have been killed during a sign-out, before the reminders were cleared.
+      await Promise.allSettled([device.reminders.removeAll()]);
+      sessionStore.setState({ isRestoring: false });
+      return;
+    }
     await openSession(storedSession.token, storedSession.account).then(refreshAccount, (error) =>
       sessionStore.setState({ isRestoring: false, endReason: error.code ?? 'unknown' }),
     );

@@ -8,6 +8,7 @@ export function createSettingsStore({ storage, locale }) {
     language: locale.getLanguages().find((language) => LANGUAGE_VALUES.includes(language)) ?? 'en',
     /** @type {'system' | 'light' | 'dark'} */
     appearance: 'system',
+    isReminderOfferDeclined: false,
   };
 
   return createStore(

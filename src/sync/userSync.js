@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { createSyncStore } from '../stores/syncStore';
 import { createEntryStorage } from './entryStorage';
+import { createReminderScheduler } from './reminders/reminderScheduler';
 import { createReportSync } from './reports/reportSync';
 import { createSyncLoop } from './syncLoop';
 import { createTripSync } from './trips/tripSync';
 
 const LAST_SYNC_KEY = 'lastSyncAt';
 
-/** One user's persistent queues and the loop that sends them. Another user of the phone never sees them. */
+/** One user's persistent queues, the loop that sends them, and their reminders. Another user of the phone never sees them. */
 export async function createUserSync({
   userId,
   apiClient,
@@ -61,5 +62,6 @@ export async function createUserSync({
     reports.stop();
   }
 
-  return { trips, reports, syncStore, requestSync, syncNow, stop: stopUserSync };
+  const reminders = createReminderScheduler(device.reminders);
+  return { trips, reports, reminders, syncStore, requestSync, syncNow, stop: stopUserSync };
 }

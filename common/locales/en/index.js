@@ -19,6 +19,7 @@ import home from './home.json';
 import map from './map.json';
 import notifications from './notifications.json';
 import profiles from './profiles.json';
+import reminders from './reminders.json';
 import reports from './reports.json';
 import reportScreens from './reportScreens.json';
 import reservations from './reservations.json';
@@ -51,6 +52,7 @@ export const ENGLISH_BUNDLES = [
   map,
   notifications,
   profiles,
+  reminders,
   reports,
   reportScreens,
   reservations,

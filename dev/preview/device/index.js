@@ -4,6 +4,7 @@ import { DateTimePicker } from './DateTimePicker';
 import { mapAdapters } from './map';
 import { photoAdapters } from './photos';
 import { positionAdapters } from './positions';
+import { reminders } from './reminders';
 
 function subscribeToEvents(target, eventNames, listener) {
   for (const eventName of eventNames) target.addEventListener(eventName, listener);
@@ -27,6 +28,7 @@ export const browserDevice = {
     openSystemSettings: async () => window.alert('The phone would open its settings.'),
     shareText: async (message) => window.alert(`The phone would share:\n\n${message}`),
   },
+  reminders,
   appVersion: 'preview',
   hideSplashScreen() {},
   subscribeToForeground: (listener) =>

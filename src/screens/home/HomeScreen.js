@@ -10,6 +10,7 @@ import { Screen, ScrollContent } from '../../components/Screen';
 import { SkeletonCards } from '../../components/Skeleton';
 import { useAccount } from '../../hooks/useAccount';
 import { useRefreshWhileVisible } from '../../hooks/useRefreshWhileVisible';
+import { ReminderOffer } from '../reminders/ReminderOffer';
 import { AttentionCard } from './AttentionCard';
 import { DriverLeadCard, LaterTripsCard } from './DriverCards';
 import { FirstStepsCard } from './FirstStepsCard';
@@ -33,6 +34,7 @@ function HomeCards({ dashboardQuery }) {
     <>
       <QueryErrorNotice query={dashboardQuery} />
       {(user.isDriver || nextTrip) && <DriverLeadCard nextTrip={nextTrip} isKnown={Boolean(dashboard)} />}
+      {user.isDriver && nextTrip?.status === 'assigned' && <ReminderOffer />}
       <HomeTiles dashboard={dashboard} isLoading={isLoading} nextTrip={nextTrip} />
       {dashboard && isDispatcher && <FirstStepsCard vehicleCount={dashboard.fleetCounts?.total} />}
       <Shortcuts />

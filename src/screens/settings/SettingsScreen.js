@@ -13,6 +13,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { useAccount } from '../../hooks/useAccount';
 import { useDevice } from '../../hooks/useRuntime';
+import { ReminderSettingsCard } from '../reminders/ReminderSettingsCard';
 import { UserSummary } from '../users/UserSummary';
 import { PreferencesCard } from './PreferencesCard';
 import { SignOutButton } from './SignOutButton';
@@ -72,6 +73,7 @@ export function SettingsScreen({ navigation }) {
         </Card>
         <SectionHeader title={t('settings.sections.phone')} />
         <SyncCard />
+        {user.isDriver && <ReminderSettingsCard />}
         <PreferencesCard />
         <SectionHeader title={t('settings.sections.about')} />
         <AboutCard />

@@ -5,6 +5,7 @@ import { createMapAdapters } from './map';
 import { createMemoryStorage } from './memoryStorage';
 import { createPhotoAdapters } from './photos';
 import { createPositionAdapters } from './positions';
+import { createReminderAdapter } from './reminders';
 
 function DateTimePicker(pickerProps) {
   return <View testID="date-time-picker" {...pickerProps} />;
@@ -34,6 +35,7 @@ export function createTestDevice({ language = 'en' } = {}) {
       openSystemSettings: jest.fn(async () => {}),
       shareText: jest.fn(async () => {}),
     },
+    reminders: createReminderAdapter(),
     hideSplashScreen: jest.fn(),
     subscribeToForeground: (listener) => addListener('foreground', listener),
     subscribeToNetwork(listener) {
