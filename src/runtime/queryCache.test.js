@@ -14,6 +14,11 @@ function refuseQuery(queryClient, queryKey) {
   return queryClient.prefetchQuery({ queryKey, queryFn: () => Promise.reject(error) });
 }
 
+function disconnectQuery(queryClient, queryKey) {
+  const error = new ApiError(null, { code: 'network_error', message: 'Network Error' });
+  return queryClient.prefetchQuery({ queryKey, queryFn: () => Promise.reject(error) });
+}
+
 const flushThrottledWrites = () => jest.advanceTimersByTimeAsync(5000);
 
 beforeEach(() => jest.useFakeTimers());
@@ -24,10 +29,7 @@ describe('the read cache', () => {
     const storage = createMemoryStorage();
     const { queryClient } = await openCache(storage, 'user-a');
     queryClient.setQueryData(['vehicles'], ['AB-123']);
-    await queryClient.prefetchQuery({
-      queryKey: ['vehicles'],
-      queryFn: () => Promise.reject(new Error('Offline')),
-    });
+    await disconnectQuery(queryClient, ['vehicles']);
     await flushThrottledWrites();
 
     const reopenedCache = await openCache(storage, 'user-a');
@@ -60,6 +62,36 @@ describe('the read cache', () => {
     unsubscribe();
 
     expect(queryClient.getQueryData(['vehicle'])).toBeUndefined();
+  });
+
+  it('keeps the refusal when a later fetch loses the network', async () => {
+    const { queryClient } = await openCache(createMemoryStorage(), 'user-a');
+    queryClient.setQueryData(['vehicle'], 'AB-123');
+    await refuseQuery(queryClient, ['vehicle']);
+
+    await disconnectQuery(queryClient, ['vehicle']);
+
+    expect(queryClient.getQueryState(['vehicle']).error.status).toBe(404);
+  });
+
+  it('forgets the refusal once the server returns the record', async () => {
+    const { queryClient } = await openCache(createMemoryStorage(), 'user-a');
+    await refuseQuery(queryClient, ['vehicle']);
+    await queryClient.prefetchQuery({ queryKey: ['vehicle'], queryFn: async () => 'AB-123' });
+
+    await disconnectQuery(queryClient, ['vehicle']);
+
+    expect(queryClient.getQueryState(['vehicle']).error.code).toBe('network_error');
+  });
+
+  it('removes a refused record from the cached lists', async () => {
+    const { queryClient } = await openCache(createMemoryStorage(), 'user-a');
+    const listKey = ['vehicles', 'list', {}];
+    queryClient.setQueryData(listKey, { pages: [{ items: [{ id: 'a' }, { id: 'b' }] }] });
+
+    await refuseQuery(queryClient, ['vehicles', 'a']);
+
+    expect(queryClient.getQueryData(listKey)).toEqual({ pages: [{ items: [{ id: 'b' }] }] });
   });
 
   it('is hidden from another user', async () => {
