@@ -13,12 +13,7 @@ export function ListToolbar({ search, searchPlaceholder, filterButton, children 
     <View style={styles.toolbar}>
       {search && (
         <Row style={styles.searchRow}>
-          <SearchField
-            value={search.text}
-            onChangeText={search.setText}
-            placeholder={searchPlaceholder}
-            style={styles.search}
-          />
+          <SearchField search={search} placeholder={searchPlaceholder} style={styles.search} />
           {filterButton}
         </Row>
       )}

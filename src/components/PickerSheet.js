@@ -41,14 +41,7 @@ export function PickerSheet({ title, options, selectedValue, onSelect, onClose, 
 
   return (
     <Sheet title={title} onClose={onClose} isTall={Boolean(search)}>
-      {search && (
-        <SearchField
-          value={search.text}
-          onChangeText={search.setText}
-          placeholder={t('actions.search')}
-          style={styles.search}
-        />
-      )}
+      {search && <SearchField search={search} placeholder={t('actions.search')} style={styles.search} />}
       <FlatList
         role="radiogroup"
         data={options}

@@ -4,14 +4,17 @@ import { heights, radii, spacing } from '@redlane/common/theme';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { createStyles, useTheme } from '../theme/ThemeProvider';
 import { IconButton } from './IconButton';
 import { TextInput } from './TextInput';
 
-export function SearchField({ value, onChangeText, placeholder, autoFocus, style }) {
+/** `search` comes from useSearchText. */
+export function SearchField({ search, placeholder, autoFocus, style }) {
   const { t } = useLocale();
   const styles = useStyles();
   const { colors } = useTheme();
+  const text = useStore(search.textStore);
 
   return (
     <View style={[styles.field, style]}>
@@ -19,8 +22,8 @@ export function SearchField({ value, onChangeText, placeholder, autoFocus, style
       <TextInput
         role="searchbox"
         aria-label={placeholder}
-        value={value}
-        onChangeText={onChangeText}
+        value={text}
+        onChangeText={search.setText}
         placeholder={placeholder}
         placeholderTextColor={colors.textSecondary}
         autoFocus={autoFocus}
@@ -29,12 +32,12 @@ export function SearchField({ value, onChangeText, placeholder, autoFocus, style
         enterKeyHint="search"
         maxLength={LIMITS.maxNameLength}
       />
-      {value !== '' && (
+      {text !== '' && (
         <IconButton
           icon={X}
           label={t('actions.clear')}
           color="textSecondary"
-          onPress={() => onChangeText('')}
+          onPress={() => search.setText('')}
         />
       )}
     </View>

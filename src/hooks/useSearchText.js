@@ -1,11 +1,23 @@
 import { useState } from 'react';
-import { useDebounce } from 'use-debounce';
+import { useDebouncedCallback } from 'use-debounce';
+import { createStore } from 'zustand/vanilla';
 
 const SEARCH_DELAY_MS = 250;
 
-/** `text` follows every keystroke; `q` is what to send once the user pauses. */
+/**
+ * `q` is what to search for once the user pauses. `textStore` follows every keystroke: it is a store and not state,
+ * so that a keystroke renders the SearchField and not the list around it.
+ */
 export function useSearchText() {
-  const [text, setText] = useState('');
-  const [debouncedText] = useDebounce(text.trim(), SEARCH_DELAY_MS);
-  return { text, setText, q: text === '' ? '' : debouncedText };
+  const [textStore] = useState(() => createStore(() => ''));
+  const [q, setQ] = useState('');
+  const setQAfterDelay = useDebouncedCallback(setQ, SEARCH_DELAY_MS);
+
+  function setText(text) {
+    textStore.setState(text);
+    setQAfterDelay(text.trim());
+    if (text === '') setQAfterDelay.flush();
+  }
+
+  return { q, textStore, setText };
 }

@@ -1,4 +1,5 @@
 import { getAccount, signOut as requestSignOut } from '@redlane/common/api/auth';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { createUserSync } from '../sync/userSync';
 import { dropOutOfScopeQueries } from './accessLoss';
 import { persistQueryCache } from './queryCache';
@@ -82,8 +83,10 @@ export function createSession({
     if (!token || isSuspended) return;
     const account = await getAccount(apiClient).catch(() => null);
     if (!account || !isCurrentToken(token)) return;
-    dropOutOfScopeQueries(queryClient, sessionStore.getState().account, account);
-    sessionStore.setState({ account });
+    const previousAccount = sessionStore.getState().account;
+    dropOutOfScopeQueries(queryClient, previousAccount, account);
+    // An unchanged account keeps its identity. A new object would render every screen and row that reads it.
+    sessionStore.setState({ account: replaceEqualDeep(previousAccount, account) });
     await Promise.allSettled([sessionStorage.writeAccount(account)]);
   }
 

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { pullToRefresh, tapControl } from '../support/gestures';
 import { createTestOrganization } from '../support/organization';
-import { launchPhone } from '../support/phone';
+import { launchPhone, waitForStoredText } from '../support/phone';
 
 async function launchPhoneWithOneVehicle() {
   const { administrator, createVehicle } = await createTestOrganization();
@@ -12,13 +12,6 @@ async function launchPhoneWithOneVehicle() {
 async function openFleet() {
   await tapControl('Fleet');
   await screen.findByText('AB-123');
-}
-
-async function waitForStoredText(storage, text) {
-  await waitFor(async () => {
-    const storedValues = await Promise.all((await storage.getAllKeys()).map(storage.getItem));
-    expect(storedValues.join()).toContain(text);
-  });
 }
 
 describe('with a failing server', () => {

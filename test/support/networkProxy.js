@@ -18,6 +18,7 @@ const BEHAVIORS = {
     forwardRequest(request, (upstreamResponse) => {
       upstreamResponse.pipe(response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers));
     }),
+  neverRespond: (request) => request.resume(),
   loseRequest: (request) => request.socket.destroy(),
   loseResponse: (request, response) =>
     forwardRequest(request, (upstreamResponse) => {

@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { render, waitFor } from '@testing-library/react-native';
 import { App } from '../../src/App';
 import { createSessionStorage } from '../../src/runtime/sessionStorage';
 import { addCleanup } from './cleanups';
@@ -7,10 +7,12 @@ import { startNetworkProxy } from './networkProxy';
 
 /**
  * Launches the whole app against the real server, signed in as `user` when one is given.
+ * `fault` is a behavior of the network proxy that applies from the first request.
  * Query it through Testing Library's `screen`, which follows the phone launched last.
  */
-export async function launchPhone({ user, device = createTestDevice() } = {}) {
+export async function launchPhone({ user, device = createTestDevice(), fault } = {}) {
   const network = await startNetworkProxy();
+  if (fault) network.setFault(fault);
   if (user)
     await createSessionStorage(device).write({ token: user.token, account: await user.api.get('/me') });
 
@@ -35,4 +37,11 @@ export async function launchPhone({ user, device = createTestDevice() } = {}) {
       app = await renderApp();
     },
   };
+}
+
+export async function waitForStoredText(storage, text) {
+  await waitFor(async () => {
+    const storedValues = await Promise.all((await storage.getAllKeys()).map(storage.getItem));
+    expect(storedValues.join()).toContain(text);
+  });
 }

@@ -32,7 +32,7 @@ export function AddressPicker({ title, kind, initialAddress, near = initialAddre
 
   /** The map opens on the best guess: what the search found, the current value, or the user's usual places. */
   function openEmptyPinEditor() {
-    const label = search.text.trim();
+    const label = search.textStore.getState().trim();
     if (initialAddress && label === '')
       return openPinEditor({ label: initialAddress.label, point: initialAddress });
     const results = searchQuery.data?.slice(0, label === '' ? MAX_FRAMED_RESULT_COUNT : 1) ?? [];

@@ -9,6 +9,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Signpost from 'lucide-react-native/icons/signpost';
 import Star from 'lucide-react-native/icons/star';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -76,13 +78,13 @@ function SearchResults({ query, searchedText, onSelect }) {
 /** The picker's first step. `onPoint` gets a point that still needs a label. */
 export function AddressSearch({ search, query, onSelect, onPoint, onChooseOnMap }) {
   const { t } = useLocale();
-  const pastedPoint = parseCoordinates(search.text);
+  // The selected value stays null for any other text, so typing an address does not render the results.
+  const pastedPoint = useStore(search.textStore, useShallow(parseCoordinates));
 
   return (
     <>
       <SearchField
-        value={search.text}
-        onChangeText={search.setText}
+        search={search}
         placeholder={t('addressPicker.searchPlaceholder')}
         autoFocus
         style={styles.search}

@@ -50,7 +50,7 @@ export function SavedAddressListScreen({ navigation }) {
   const { t } = useLocale();
   const search = useSearchText();
   const addressesQuery = useSavedAddresses({ q: search.q });
-  const isEmpty = search.text === '' && addressesQuery.data?.length === 0;
+  const isEmpty = search.q === '' && addressesQuery.data?.length === 0;
 
   function navigateToForm(savedAddress) {
     navigation.navigate('SavedAddressForm', { savedAddress });

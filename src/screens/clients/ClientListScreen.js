@@ -52,7 +52,7 @@ export function ClientListScreen({ navigation }) {
   const { t } = useLocale();
   const search = useSearchText();
   const clientsQuery = useClients({ q: search.q });
-  const hasNoClients = search.text === '' && clientsQuery.data?.length === 0;
+  const hasNoClients = search.q === '' && clientsQuery.data?.length === 0;
 
   function navigateToForm(clientId) {
     navigation.navigate('ClientForm', { clientId });

@@ -47,7 +47,7 @@ export function VehicleListScreen({ navigation, route }) {
     useRefreshWhileVisible(),
   );
   const now = useServerNow();
-  const isFiltered = search.text !== '' || selectedChip !== null;
+  const isFiltered = search.q !== '' || selectedChip !== null;
   const isFleetEmpty = !isFiltered && vehiclesQuery.data?.length === 0;
 
   const navigateToVehicleDetail = useCallback(

@@ -1,6 +1,6 @@
 import { filterByStatus } from '@redlane/common/map/vehicleSearch';
 import { useVehiclePositions } from '@redlane/common/queries/positions';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useIsOffline } from '../../hooks/useRuntime';
@@ -35,10 +35,14 @@ export function LiveMapScreen({ route }) {
     mapFocus.showWholeFleet();
   }
 
-  function showOnMap(vehicleId) {
-    mapFocus.selectVehicle(vehicleId);
-    setIsListChosen(false);
-  }
+  const { selectVehicle } = mapFocus;
+  const showOnMap = useCallback(
+    (vehicleId) => {
+      selectVehicle(vehicleId);
+      setIsListChosen(false);
+    },
+    [selectVehicle],
+  );
 
   function renderHeader(toggleProps) {
     return (

@@ -5,7 +5,7 @@ import { searchVehicles } from '@redlane/common/map/vehicleSearch';
 import { spacing } from '@redlane/common/theme';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState, NoMatchState } from '../../components/EmptyState';
@@ -43,11 +43,14 @@ export function VehiclePositionList({ query, vehicles, header, hasMapFailed, onS
   const matchingVehicles = useMemo(() => searchVehicles(vehicles, search.q), [vehicles, search.q]);
   const hasVehicles = query.data?.items.length > 0;
 
-  function openVehicle(vehicle) {
-    Keyboard.dismiss();
-    if (onShowOnMap && getVehiclePoint(vehicle)) onShowOnMap(vehicle.id);
-    else navigation.push('VehicleDetail', { vehicleId: vehicle.id });
-  }
+  const openVehicle = useCallback(
+    (vehicle) => {
+      Keyboard.dismiss();
+      if (onShowOnMap && getVehiclePoint(vehicle)) onShowOnMap(vehicle.id);
+      else navigation.push('VehicleDetail', { vehicleId: vehicle.id });
+    },
+    [navigation, onShowOnMap],
+  );
 
   function clearFilters() {
     search.setText('');
@@ -58,21 +61,14 @@ export function VehiclePositionList({ query, vehicles, header, hasMapFailed, onS
     <View style={[StyleSheet.absoluteFill, styles.page]}>
       {header}
       {hasVehicles && (
-        <SearchField
-          value={search.text}
-          onChangeText={search.setText}
-          placeholder={t('liveMap.searchPlaceholder')}
-          style={styles.search}
-        />
+        <SearchField search={search} placeholder={t('liveMap.searchPlaceholder')} style={styles.search} />
       )}
       <Screen query={query} style={styles.list}>
         <PagedList
           query={query}
           items={matchingVehicles}
           header={hasMapFailed && <Notice icon={MapPinOff} message={t('liveMap.mapUnavailable')} />}
-          renderItem={({ item }) => (
-            <VehiclePositionCard vehicle={item} now={now} onPress={() => openVehicle(item)} />
-          )}
+          renderItem={({ item }) => <VehiclePositionCard vehicle={item} now={now} onPress={openVehicle} />}
           emptyState={
             hasVehicles ? <NoMatchState scene="van" onClearFilters={clearFilters} /> : <EmptyFleetState />
           }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { heights, spacing } from '@redlane/common/theme';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ImageIcon from 'lucide-react-native/icons/image';
@@ -80,6 +81,11 @@ function ReportFacts({ report, showsDate }) {
   );
 }
 
+/** A report that the phone holds is merged anew, into an equal object, at each autosave of any other. */
+function arePropsEqual(previousProps, props) {
+  return replaceEqualDeep(previousProps, props) === previousProps;
+}
+
 /** A report of the server or of useMergedReports. `showsDate` is for a list without day headers. */
 export const ReportCard = memo(function ReportCard({ report, showsDate }) {
   const { t } = useLocale();
@@ -117,7 +123,7 @@ export const ReportCard = memo(function ReportCard({ report, showsDate }) {
       {nextStep && <NextStepRow reportId={report.id} {...nextStep} />}
     </Card>
   );
-});
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

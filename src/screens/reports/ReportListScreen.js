@@ -79,7 +79,7 @@ export function ReportListScreen({ navigation }) {
   const [type, setType] = useState(null);
   const [filters, setFilters] = useState(NO_FILTERS);
   const { query, reports } = useMergedReports({ ...filters, type, q: search.q });
-  const isFiltered = search.text !== '' || [type, ...Object.values(filters)].some((value) => value !== null);
+  const isFiltered = search.q !== '' || [type, ...Object.values(filters)].some((value) => value !== null);
   const isEmpty = !isFiltered && query.data !== undefined && reports.length === 0;
   const navigateToNewReport = canWrite ? () => navigation.navigate('ReportForm') : undefined;
   const dayGroupProps = useDayGroupProps(reports, query.hasNextPage);

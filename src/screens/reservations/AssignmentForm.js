@@ -66,8 +66,7 @@ export function AssignmentForm({ reservation, candidates }) {
   return (
     <>
       <SearchField
-        value={search.text}
-        onChangeText={search.setText}
+        search={search}
         placeholder={locale.t('assignmentSheet.searchPlaceholder')}
         style={styles.search}
       />

@@ -33,7 +33,7 @@ export function useReservationFilters({ status: initialStatus = null, ...initial
     filterLabels,
     applyFilters,
     clearFilters,
-    isFiltered: search.text !== '' || hasFilters || !['open', 'all'].includes(status),
+    isFiltered: search.q !== '' || hasFilters || !['open', 'all'].includes(status),
     query,
   };
 }

@@ -31,7 +31,7 @@ export function UserListScreen({ navigation }) {
   const search = useSearchText();
   const [status, setStatus] = useState(null);
   const usersQuery = useUsers({ q: search.q, status });
-  const isAlone = search.text === '' && status === null && usersQuery.data?.length === 1;
+  const isAlone = search.q === '' && status === null && usersQuery.data?.length === 1;
 
   const navigateToUserDetail = useCallback(
     (user) => navigation.navigate('UserDetail', { userId: user.id }),
