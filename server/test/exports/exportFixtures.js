@@ -1,6 +1,14 @@
 import { parse } from 'csv-parse/sync';
 import { readSheet } from 'read-excel-file/node';
+import { onTestFinished, vi } from 'vitest';
+import { LIMITS } from '../../src/schemas/limits.js';
 import { requireSuccess } from '../support/apiClient.js';
+
+/** For the current test. Storing enough rows to pass a real limit takes seconds. */
+export function lowerLimit(limitName, value) {
+  const spy = vi.spyOn(LIMITS, limitName, 'get').mockReturnValue(value);
+  onTestFinished(() => spy.mockRestore());
+}
 
 /** The rows of a CSV export, as objects by header. */
 export async function downloadCsvRows(caller, path, query = {}) {
