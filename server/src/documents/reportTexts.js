@@ -1,6 +1,6 @@
-import { I18n } from 'i18n-js';
+import { createDocumentLocale } from './documentLocale.js';
 
-const i18n = new I18n({
+const TEXTS = {
   en: {
     types: { intervention: 'Intervention report', incident: 'Incident report', note: 'Note' },
     bodyHeadings: { intervention: 'Work done', incident: 'What happened', note: 'Details' },
@@ -25,8 +25,6 @@ const i18n = new I18n({
     approvedBy: 'Approved by',
     correctedAfterApproval: 'Corrected after approval by',
     version: 'Version %{version}',
-    timeZone: 'Times in %{timeZone}',
-    pageNumber: 'Page %{pageNumber} of %{pageCount}',
   },
   fr: {
     types: { intervention: 'Rapport d’intervention', incident: 'Rapport d’incident', note: 'Note' },
@@ -52,24 +50,20 @@ const i18n = new I18n({
     approvedBy: 'Approuvé par',
     correctedAfterApproval: 'Corrigé après approbation par',
     version: 'Version %{version}',
-    timeZone: 'Fuseau horaire : %{timeZone}',
-    pageNumber: 'Page %{pageNumber} sur %{pageCount}',
   },
-});
-
-const FORMAT_LOCALES = { en: 'en-GB', fr: 'fr-FR' };
+};
 
 /** The texts and formatters of a report's PDF for one language and time zone. */
 export function createReportLocale(language, timeZone) {
-  const locale = FORMAT_LOCALES[language];
-  const dateTimeFormat = new Intl.DateTimeFormat(locale, {
+  const { t, formatLocale } = createDocumentLocale(TEXTS, language);
+  const dateTimeFormat = new Intl.DateTimeFormat(formatLocale, {
     dateStyle: 'medium',
     timeStyle: 'short',
     timeZone,
   });
-  const kilometerFormat = new Intl.NumberFormat(locale, { style: 'unit', unit: 'kilometer' });
+  const kilometerFormat = new Intl.NumberFormat(formatLocale, { style: 'unit', unit: 'kilometer' });
   return {
-    t: (key, options) => i18n.t(key, { ...options, locale: language }),
+    t,
     formatDateTime: (instant) => dateTimeFormat.format(instant),
     formatKilometers: (distanceKm) => kilometerFormat.format(distanceKm),
   };

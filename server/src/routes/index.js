@@ -19,6 +19,7 @@ import { reservationRoutes } from './reservationRoutes.js';
 import { savedAddressRoutes } from './savedAddressRoutes.js';
 import { seriesRoutes } from './seriesRoutes.js';
 import { scheduleRoutes } from './scheduleRoutes.js';
+import { statementRoutes } from './statementRoutes.js';
 import { streamRoutes } from './streamRoutes.js';
 import { tripRoutes } from './tripRoutes.js';
 import { userRoutes } from './userRoutes.js';
@@ -47,6 +48,7 @@ export const routes = [
   ...reportRoutes,
   ...photoRoutes,
   ...exportRoutes,
+  ...statementRoutes,
   ...addressRoutes,
   ...savedAddressRoutes,
   ...basemapRoutes,

@@ -29,8 +29,10 @@ const STATUSES_BY_ACTION_AND_ROLE = {
 
 export const RESERVATION_ACTIONS = Object.keys(STATUSES_BY_ACTION_AND_ROLE);
 
+export const RESERVATION_READ_ALL_PRIVILEGES = ['reservations.viewAll', 'reservations.assign'];
+
 export function canViewAllReservations(actor) {
-  return hasAnyPrivilege(actor, ['reservations.viewAll', 'reservations.assign']);
+  return hasAnyPrivilege(actor, RESERVATION_READ_ALL_PRIVILEGES);
 }
 
 function listPermittedStatuses(reservation, action, actor) {

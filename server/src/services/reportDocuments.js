@@ -1,16 +1,13 @@
-import { buildAttachmentHeaders, splitIntoFileNameWords } from '../documents/attachments.js';
+import { buildAttachmentHeaders, convertToFileNameLabel } from '../documents/attachments.js';
 import { renderReportPdfInWorker } from '../documents/pdfWorkerPool.js';
 import { findPhotos } from '../models/photos.js';
 import { findLinkableReservation, findReservationVehicle } from '../models/reportReservations.js';
 import { getLocalDate } from '../rules/calendar.js';
 import { getReport } from './reports.js';
 
-const MAX_FILE_NAME_TITLE_LENGTH = 60;
-
 /** Gives a file name such as `2027-01-12-cooling-pump-seal.pdf`. */
 function buildDocumentName({ title, type, startedAt }, timeZone) {
-  const shortTitle = splitIntoFileNameWords(title).join(' ').slice(0, MAX_FILE_NAME_TITLE_LENGTH);
-  return `${getLocalDate(startedAt, timeZone)} ${shortTitle || type}`;
+  return `${getLocalDate(startedAt, timeZone)} ${convertToFileNameLabel(title) || type}`;
 }
 
 /** The addresses and the client are left out for a caller who has no access to the reservation. */
