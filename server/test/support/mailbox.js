@@ -5,12 +5,16 @@ import { onTestFinished } from 'vitest';
 
 /** A real SMTP server on a loopback port, for the current test. Pass `environment` to the test app. */
 export async function startMailbox() {
-  const mailbox = { messages: [], isAvailable: true };
+  const mailbox = { messages: [], isAvailable: true, refusedAddresses: [] };
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onConnect(session, callback) {
       callback(mailbox.isAvailable ? null : Object.assign(new Error('Unavailable'), { responseCode: 421 }));
+    },
+    onRcptTo({ address }, session, callback) {
+      const isRefused = mailbox.refusedAddresses.includes(address);
+      callback(isRefused ? Object.assign(new Error('Mailbox busy'), { responseCode: 450 }) : null);
     },
     async onData(stream, session, callback) {
       const recipients = session.envelope.rcptTo.map(({ address }) => address);
