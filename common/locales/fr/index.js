@@ -26,6 +26,7 @@ import reservations from './reservations.json';
 import series from './series.json';
 import settings from './settings.json';
 import sync from './sync.json';
+import tracking from './tracking.json';
 import trips from './trips.json';
 import users from './users.json';
 import vehicles from './vehicles.json';
@@ -59,6 +60,7 @@ export const FRENCH_BUNDLES = [
   series,
   settings,
   sync,
+  tracking,
   trips,
   users,
   vehicles,

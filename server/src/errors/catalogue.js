@@ -6,6 +6,7 @@ import { GENERAL_ERRORS } from './generalErrors.js';
 import { REPORT_ERRORS } from './reportErrors.js';
 import { RESERVATION_ERRORS } from './reservationErrors.js';
 import { SCHEDULE_ERRORS } from './scheduleErrors.js';
+import { TRACKING_ERRORS } from './trackingErrors.js';
 import { TRIP_ERRORS } from './tripErrors.js';
 
 /**
@@ -19,6 +20,7 @@ export const ERROR_CATALOGUE = {
   ...DAY_PLAN_ERRORS,
   ...SCHEDULE_ERRORS,
   ...TRIP_ERRORS,
+  ...TRACKING_ERRORS,
   ...REPORT_ERRORS,
   ...EXPORT_ERRORS,
   ...ADDRESS_ERRORS,

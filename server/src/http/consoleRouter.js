@@ -7,7 +7,8 @@ import { ApiError } from '../errors/ApiError.js';
 
 const NONCE_PLACEHOLDER = 'CSP_NONCE';
 const NONCE_BYTE_COUNT = 16;
-// Every path outside /api/ and /assets/ is a page of the console.
+const TRACKING_PAGE_PATH = '/track';
+// Every other path outside /api/ and /assets/ is a page of the console.
 const PAGE_PATH_PATTERN = /^\/(?!(api|assets)(\/|$))/;
 
 const setContentSecurityPolicy = helmet.contentSecurityPolicy({
@@ -32,9 +33,9 @@ function createNonce(request, response, next) {
   next();
 }
 
-async function readPage(directory) {
+async function readPage(filePath) {
   try {
-    return await readFile(path.join(directory, 'index.html'), 'utf8');
+    return await readFile(filePath, 'utf8');
   } catch (error) {
     if (error.code !== 'ENOENT') throw error;
     throw new ApiError(
@@ -44,14 +45,21 @@ async function readPage(directory) {
   }
 }
 
-/** Serves the web console that `npm run build` writes to `directory`. */
+function createPageHandlers(filePath) {
+  async function sendPage(request, response) {
+    const page = await readPage(filePath);
+    response.set({ 'Cache-Control': 'no-store', 'X-Robots-Tag': 'noindex' });
+    response.send(page.replaceAll(NONCE_PLACEHOLDER, response.locals.nonce));
+  }
+  return [createNonce, setContentSecurityPolicy, sendPage];
+}
+
+/** Serves the web console and the passenger's tracking page, which `npm run build` writes to `directory`. */
 export function createConsoleRouter(directory) {
   const router = express.Router();
   // An asset's name holds the hash of its content.
   router.use('/assets', express.static(path.join(directory, 'assets'), { immutable: true, maxAge: '1y' }));
-  router.get(PAGE_PATH_PATTERN, createNonce, setContentSecurityPolicy, async (request, response) => {
-    const page = await readPage(directory);
-    response.set('Cache-Control', 'no-store').send(page.replaceAll(NONCE_PLACEHOLDER, response.locals.nonce));
-  });
+  router.get(TRACKING_PAGE_PATH, createPageHandlers(path.join(directory, 'track.html')));
+  router.get(PAGE_PATH_PATTERN, createPageHandlers(path.join(directory, 'index.html')));
   return router;
 }

@@ -21,6 +21,7 @@ import { seriesRoutes } from './seriesRoutes.js';
 import { scheduleRoutes } from './scheduleRoutes.js';
 import { statementRoutes } from './statementRoutes.js';
 import { streamRoutes } from './streamRoutes.js';
+import { trackingRoutes } from './trackingRoutes.js';
 import { tripRoutes } from './tripRoutes.js';
 import { userRoutes } from './userRoutes.js';
 import { vehicleRoutes } from './vehicleRoutes.js';
@@ -45,6 +46,7 @@ export const routes = [
   ...dayPlanRoutes,
   ...scheduleRoutes,
   ...tripRoutes,
+  ...trackingRoutes,
   ...reportRoutes,
   ...photoRoutes,
   ...exportRoutes,

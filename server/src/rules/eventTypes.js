@@ -5,7 +5,17 @@ const ACTIONS_BY_RECORD_TYPE = {
   client: ['created', 'updated'],
   vehicle: ['created', 'updated'],
   absence: ['created', 'deleted'],
-  reservation: ['created', 'updated', 'assigned', 'unassigned', 'started', 'completed', 'cancelled'],
+  reservation: [
+    'created',
+    'updated',
+    'assigned',
+    'unassigned',
+    'started',
+    'completed',
+    'cancelled',
+    'linkCreated',
+    'linksRevoked',
+  ],
   report: ['created', 'updated', 'approved'],
   savedAddress: ['created', 'updated', 'deleted'],
 };

@@ -35,6 +35,10 @@ export function canViewAllReservations(actor) {
   return hasAnyPrivilege(actor, RESERVATION_READ_ALL_PRIVILEGES);
 }
 
+export function isDispatcherOrRequester(reservation, actor) {
+  return ROLE_PREDICATES.dispatcher(reservation, actor) || ROLE_PREDICATES.requester(reservation, actor);
+}
+
 function listPermittedStatuses(reservation, action, actor) {
   return Object.entries(STATUSES_BY_ACTION_AND_ROLE[action])
     .filter(([role]) => ROLE_PREDICATES[role](reservation, actor))

@@ -33,6 +33,7 @@ export const LIMITS = {
   maxScheduleItems: 5000,
   maxPingsPerRequest: 500,
   maxTrackPoints: 1000,
+  maxTrackingLinks: 20,
   streamHeartbeatSeconds: 15,
 
   maxXlsxExportRows: 50_000,

@@ -13,6 +13,7 @@ async function serveConsole({ isBuilt = true } = {}) {
   if (isBuilt) {
     await mkdir(path.join(directory, 'assets'));
     await writeFile(path.join(directory, 'index.html'), '<meta nonce="CSP_NONCE">');
+    await writeFile(path.join(directory, 'track.html'), '<title>Tracking</title>');
     await writeFile(path.join(directory, 'assets/main-1a2b.js'), '');
   }
   return supertest(express().use(createConsoleRouter(directory), handleUnknownRoute, handleError));
@@ -32,6 +33,12 @@ describe('the web console', () => {
     expect(response.headers['content-security-policy']).toMatch(
       /^default-src 'none'(?!.*(unsafe|https?:|\*))/,
     );
+  });
+
+  it('serves the tracking page, which no search engine may index', async () => {
+    const response = await (await serveConsole()).get('/track');
+
+    expect([response.text, response.headers['x-robots-tag']]).toEqual(['<title>Tracking</title>', 'noindex']);
   });
 
   it('lets a browser keep an asset', async () => {

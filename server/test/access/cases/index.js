@@ -10,6 +10,7 @@ import { REPORT_CASES } from './reports.js';
 import { RESERVATION_CASES } from './reservations.js';
 import { SERIES_CASES } from './series.js';
 import { SCHEDULE_CASES } from './schedule.js';
+import { TRACKING_CASES } from './tracking.js';
 import { TRIP_CASES } from './trips.js';
 
 /**
@@ -34,6 +35,7 @@ export const ACCESS_CASES = {
   ...DAY_PLAN_CASES,
   ...SCHEDULE_CASES,
   ...TRIP_CASES,
+  ...TRACKING_CASES,
   ...REPORT_CASES,
   ...EXPORT_CASES,
   ...ADDRESS_CASES,
