@@ -6,5 +6,11 @@ export default defineConfig({
   // The server replaces this placeholder with a new nonce in every response.
   html: { cspNonce: 'CSP_NONCE' },
   // The content security policy allows no data: fonts. The map's chunk is large and loads on demand.
-  build: { outDir: '../server/public', emptyOutDir: true, assetsInlineLimit: 0, chunkSizeWarningLimit: 1500 },
+  build: {
+    rolldownOptions: { input: ['index.html', 'track.html'] },
+    outDir: '../server/public',
+    emptyOutDir: true,
+    assetsInlineLimit: 0,
+    chunkSizeWarningLimit: 1500,
+  },
 });

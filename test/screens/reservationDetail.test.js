@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createDispatchOrganization, listReservations } from '../support/dispatchOrganization';
 import { tapControl, typeInto } from '../support/gestures';
 import { createReservation, DESTINATION, PICKUP } from '../support/reservations';
@@ -8,11 +8,15 @@ import { createStartedTrip } from '../support/startedTrip';
 async function openAssignedReservation() {
   const organization = await createDispatchOrganization();
   await organization.createVehicle();
-  const phone = await openReservationDetail(
-    organization.dispatcher,
-    await createReservation(organization.dispatcher),
-  );
-  return { ...organization, ...phone };
+  const reservation = await createReservation(organization.dispatcher);
+  const phone = await openReservationDetail(organization.dispatcher, reservation);
+  return { ...organization, ...phone, reservation };
+}
+
+async function shareTrackingLink(device, expectedShareCount) {
+  await tapControl('Share link');
+  await waitFor(() => expect(device.links.shareText).toHaveBeenCalledTimes(expectedShareCount));
+  await screen.findByText('1 link, valid until an hour after the trip.');
 }
 
 /** The sheet of a manual request, with "TS 1" at the pickup, "TS 2" further away and "TS 3" too small. */
@@ -49,6 +53,38 @@ describe('the reservation detail', () => {
 
     expect(await screen.findByText('Cancelled by Nora Keller')).toBeVisible();
     expect(screen.getAllByText('Flight delayed')).toHaveLength(2);
+  });
+
+  it('shares the same tracking link twice', async () => {
+    const { device } = await openAssignedReservation();
+
+    await shareTrackingLink(device, 1);
+    await shareTrackingLink(device, 2);
+
+    const [[firstMessage], [secondMessage]] = device.links.shareText.mock.calls;
+    expect(firstMessage).toMatch(/^Follow your trip \(.+\): http.+\/track#[\w-]{43}$/);
+    expect(secondMessage).toBe(firstMessage);
+  });
+
+  it('shares a new tracking link after another user has revoked the first', async () => {
+    const { device, administrator, reservation } = await openAssignedReservation();
+    await shareTrackingLink(device, 1);
+    await administrator.api.delete(`/reservations/${reservation.id}/tracking-link`);
+
+    await shareTrackingLink(device, 2);
+
+    const [[firstMessage], [secondMessage]] = device.links.shareText.mock.calls;
+    expect(secondMessage).not.toBe(firstMessage);
+  });
+
+  it('revokes the tracking links', async () => {
+    const { device } = await openAssignedReservation();
+    await shareTrackingLink(device, 1);
+
+    await tapControl('Stop sharing');
+
+    expect(await screen.findByText('Tracking links revoked by Nora Keller')).toBeVisible();
+    expect(await screen.findByText('A passenger can follow this trip without an account.')).toBeVisible();
   });
 
   it('unassigns', async () => {

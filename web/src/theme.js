@@ -1,5 +1,6 @@
 import { createTheme } from '@mantine/core';
 import { darkTheme, lightTheme } from '@redlane/common/theme';
+import { buildTokenVariables } from './cssVariables';
 
 const FONT_FAMILY = "'Inter Variable', sans-serif";
 
@@ -45,23 +46,11 @@ export const mantineTheme = createTheme({
   },
 });
 
-function convertToKebabCase(name) {
-  return name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`).replace('_', '-');
-}
-
-function prefixVariables(prefix, values) {
-  return Object.entries(values).map(([name, value]) => [`--${prefix}-${convertToKebabCase(name)}`, value]);
-}
-
-/** `--color-text-secondary`, `--marker-in-use`, `--tone-warning-fill` and so on, and Mantine's own from them. */
-function buildCssVariables({ colors, markerColors, tones, shadow }) {
+/** The tokens' variables, and Mantine's own from them. */
+function buildCssVariables(theme) {
+  const { colors } = theme;
   return {
-    ...Object.fromEntries([
-      ...prefixVariables('color', colors),
-      ...prefixVariables('marker', markerColors),
-      ...Object.entries(tones).flatMap(([tone, toneColors]) => prefixVariables(`tone-${tone}`, toneColors)),
-    ]),
-    '--shadow-floating': shadow,
+    ...buildTokenVariables(theme),
     '--mantine-color-body': colors.card,
     '--mantine-color-text': colors.text,
     '--mantine-color-dimmed': colors.textTertiary,

@@ -23,6 +23,7 @@ import { MainActionBar } from './MainActionBar';
 import { SeriesCard } from './SeriesCard';
 import { SummaryCard } from './SummaryCard';
 import { TimelineCard } from './TimelineCard';
+import { TrackingLinkCard } from './TrackingLinkCard';
 
 const MAP_OVERLAP = spacing.lg;
 const MAP_PADDING = { top: 0, right: 0, bottom: MAP_OVERLAP, left: 0 };
@@ -63,6 +64,7 @@ function ReservationContent({ query, refetchInterval }) {
         {reservation.vehicle && <DriverCard reservation={reservation} />}
         {reservation.series && <SeriesCard reservation={reservation} />}
         <TimelineCard reservation={reservation} refetchInterval={refetchInterval} />
+        <TrackingLinkCard reservation={reservation} refetchInterval={refetchInterval} />
         <FactsCard reservation={reservation} />
         <LinkedReports reservationId={reservation.id} />
       </ScrollContent>

@@ -1,13 +1,12 @@
 import { createApiClient } from '@redlane/common/api/client';
-import { LANGUAGE_VALUES } from '@redlane/common/api/generated/constants';
 import { createQueryClient } from '@redlane/common/queries/queryClient';
 import { persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
+import { getBrowserLanguage } from './browserLanguage';
 import { createSession } from './session';
 
 function createSettingsStore() {
-  const browserLanguages = navigator.languages.map((languageTag) => languageTag.split('-')[0]);
-  const language = browserLanguages.find((candidate) => LANGUAGE_VALUES.includes(candidate)) ?? 'en';
+  const language = getBrowserLanguage();
   return createStore(persist(() => ({ language }), { name: 'redlane.settings', version: 1 }));
 }
 

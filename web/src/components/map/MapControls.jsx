@@ -1,13 +1,13 @@
-import { ActionIcon } from '@mantine/core';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { Minus, Plus, Scan } from 'lucide-react';
 import classes from './MapFrame.module.css';
 
+// A plain button, because the tracking page loads no style sheet of Mantine.
 function ControlButton({ icon: Icon, label, onClick }) {
   return (
-    <ActionIcon variant="default" size={32} aria-label={label} title={label} onClick={onClick}>
+    <button type="button" aria-label={label} title={label} className={classes.control} onClick={onClick}>
       <Icon size={16} />
-    </ActionIcon>
+    </button>
   );
 }
 
@@ -20,10 +20,10 @@ export function MapControls({ map, onZoom, onFit }) {
   }
 
   return (
-    <ActionIcon.Group orientation="vertical" className={classes.controls}>
+    <div className={classes.controls}>
       <ControlButton icon={Plus} label={t('consoleMap.zoomIn')} onClick={() => changeZoom(1)} />
       <ControlButton icon={Minus} label={t('consoleMap.zoomOut')} onClick={() => changeZoom(-1)} />
       <ControlButton icon={Scan} label={t('consoleMap.fit')} onClick={() => onFit()} />
-    </ActionIcon.Group>
+    </div>
   );
 }

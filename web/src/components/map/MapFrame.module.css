@@ -28,7 +28,41 @@
 
 .controls {
   right: 10px;
+  overflow: hidden;
+  border: 1px solid var(--color-input-border);
   border-radius: 8px;
+}
+
+.control {
+  display: grid;
+  place-items: center;
+  width: 30px;
+  height: 31px;
+  padding: 0;
+  border: 0;
+  background: none;
+  color: var(--color-text);
+  cursor: pointer;
+}
+
+.control + .control {
+  border-top: 1px solid var(--color-input-border);
+}
+
+.control:is(:hover, :active) {
+  background: var(--color-fill);
+}
+
+.control:focus-visible {
+  outline: 2px solid var(--color-primary);
+  outline-offset: -2px;
+}
+
+@media (pointer: coarse) {
+  .control {
+    width: 44px;
+    height: 44px;
+  }
 }
 
 .pill {

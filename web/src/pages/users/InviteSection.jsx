@@ -4,6 +4,7 @@ import { useRenewInvite } from '@redlane/common/queries/users';
 import { Link2, Send } from 'lucide-react';
 import { useState } from 'react';
 import { DetailSection } from '../../components/DetailPanel';
+import { useCopyLink } from '../../hooks/useCopyLink';
 import { useToast } from '../../hooks/useToast';
 
 function InviteLink({ invite: { url, code, expiresAt } }) {
@@ -26,7 +27,8 @@ function InviteLink({ invite: { url, code, expiresAt } }) {
 
 function useInviteActions(user) {
   const { t } = useLocale();
-  const { showSuccess, showWarning } = useToast();
+  const { showSuccess } = useToast();
+  const copyUrl = useCopyLink(t('consoleUsers.linkCopied'));
   const renewMutation = useRenewInvite(user.id);
 
   async function resendInvite() {
@@ -37,12 +39,7 @@ function useInviteActions(user) {
   async function copyLink() {
     // Copying twice must not revoke the link that was copied first.
     const { url } = renewMutation.data ?? (await renewMutation.mutateAsync());
-    try {
-      await navigator.clipboard.writeText(url);
-      showSuccess(t('consoleUsers.linkCopied'));
-    } catch {
-      showWarning(t('consoleUsers.copyFailed'));
-    }
+    await copyUrl(url);
   }
 
   return { invite: renewMutation.data, resendInvite, copyLink };

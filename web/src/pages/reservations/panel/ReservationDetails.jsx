@@ -17,6 +17,7 @@ import { LinkedReports } from '../../reports/LinkedReports';
 import { SeriesLink } from '../series/SeriesLink';
 import { useProblems } from '../useProblems';
 import { Timeline } from './Timeline';
+import { TrackingLinkSection } from './TrackingLinkSection';
 
 function ReservationNotices({ reservation }) {
   const { t } = useLocale();
@@ -126,6 +127,7 @@ export function ReservationDetails({ reservation }) {
       <DetailSection>
         <ReservationFacts reservation={reservation} />
       </DetailSection>
+      <TrackingLinkSection reservation={reservation} />
       <DetailSection>
         <Timeline reservation={reservation} />
       </DetailSection>
