@@ -21,6 +21,6 @@ async function main() {
 try {
   await main();
 } catch (error) {
-  console.error(error instanceof ConfigurationError ? error.message : error);
+  console.error(error instanceof ConfigurationError ? error.message : error.stack);
   process.exit(1);
 }

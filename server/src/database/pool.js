@@ -1,21 +1,37 @@
 import pg from 'pg';
 
-const POOL_SIZE = 10;
+const DEFAULT_POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+
+/** For the pools of a server process. Without it, a connection that the network drops silently is never replaced. */
+export const QUERY_TIMEOUT_MS = 30_000;
+
+const SESSION_SETTINGS = [
+  // JIT compilation costs more than the short statements that it would speed up.
+  'jit=off',
+  'timezone=UTC',
+  // PostgreSQL then releases the locks of a host that has lost power after 30 s, where the default is two hours.
+  'tcp_keepalives_idle=10',
+  'tcp_keepalives_interval=5',
+  'tcp_keepalives_count=4',
+];
 
 const typeParsers = new pg.TypeOverrides();
 // By default pg turns a date into local midnight and a bigint into a string.
 typeParsers.setTypeParser(pg.types.builtins.DATE, (text) => text);
 typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
 
-export function createPool(databaseUrl, logger) {
+export function createPool(databaseUrl, logger, { size = DEFAULT_POOL_SIZE, queryTimeoutMs } = {}) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    max: POOL_SIZE,
+    max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: queryTimeoutMs,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types: typeParsers,
-    // JIT compilation costs more than the short statements that it would speed up.
-    options: '-c jit=off -c timezone=UTC',
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
   });
 
   // Without both listeners, a dropped connection ends the process.

@@ -1,5 +1,8 @@
+import { isConnectionError } from '../database/connectionErrors.js';
 import { ApiError } from '../errors/ApiError.js';
 import { ERROR_CATALOGUE } from '../errors/catalogue.js';
+
+const UNAVAILABLE_RETRY_AFTER_SECONDS = 2;
 
 const CODE_BY_CONSTRAINT = new Map(
   Object.entries(ERROR_CATALOGUE)
@@ -23,6 +26,11 @@ function convertToApiError(error) {
   // Express and its body parsers mark what they cannot read with a 4xx status.
   if (error.status >= 400 && error.status < 500) {
     return new ApiError('unreadable_request', `The request cannot be read: ${error.type ?? error.message}`);
+  }
+  if (isConnectionError(error)) {
+    return new ApiError('database_unavailable', 'The connection to PostgreSQL failed', {
+      retryAfterSeconds: UNAVAILABLE_RETRY_AFTER_SECONDS,
+    });
   }
   return new ApiError('internal_error', 'Internal server error');
 }
