@@ -1,20 +1,21 @@
-import { parseCronItems, run } from 'graphile-worker';
+import { parseCronItems } from 'graphile-worker';
 import { createContext } from '../context.js';
 import { accountJobs } from './accountJobs.js';
 import { addressJobs } from './addressJobs.js';
 import { dayPlanJobs } from './dayPlanJobs.js';
-import { createJobLogger } from './jobLogger.js';
+import { startHeartbeat } from './heartbeat.js';
+import { startLane } from './lane.js';
 import { notificationJobs } from './notificationJobs.js';
 import { positionJobs } from './positionJobs.js';
 import { reportJobs } from './reportJobs.js';
 
 /** How many jobs of each lane a process runs at once. A slow SMTP server or receiver fills only its own lane. */
 const SLOT_COUNT_BY_LANE = { default: 3, mail: 3, webhooks: 8 };
-// One connection listens for new jobs, and one fetches and completes them. Handlers use the requests' pool.
-const LANE_POOL_SIZE = 2;
+const BACKFILL_PERIOD_MS = 24 * 60 * 60 * 1000;
 
 /**
- * A job that throws is retried with exponential backoff. `schedule` is a cron expression in UTC.
+ * A job that throws is retried with exponential backoff, and one that is interrupted runs again.
+ * `schedule` is a cron expression in UTC.
  * @type {{
  *   name: string,
  *   lane?: 'default' | 'mail' | 'webhooks',
@@ -37,21 +38,26 @@ export function buildTaskList(dependencies, jobs = JOBS) {
   );
 }
 
-function startLane(dependencies, lane, jobs) {
-  const scheduledJobs = jobs.filter((job) => job.schedule);
-  return run({
-    connectionString: dependencies.config.databaseUrl,
-    maxPoolSize: LANE_POOL_SIZE,
-    concurrency: SLOT_COUNT_BY_LANE[lane],
-    noHandleSignals: true,
-    logger: createJobLogger(dependencies.logger),
-    taskList: buildTaskList(dependencies, jobs),
-    parsedCronItems: parseCronItems(scheduledJobs.map((job) => ({ task: job.name, match: job.schedule }))),
-  });
+/** Runs that were missed while every process was down are made up for, and their `jobKey` merges them. */
+function buildCronItem({ name, schedule }) {
+  return { task: name, match: schedule, options: { backfillPeriod: BACKFILL_PERIOD_MS, jobKey: name } };
 }
 
-export async function startJobRunner(dependencies) {
+export function startJobRunner(dependencies) {
   const jobsByLane = Map.groupBy(JOBS, (job) => job.lane ?? 'default');
-  const lanes = await Promise.all([...jobsByLane].map(([lane, jobs]) => startLane(dependencies, lane, jobs)));
-  return { stop: () => Promise.all(lanes.map((lane) => lane.stop())) };
+  const lanes = [...jobsByLane].map(([laneName, jobs]) =>
+    startLane(dependencies, {
+      concurrency: SLOT_COUNT_BY_LANE[laneName],
+      taskList: buildTaskList(dependencies, jobs),
+      parsedCronItems: parseCronItems(jobs.filter((job) => job.schedule).map(buildCronItem)),
+    }),
+  );
+  const heartbeat = startHeartbeat(dependencies, lanes);
+
+  async function stopRunner() {
+    await Promise.all(lanes.map((lane) => lane.stop()));
+    await heartbeat.stop();
+  }
+
+  return { stop: stopRunner };
 }

@@ -1,4 +1,5 @@
 import { subDays } from 'date-fns/subDays';
+import { isConnectionError } from '../database/connectionErrors.js';
 import { InvalidFieldError, NotFoundError } from '../errors/ApiError.js';
 import { deleteDayPlansBefore, findDayPlan, insertDayPlan, updateDayPlan } from '../models/dayPlans.js';
 import { enqueueJob } from '../models/jobs.js';
@@ -52,7 +53,7 @@ export async function createDayPlan(context, { date }) {
   return { id };
 }
 
-/** A failure is final: a dispatcher is waiting for the outcome and can start another plan. */
+/** Any failure but a lost connection is final: a dispatcher is waiting for the outcome and can start another plan. */
 export async function solveDayPlan(jobContext, { orgId, dayPlanId }) {
   const { db, now, logger } = jobContext;
   const context = { ...jobContext, organization: await findOrganization(db, orgId) };
@@ -65,6 +66,7 @@ export async function solveDayPlan(jobContext, { orgId, dayPlanId }) {
     const preview = await solveDayInWorker(day, getRemainingMs(dayPlan, now));
     await updateDayPlan(db, dayPlanId, { status: 'ready', fingerprint, preview });
   } catch (error) {
+    if (isConnectionError(error)) throw error;
     logger.error({ err: error, dayPlanId }, 'Solving the day plan failed');
     await updateDayPlan(db, dayPlanId, { status: 'failed' });
   }
