@@ -1,4 +1,5 @@
 import { AUDITED_FIELD_VALUES } from '../api/generated/constants';
+import { formatActorName } from './names';
 import { formatPrivileges } from './privileges';
 import { formatTimeZone } from './timeZones';
 
@@ -25,6 +26,7 @@ function createValueFormatters({ t, formatDate, formatDateTime, formatKilometers
     type: (reportType) => t(`reportType.${reportType}`),
     timeZone: formatTimeZone,
     privileges: (privileges) => formatPrivileges(t, privileges),
+    eventTypes: (eventTypes) => eventTypes.join(', '),
     averageSpeedKmh: (value) => t('activity.values.speed', { value }),
     positionRetentionDays: (count) => t('activity.values.days', { count }),
     mileageKm: formatKilometers,
@@ -99,7 +101,7 @@ export function describeEvent(locale, event) {
     kind,
     title: t(`activity.events.${event.type}`, { defaultValue: t('activity.otherEvent') }),
     actorText: event.actorName
-      ? t('activity.byActor', { name: event.actorName })
+      ? t('activity.byActor', { name: formatActorName(t, event) })
       : t('activity.automatically'),
     lines: event.changes
       .filter(({ field }) => AUDITED_FIELD_VALUES.includes(field))

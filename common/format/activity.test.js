@@ -26,6 +26,12 @@ describe('the activity texts', () => {
 });
 
 describe('describeEvent', () => {
+  it('names the API key that the actor used', () => {
+    const event = { type: 'vehicle.created', actorName: 'Ana', apiKeyName: 'Payroll', changes: [] };
+
+    expect(describeEvent(locale, event).actorText).toBe('by Ana, through the key Payroll');
+  });
+
   it.each([
     ['status', 'assigned', 'in_progress', ['Status', 'Assigned', 'In progress']],
     ['active', true, false, ['Status', 'Active', 'Deactivated']],

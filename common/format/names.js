@@ -36,3 +36,9 @@ export function omitSharedLocality(addresses) {
     firstParts.length > 1 && secondParts.length > 1 && firstParts.at(-1) === secondParts.at(-1);
   return isShared ? [firstParts, secondParts].map((parts) => parts.slice(0, -1).join(', ')) : addresses;
 }
+
+/** Who made an event's change: "Ana", "Ana, through the key Payroll", or the app's name for an automatic one. */
+export function formatActorName(t, { actorName, apiKeyName }) {
+  if (apiKeyName) return t('activity.throughKey', { name: actorName, keyName: apiKeyName });
+  return actorName ?? t('appName');
+}

@@ -1,4 +1,4 @@
-import { joinDetails } from './names';
+import { formatActorName, joinDetails } from './names';
 
 // `locale` comes from useLocale. An entry is described as `{ title, detail, note, occurredAt }`:
 // "Assigned", "automatically", "SBC 4821 · Marco Silva".
@@ -20,7 +20,9 @@ export function describeTimelineEntry({ t }, entry) {
   const titleKey = getTitleKey(entry);
   return {
     title: t(`timeline.${titleKey}`),
-    detail: entry.actorName ? t('timeline.byActor', { name: entry.actorName }) : t('timeline.automatically'),
+    detail: entry.actorName
+      ? t('timeline.byActor', { name: formatActorName(t, entry) })
+      : t('timeline.automatically'),
     note: describeNote(t, titleKey, entry),
     occurredAt: entry.occurredAt,
   };

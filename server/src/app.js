@@ -3,6 +3,7 @@ import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
+import { createApiDocsRouter } from './http/apiDocsRouter.js';
 import { createApiRouter } from './http/apiRouter.js';
 import { createBasemapFileHandler } from './http/basemapFile.js';
 import { createConsoleRouter } from './http/consoleRouter.js';
@@ -25,6 +26,7 @@ export function createApp(dependencies) {
   app.use('/api', cors({ exposedHeaders: ['Date', 'Retry-After'], maxAge: PREFLIGHT_MAX_AGE_SECONDS }));
   app.get('/api/basemap.pmtiles', createBasemapFileHandler(dependencies.config));
   app.use('/api', createApiRouter(routes, dependencies));
+  app.use('/api', createApiDocsRouter(routes));
   app.use(createConsoleRouter(CONSOLE_DIRECTORY));
   app.use(handleUnknownRoute);
   app.use(handleError);

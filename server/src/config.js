@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { readBasemap } from './basemap.js';
+import { parseAddressRange } from './rules/networkAddresses.js';
 
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
@@ -11,6 +12,7 @@ const environmentSchema = z.object({
   ALLOW_SIGN_UP: z.stringbool().default(false),
   BASEMAP_FILE: z.string().optional(),
   TRUST_PROXY: z.string().optional(),
+  WEBHOOK_ALLOWED_ADDRESSES: z.string().default(''),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 
@@ -28,6 +30,16 @@ function parseBasemap(file) {
     return readBasemap(file);
   } catch (error) {
     throw new ConfigurationError(`Invalid configuration. BASEMAP_FILE: ${error.message}`);
+  }
+}
+
+function parseAllowedRanges(value) {
+  try {
+    return (value.match(/[^\s,]+/g) ?? []).map(parseAddressRange);
+  } catch {
+    throw new ConfigurationError(
+      'Invalid configuration. WEBHOOK_ALLOWED_ADDRESSES: expected IP addresses or CIDR ranges, separated by commas',
+    );
   }
 }
 
@@ -55,6 +67,7 @@ export function readConfig(environment) {
     allowSignUp: variables.ALLOW_SIGN_UP,
     basemap: parseBasemap(variables.BASEMAP_FILE),
     trustProxy: parseTrustProxy(variables.TRUST_PROXY),
+    webhookAllowedRanges: parseAllowedRanges(variables.WEBHOOK_ALLOWED_ADDRESSES),
     logLevel: variables.LOG_LEVEL,
   };
 }

@@ -16,6 +16,7 @@ import driving from './driving.json';
 import exportTexts from './exports.json';
 import general from './general.json';
 import home from './home.json';
+import integrations from './integrations.json';
 import map from './map.json';
 import notifications from './notifications.json';
 import profiles from './profiles.json';
@@ -50,6 +51,7 @@ export const FRENCH_BUNDLES = [
   exportTexts,
   general,
   home,
+  integrations,
   map,
   notifications,
   profiles,

@@ -3,6 +3,7 @@ import { ADDRESS_ERRORS } from './addressErrors.js';
 import { DAY_PLAN_ERRORS } from './dayPlanErrors.js';
 import { EXPORT_ERRORS } from './exportErrors.js';
 import { GENERAL_ERRORS } from './generalErrors.js';
+import { INTEGRATION_ERRORS } from './integrationErrors.js';
 import { REPORT_ERRORS } from './reportErrors.js';
 import { RESERVATION_ERRORS } from './reservationErrors.js';
 import { SCHEDULE_ERRORS } from './scheduleErrors.js';
@@ -16,6 +17,7 @@ import { TRIP_ERRORS } from './tripErrors.js';
 export const ERROR_CATALOGUE = {
   ...GENERAL_ERRORS,
   ...ACCOUNT_ERRORS,
+  ...INTEGRATION_ERRORS,
   ...RESERVATION_ERRORS,
   ...DAY_PLAN_ERRORS,
   ...SCHEDULE_ERRORS,

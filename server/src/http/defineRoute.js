@@ -12,6 +12,7 @@ const ACCESS_LEVELS = ['public', 'account', 'member'];
  * @property {string} summary
  * @property {'public' | 'account' | 'member'} [access] Anyone; any signed-in user; any user of an organization.
  * @property {string[]} [anyPrivilege] In place of `access`: a member who holds one of these.
+ * @property {boolean} [requiresSession] Refuses API keys. The default for a write with the access level 'account'.
  * @property {import('zod').ZodObject} [params]
  * @property {import('zod').ZodObject} [query]
  * @property {import('zod').ZodType} [body]
@@ -42,6 +43,7 @@ export function defineRoute(route) {
     status: route.response || route.fileResponse || route.streamResponse ? 200 : 204,
     transaction: route.method === 'get' ? 'none' : 'write',
     headers: route.idempotencyKeys ? idempotencyHeadersSchema : undefined,
+    requiresSession: route.access === 'account' && route.method !== 'get',
     ...route,
   };
 }

@@ -1,6 +1,8 @@
 import { createDocument } from 'zod-openapi';
 import { errorSchema } from '../schemas/error.js';
 import { LIMITS } from '../schemas/limits.js';
+import { webhookHeadersSchema, webhookPayloadSchema } from '../schemas/webhooks.js';
+import { API_DESCRIPTION, describeAccess, getTagName, TAGS } from './openApiTexts.js';
 
 const BINARY_SCHEMA = { type: 'string', format: 'binary' };
 
@@ -26,10 +28,12 @@ function describeOperation(route) {
   return {
     operationId: route.operationId,
     summary: route.summary,
-    tags: [route.path.split('/')[1]],
+    description: describeAccess(route),
+    tags: [getTagName(route)],
     security: route.access === 'public' ? [] : [{ bearerToken: [] }],
     'x-access': route.access ?? 'member',
     'x-any-privilege': route.anyPrivilege,
+    'x-requires-session': route.requiresSession || undefined,
     requestParams: describeParameters(route),
     requestBody: requestContent && { required: true, content: requestContent },
     responses: {
@@ -42,6 +46,25 @@ function describeOperation(route) {
   };
 }
 
+const WEBHOOK_OPERATION = {
+  operationId: 'receiveEvent',
+  summary: "What Redlane sends to a webhook's URL",
+  security: [],
+  requestParams: { header: webhookHeadersSchema },
+  requestBody: { required: true, content: describeContent(webhookPayloadSchema) },
+  responses: {
+    '2XX': { description: `Acknowledges the delivery, within ${LIMITS.webhookTimeoutSeconds} seconds` },
+    410: { description: 'Pauses the webhook' },
+    default: { description: 'The delivery is retried with backoff. A redirect is not followed' },
+  },
+};
+
+const BEARER_SCHEME = {
+  type: 'http',
+  scheme: 'bearer',
+  description: 'An API key, or the token of a session',
+};
+
 export function buildOpenApiDocument(routes) {
   const paths = {};
   for (const route of routes) {
@@ -51,10 +74,12 @@ export function buildOpenApiDocument(routes) {
 
   return createDocument({
     openapi: '3.1.0',
-    info: { title: 'Redlane API', version: '1' },
+    info: { title: 'Redlane API', version: '1', description: API_DESCRIPTION },
+    tags: TAGS.map(({ name, description }) => ({ name, description })),
     servers: [{ url: '/api' }],
     'x-limits': LIMITS,
-    components: { securitySchemes: { bearerToken: { type: 'http', scheme: 'bearer' } } },
+    components: { securitySchemes: { bearerToken: BEARER_SCHEME } },
     paths,
+    webhooks: { event: { post: WEBHOOK_OPERATION } },
   });
 }

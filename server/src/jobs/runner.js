@@ -8,6 +8,7 @@ import { startLane } from './lane.js';
 import { notificationJobs } from './notificationJobs.js';
 import { positionJobs } from './positionJobs.js';
 import { reportJobs } from './reportJobs.js';
+import { webhookJobs } from './webhookJobs.js';
 
 /** How many jobs of each lane a process runs at once. A slow SMTP server or receiver fills only its own lane. */
 const SLOT_COUNT_BY_LANE = { default: 3, mail: 3, webhooks: 8 };
@@ -30,6 +31,7 @@ const JOBS = [
   ...addressJobs,
   ...dayPlanJobs,
   ...notificationJobs,
+  ...webhookJobs,
 ];
 
 export function buildTaskList(dependencies, jobs = JOBS) {

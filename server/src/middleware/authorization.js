@@ -1,4 +1,5 @@
 import { ApiError } from '../errors/ApiError.js';
+import { assertSessionCaller } from '../rules/apiKeys.js';
 import { assertAnyPrivilege } from '../rules/privileges.js';
 import { authenticateToken } from '../services/sessions.js';
 
@@ -17,5 +18,6 @@ export async function authorizeRequest(context, route, request) {
     throw new ApiError('organization_required', 'The caller belongs to no organization');
   }
   if (route.anyPrivilege) assertAnyPrivilege(actor, route.anyPrivilege);
+  if (route.requiresSession) assertSessionCaller(actor, route.operationId);
   return { ...context, actor, organization };
 }

@@ -43,6 +43,8 @@ function buildReadConditions(context) {
     user: hasPrivilege(actor, 'users.manage') || sql`events.record_id = ${actor.userId}`,
     profile: hasAnyPrivilege(actor, PROFILE_READ_PRIVILEGES),
     client: hasAnyPrivilege(actor, CLIENT_READ_PRIVILEGES),
+    apiKey: hasPrivilege(actor, 'organization.manage'),
+    webhook: hasPrivilege(actor, 'organization.manage'),
     vehicle: hasAnyPrivilege(actor, FLEET_READ_PRIVILEGES),
     absence: sql`EXISTS (SELECT FROM ${EVENT_ABSENCE} WHERE ${buildAbsenceScope(context)})`,
     reservation: buildRecordCondition(
@@ -77,7 +79,8 @@ export async function findEventPage(context, { actorId, recordType, date, cursor
   const rows = await db.queryRows(sql`
     SELECT
       id, type, record_type, record_id, record_label, previous_values, new_values, created_at, actor_id,
-      (SELECT display_name FROM users WHERE users.id = events.actor_id) AS actor_name
+      (SELECT display_name FROM users WHERE users.id = events.actor_id) AS actor_name,
+      (SELECT name FROM api_keys WHERE api_keys.id = events.api_key_id) AS api_key_name
     FROM (${join(typeQueries, ' UNION ALL ')}) AS events ${pageClauses}`);
   return buildPage(rows, limit, (event) => [event.createdAt, event.id]);
 }

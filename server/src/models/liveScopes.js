@@ -25,6 +25,8 @@ const RECORD_SCOPES = {
     buildScope: (context) =>
       hasAnyPrivilege(context.actor, CLIENT_READ_PRIVILEGES) && buildClientScope(context),
   },
+  apiKey: { table: 'api_keys', buildScope: ({ actor }) => hasPrivilege(actor, 'organization.manage') },
+  webhook: { table: 'webhooks', buildScope: ({ actor }) => hasPrivilege(actor, 'organization.manage') },
   vehicle: { table: 'vehicles', buildScope: ({ actor }) => hasAnyPrivilege(actor, FLEET_READ_PRIVILEGES) },
   absence: { table: 'absences', buildScope: buildAbsenceScope },
   reservation: { table: 'reservations', buildScope: buildReservationScope },

@@ -4,7 +4,8 @@ import { buildAssignments, buildInsertValues, buildTextMatch } from './sqlFragme
 
 const PROFILE_COLUMNS = sql`
   id, org_id, name, privileges, is_default, is_administrator, marks_driver,
-  (SELECT count(*) FROM users WHERE users.profile_id = profiles.id) AS user_count`;
+  (SELECT count(*) FROM users WHERE users.profile_id = profiles.id) AS user_count,
+  (SELECT count(*) FROM api_keys WHERE api_keys.profile_id = profiles.id AND revoked_at IS NULL) AS api_key_count`;
 
 const PROFILE_SOURCE = {
   select: sql`SELECT ${PROFILE_COLUMNS} FROM profiles`,

@@ -2,6 +2,17 @@ import sql from 'sql-template-tag';
 import { buildInsertValues } from './sqlFragments.js';
 import { IS_USER_ACTIVE } from './users.js';
 
+const CALLER_COLUMNS = sql`
+  users.id AS user_id, users.client_id, users.is_driver, users.language, ${IS_USER_ACTIVE} AS is_active,
+  profiles.privileges AS profile_privileges,
+  users.org_id, organizations.name AS organization_name, organizations.mode, organizations.time_zone,
+  organizations.average_speed_kmh, organizations.webhook_event_types`;
+
+const CALLER_JOINS = sql`
+  LEFT JOIN profiles ON profiles.id = users.profile_id
+  LEFT JOIN organizations ON organizations.id = users.org_id
+  LEFT JOIN clients ON clients.id = users.client_id`;
+
 export async function insertSession(db, session) {
   await db.executeStatement(sql`INSERT INTO sessions ${buildInsertValues(session)}`);
 }
@@ -10,18 +21,24 @@ export async function insertSession(db, session) {
 export function findSession(db, tokenHash) {
   return db.queryRow(
     sql`
-      SELECT
-        sessions.last_used_at, sessions.user_id, users.client_id, users.is_driver, users.language,
-        ${IS_USER_ACTIVE} AS is_active,
-        profiles.privileges AS profile_privileges,
-        users.org_id, organizations.name AS organization_name, organizations.mode, organizations.time_zone,
-        organizations.average_speed_kmh
-      FROM sessions
-      JOIN users ON users.id = sessions.user_id
-      LEFT JOIN profiles ON profiles.id = users.profile_id
-      LEFT JOIN organizations ON organizations.id = users.org_id
-      LEFT JOIN clients ON clients.id = users.client_id
+      SELECT sessions.last_used_at, ${CALLER_COLUMNS}
+      FROM sessions JOIN users ON users.id = sessions.user_id ${CALLER_JOINS}
       WHERE sessions.token_hash = ${tokenHash}`,
+    { prepare: true },
+  );
+}
+
+/** The same for an unrevoked API key, whose creator is the caller. */
+export function findApiKeyCaller(db, tokenHash) {
+  return db.queryRow(
+    sql`
+      SELECT
+        api_keys.id AS api_key_id, api_keys.last_used_at, key_profiles.privileges AS key_privileges,
+        ${CALLER_COLUMNS}
+      FROM api_keys
+      JOIN profiles AS key_profiles ON key_profiles.id = api_keys.profile_id
+      JOIN users ON users.id = api_keys.creator_id ${CALLER_JOINS}
+      WHERE api_keys.token_hash = ${tokenHash} AND api_keys.revoked_at IS NULL`,
     { prepare: true },
   );
 }

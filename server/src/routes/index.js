@@ -1,5 +1,6 @@
 import { absenceRoutes } from './absenceRoutes.js';
 import { addressRoutes } from './addressRoutes.js';
+import { apiKeyRoutes } from './apiKeyRoutes.js';
 import { assignmentRoutes } from './assignmentRoutes.js';
 import { authRoutes } from './authRoutes.js';
 import { basemapRoutes } from './basemapRoutes.js';
@@ -25,6 +26,7 @@ import { trackingRoutes } from './trackingRoutes.js';
 import { tripRoutes } from './tripRoutes.js';
 import { userRoutes } from './userRoutes.js';
 import { vehicleRoutes } from './vehicleRoutes.js';
+import { webhookRoutes } from './webhookRoutes.js';
 
 // Express matches in this order: /vehicles/positions must precede /vehicles/:id.
 export const routes = [
@@ -34,6 +36,8 @@ export const routes = [
   ...userRoutes,
   ...profileRoutes,
   ...clientRoutes,
+  ...apiKeyRoutes,
+  ...webhookRoutes,
   ...eventRoutes,
   ...notificationRoutes,
   ...dashboardRoutes,

@@ -1,4 +1,5 @@
 import { defineRoute } from '../http/defineRoute.js';
+import { assertUserEditAllowedForKey } from '../rules/apiKeys.js';
 import { PEOPLE_READ_PRIVILEGES } from '../rules/privileges.js';
 import { idParamsSchema } from '../schemas/common.js';
 import {
@@ -31,6 +32,7 @@ export const userRoutes = [
     path: '/users',
     summary: 'Add a user and mail them an invite',
     anyPrivilege: ['users.manage'],
+    requiresSession: true,
     body: createUserSchema,
     status: 201,
     response: managedUserSchema,
@@ -57,7 +59,10 @@ export const userRoutes = [
     body: updateUserSchema,
     response: managedUserSchema,
     transaction: 'schedule',
-    handler: (context, { params, body }) => editUser(context, params.id, body),
+    handler: (context, { params, body }) => {
+      assertUserEditAllowedForKey(context.actor, params.id, body);
+      return editUser(context, params.id, body);
+    },
   }),
   defineRoute({
     operationId: 'renewInvite',
@@ -65,6 +70,7 @@ export const userRoutes = [
     path: '/users/:id/invite',
     summary: 'Mail a new invite to a user without a password, and get a code to share',
     anyPrivilege: ['users.manage'],
+    requiresSession: true,
     params: idParamsSchema,
     response: inviteSchema,
     transaction: 'schedule',

@@ -12,6 +12,11 @@ export const AUDITED_RECORDS = {
   },
   profile: { getLabel: (profile) => profile.name, fields: ['name', 'privileges'] },
   client: { getLabel: (client) => client.name, fields: ['name', 'contactLabel', 'active'] },
+  apiKey: { getLabel: (apiKey) => apiKey.name, fields: ['name', 'profileId'] },
+  webhook: {
+    getLabel: (webhook) => webhook.description || new URL(webhook.url).host,
+    fields: ['url', 'description', 'eventTypes', 'active'],
+  },
   vehicle: {
     getLabel: (vehicle) => vehicle.plate,
     fields: [

@@ -3,6 +3,8 @@ const ACTIONS_BY_RECORD_TYPE = {
   user: ['invited', 'reinvited', 'joined', 'updated', 'passwordReset', 'passwordChanged'],
   profile: ['created', 'updated', 'deleted'],
   client: ['created', 'updated'],
+  apiKey: ['created', 'revoked'],
+  webhook: ['created', 'updated', 'deleted'],
   vehicle: ['created', 'updated'],
   absence: ['created', 'deleted'],
   reservation: [

@@ -18,7 +18,7 @@ export const PRIVILEGES = [
 
 export const FLEET_READ_PRIVILEGES = ['fleet.manage', 'fleet.track', 'reservations.assign'];
 
-export const PROFILE_READ_PRIVILEGES = ['users.manage', 'profiles.manage'];
+export const PROFILE_READ_PRIVILEGES = ['users.manage', 'profiles.manage', 'organization.manage'];
 
 export const CLIENT_READ_PRIVILEGES = [
   'clients.manage',

@@ -36,6 +36,7 @@ const eventSchema = z
     recordLabel: z.string().describe("The record's name at the time"),
     actorId: idSchema.nullable().describe('Null for a change that the server made by itself'),
     actorName: z.string().nullable(),
+    apiKeyName: z.string().nullable().describe('The API key through which the actor made the change'),
     changes: z.array(changeSchema),
     createdAt: timestampSchema,
   })

@@ -17,6 +17,12 @@ export const LIMITS = {
   maxAverageSpeedKmh: 130,
   maxPositionRetentionDays: 3650,
 
+  maxApiKeys: 100,
+  maxWebhooks: 20,
+  maxWebhookUrlLength: 2000,
+  webhookTimeoutSeconds: 10,
+  webhookLogRetentionDays: 30,
+
   maxPlateLength: 20,
   minVehicleYear: 1900,
   maxVehicleYear: 2100,

@@ -14,6 +14,7 @@ export const profileSchema = z
     isAdministrator: z.boolean().describe('It can be renamed, but its privileges are fixed'),
     marksDriver: z.boolean().describe('Choosing it in the user form switches isDriver on'),
     userCount: z.int().describe('Includes invited and deactivated users'),
+    apiKeyCount: z.int().describe('Leaves out revoked keys'),
     canEdit: z.boolean(),
     canDelete: z.boolean(),
     canAssign: z.boolean().describe('Whether the caller may give it to a user'),

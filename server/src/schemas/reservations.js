@@ -136,6 +136,7 @@ const timelineEntrySchema = z
     type: z.string().describe('The event type, such as reservation.assigned'),
     occurredAt: timestampSchema.describe("For a start or an end, the time of the driver's tap"),
     actorName: z.string().nullable().describe('Null for automatic assignment'),
+    apiKeyName: z.string().nullable().describe('The API key through which the actor made the change'),
     changedFields: z.array(z.string()),
     vehiclePlate: z.string().nullable().describe('The vehicle that the event assigned'),
     driverName: z.string().nullable().describe('The driver that the event assigned'),

@@ -1,5 +1,7 @@
+import { revokeKeysOfDeactivatedCreators } from './apiKeys.js';
 import { announceAccessChanges } from './liveAccess.js';
 import { notifyOfEvents } from './notifications.js';
+import { queueWebhookDeliveries } from './webhookEvents.js';
 
 /**
  * Each is called once per write transaction that recorded events, before the commit, so a series or an import is one call.
@@ -7,7 +9,12 @@ import { notifyOfEvents } from './notifications.js';
  *
  * @type {((context: object, events: { id, orgId, type, recordType, recordId, previousValues, newValues }[]) => Promise<void>)[]}
  */
-const EVENT_CONSUMERS = [announceAccessChanges, notifyOfEvents];
+const EVENT_CONSUMERS = [
+  revokeKeysOfDeactivatedCreators,
+  announceAccessChanges,
+  notifyOfEvents,
+  queueWebhookDeliveries,
+];
 
 export async function runEventConsumers(context, events) {
   for (const consumeEvents of EVENT_CONSUMERS) await consumeEvents(context, events);

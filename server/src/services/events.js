@@ -25,7 +25,12 @@ function buildStoredEvent({ type, recordType, recordId, previousValues, newValue
 export async function recordEvents(context, changes) {
   const { db, actor, organization, now, recordedEvents } = context;
   const events = changes.map(buildEvent);
-  const origin = { orgId: organization.id, actorId: actor?.userId ?? null, createdAt: now };
+  const origin = {
+    orgId: organization.id,
+    actorId: actor?.userId ?? null,
+    apiKeyId: actor?.apiKeyId ?? null,
+    createdAt: now,
+  };
   const ids = await insertEvents(db, origin, events.map(buildStoredEvent));
   events.forEach((event, index) => recordedEvents.push({ ...event, id: ids[index], orgId: origin.orgId }));
 }

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { ApiError, NotFoundError } from '../errors/ApiError.js';
+import { ApiError, InvalidFieldError, NotFoundError } from '../errors/ApiError.js';
 import {
   deleteProfile,
   findProfile,
@@ -11,12 +11,16 @@ import { assertEveryPrivilege, hasEveryPrivilege, normalizePrivileges } from '..
 import { assertAdministratorRemains } from './administrators.js';
 import { recordEvent, recordUpdateEvent } from './events.js';
 
+function isProfileInUse({ userCount, apiKeyCount }) {
+  return userCount > 0 || apiKeyCount > 0;
+}
+
 function presentProfile({ actor }, profile) {
   const canEdit = hasEveryPrivilege(actor, ['profiles.manage', ...profile.privileges]);
   return {
     ...profile,
     canEdit,
-    canDelete: canEdit && !profile.isAdministrator && profile.userCount === 0,
+    canDelete: canEdit && !profile.isAdministrator && !isProfileInUse(profile),
     canAssign: hasEveryPrivilege(actor, ['users.manage', ...profile.privileges]),
   };
 }
@@ -35,6 +39,14 @@ export async function getProfile(context, profileId) {
   const profile = await findProfile(context, profileId);
   if (!profile) throw new NotFoundError('profile', profileId);
   return presentProfile(context, profile);
+}
+
+/** The profile that a body's `profileId` names, if the caller may grant it. */
+export async function getAssignableProfile(context, profileId) {
+  const profile = await findProfile(context, profileId);
+  if (!profile) throw new InvalidFieldError('profileId', 'not_found', `No profile with id ${profileId}`);
+  assertEveryPrivilege(context.actor, profile.privileges);
+  return profile;
 }
 
 export async function createProfile(context, values) {
@@ -62,8 +74,12 @@ export async function removeProfile(context, profileId) {
   const profile = await getProfile(context, profileId);
   assertEveryPrivilege(context.actor, profile.privileges);
   assertNotAdministratorProfile(profile);
-  if (profile.userCount > 0) {
-    throw new ApiError('profile_in_use', `Profile ${profileId} has ${profile.userCount} users`);
+  if (isProfileInUse(profile)) {
+    const { userCount, apiKeyCount } = profile;
+    throw new ApiError(
+      'profile_in_use',
+      `Profile ${profileId} has ${userCount} users and ${apiKeyCount} API keys`,
+    );
   }
 
   await deleteProfile(context.db, profileId);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createSolvedPlan } from '../dayPlans/dayPlanFixtures.js';
+import { createIntegrationRecords } from '../integrations/integrationFixtures.js';
 import { requireSuccess } from '../support/apiClient.js';
 import { createImage, createReport, uploadPhoto } from '../support/reportFixtures.js';
 import { bookReservation, buildWindow, PICKUP } from '../support/reservationFixtures.js';
@@ -77,6 +78,7 @@ export async function createScenario() {
   const trips = await createTrips(testOrganization, people);
   const records = { ...people, ...trips, ...(await createOtherRecords(testOrganization, people, trips)) };
   [records.notification] = (await requireSuccess(people.driver.get('/notifications'))).items;
+  Object.assign(records, await createIntegrationRecords(testOrganization, PRIVATE_TEXT));
   records.dayPlan = await createSolvedPlan(testOrganization);
   return { ...testOrganization, ...records, privateIds: Object.values(records).map((record) => record.id) };
 }

@@ -24,6 +24,8 @@ const QUERY_NAMES_BY_RECORD_TYPE = {
   profile: { own: ['profiles'], related: ['users'] },
   client: { own: ['clients'], related: ['users', 'reservations', 'savedAddresses'] },
   inbox: { own: [], related: ['notifications', 'unreadCount'] },
+  apiKey: { own: ['apiKeys'], related: ['profiles'] },
+  webhook: { own: ['webhooks'], related: ['webhookDeliveries'] },
   savedAddress: { own: ['savedAddresses'], related: [] },
 };
 

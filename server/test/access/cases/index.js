@@ -5,6 +5,7 @@ import { DAY_PLAN_CASES } from './dayPlans.js';
 import { EXPORT_CASES } from './exports.js';
 import { FLEET_CASES } from './fleet.js';
 import { NOTIFICATION_CASES } from './notifications.js';
+import { INTEGRATION_CASES } from './integrations.js';
 import { PEOPLE_CASES } from './people.js';
 import { REPORT_CASES } from './reports.js';
 import { RESERVATION_CASES } from './reservations.js';
@@ -29,6 +30,7 @@ export const ACCESS_CASES = {
   ...ACCOUNT_CASES,
   ...PEOPLE_CASES,
   ...NOTIFICATION_CASES,
+  ...INTEGRATION_CASES,
   ...FLEET_CASES,
   ...RESERVATION_CASES,
   ...SERIES_CASES,

@@ -3,7 +3,7 @@ import { targetRecord } from './requests.js';
 
 const USER_MANAGERS = ['users.manage'];
 const PROFILE_MANAGERS = ['profiles.manage'];
-const PROFILE_READERS = ['users.manage', 'profiles.manage'];
+const PROFILE_READERS = ['users.manage', 'profiles.manage', 'organization.manage'];
 const CLIENT_MANAGERS = ['clients.manage'];
 const CLIENT_READERS = [
   'clients.manage',

@@ -1,5 +1,6 @@
 import { Button, Group, Text } from '@mantine/core';
 import { describeEvent } from '@redlane/common/format/activity';
+import { formatActorName } from '@redlane/common/format/names';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useEvents } from '@redlane/common/queries/events';
 import { History } from 'lucide-react';
@@ -30,16 +31,16 @@ function buildColumns(locale) {
     {
       header: t('consoleActivity.actorAndTime'),
       width: '26%',
-      renderCell: ({ actorName, createdAt }) => (
+      renderCell: (event) => (
         <Group gap="md" wrap="nowrap">
-          <ActorAvatar name={actorName} />
+          <ActorAvatar name={event.actorName} />
           <StackedCell
             primary={
-              <Text truncate fw={500}>
-                {actorName ?? t('appName')}
+              <Text lineClamp={2} fw={500} style={{ whiteSpace: 'normal' }}>
+                {formatActorName(t, event)}
               </Text>
             }
-            secondary={formatDateTime(createdAt)}
+            secondary={formatDateTime(event.createdAt)}
           />
         </Group>
       ),

@@ -1,5 +1,5 @@
 import { describeEvent } from '@redlane/common/format/activity';
-import { joinDetails } from '@redlane/common/format/names';
+import { formatActorName, joinDetails } from '@redlane/common/format/names';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { Link } from 'react-router';
 import { StackedCell } from '../../components/DataTable';
@@ -23,7 +23,7 @@ export function EventRow({ event }) {
       <ActorAvatar name={event.actorName} />
       <StackedCell
         primary={joinDetails(title, event.recordLabel)}
-        secondary={joinDetails(event.actorName ?? t('appName'), formatCreatedAt(event.createdAt))}
+        secondary={joinDetails(formatActorName(t, event), formatCreatedAt(event.createdAt))}
       />
       {statusLine && (
         <div className={classes.statusChange}>
