@@ -31,6 +31,12 @@ export async function findDeliveryPage(db, webhookId, { status, cursor, limit })
   return buildPage(rows, limit, (delivery) => [delivery.sequenceNumber]);
 }
 
+export function findDelivery(db, webhookId, deliveryId) {
+  return db.queryRow(
+    sql`SELECT ${DELIVERY_COLUMNS} FROM webhook_deliveries WHERE id = ${deliveryId} AND webhook_id = ${webhookId}`,
+  );
+}
+
 /** One statement adds a delivery for each event and subscribed webhook, and one job for each such webhook. */
 export async function insertEventDeliveries(db, events, { orgId, now, maxAttemptCount }) {
   const eventTypes = events.map((event) => event.type);

@@ -15,6 +15,7 @@ import {
 import {
   createWebhook,
   editWebhook,
+  getDelivery,
   getWebhook,
   listDeliveries,
   listWebhooks,
@@ -104,6 +105,16 @@ export const webhookRoutes = [
     query: listDeliveriesQuerySchema,
     response: deliveryPageSchema,
     handler: (context, { params, query }) => listDeliveries(context, params.id, query),
+  }),
+  defineRoute({
+    operationId: 'getWebhookDelivery',
+    method: 'get',
+    path: '/webhooks/:id/deliveries/:deliveryId',
+    summary: 'Get a delivery with its attempts',
+    anyPrivilege: ['organization.manage'],
+    params: deliveryParamsSchema,
+    response: deliverySchema,
+    handler: (context, { params }) => getDelivery(context, params.id, params.deliveryId),
   }),
   defineRoute({
     operationId: 'resendWebhookDelivery',

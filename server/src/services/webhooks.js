@@ -1,6 +1,11 @@
 import { ApiError, NotFoundError } from '../errors/ApiError.js';
 import { enqueueJob } from '../models/jobs.js';
-import { findDeliveryPage, insertTestDelivery, requeueDelivery } from '../models/webhookDeliveries.js';
+import {
+  findDelivery,
+  findDeliveryPage,
+  insertTestDelivery,
+  requeueDelivery,
+} from '../models/webhookDeliveries.js';
 import {
   countWebhooks,
   deleteWebhook,
@@ -78,6 +83,13 @@ export async function listDeliveries(context, webhookId, query) {
   await getWebhook(context, webhookId);
   const page = await findDeliveryPage(context.db, webhookId, query);
   return { ...page, items: page.items.map(presentDelivery) };
+}
+
+export async function getDelivery(context, webhookId, deliveryId) {
+  await getWebhook(context, webhookId);
+  const delivery = await findDelivery(context.db, webhookId, deliveryId);
+  if (!delivery) throw new NotFoundError('delivery', deliveryId);
+  return presentDelivery(delivery);
 }
 
 export async function queueTestDelivery(context, webhookId) {

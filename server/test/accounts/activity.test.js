@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { AUDITED_RECORDS } from '../../src/rules/auditedRecords.js';
+import { createIntegrationRecords } from '../integrations/integrationFixtures.js';
 import { requireSuccess } from '../support/apiClient.js';
 import { createReport } from '../support/reportFixtures.js';
 import { bookReservation, createAssignedReservation } from '../support/reservationFixtures.js';
@@ -23,6 +24,7 @@ async function createActiveOrganization() {
   );
   await requireSuccess(administrator.delete(`/absences/${absence.id}`));
   await createReport(driver, { reservationId: reservation.id });
+  await createIntegrationRecords(testOrganization, 'Payroll');
   return testOrganization;
 }
 

@@ -3,6 +3,10 @@ import { targetRecord } from './requests.js';
 
 const MANAGERS = ['organization.manage'];
 
+function targetDelivery({ webhook, delivery }) {
+  return { params: { id: webhook.id, deliveryId: delivery.id } };
+}
+
 export const INTEGRATION_CASES = {
   listApiKeys: { access: MANAGERS },
   createApiKey: {
@@ -21,8 +25,6 @@ export const INTEGRATION_CASES = {
   deleteWebhook: { access: MANAGERS, buildRequest: targetRecord('webhook') },
   sendWebhookTest: { access: MANAGERS, buildRequest: targetRecord('webhook') },
   listWebhookDeliveries: { access: MANAGERS, buildRequest: targetRecord('webhook') },
-  resendWebhookDelivery: {
-    access: MANAGERS,
-    buildRequest: ({ webhook, delivery }) => ({ params: { id: webhook.id, deliveryId: delivery.id } }),
-  },
+  getWebhookDelivery: { access: MANAGERS, buildRequest: targetDelivery },
+  resendWebhookDelivery: { access: MANAGERS, buildRequest: targetDelivery },
 };
