@@ -24,11 +24,13 @@ function createBodyReader({ body, fileBody }) {
 }
 
 function callHandler(context, route, request, input) {
+  const runTransaction = (callback) => TRANSACTION_RUNNERS[route.transaction](context, callback);
+  const handleInput = (transactionContext) => route.handler(transactionContext, input);
   const key = input.headers?.['idempotency-key'];
-  if (!key) return route.handler(context, input);
+  if (!key) return runTransaction(handleInput);
 
   const idempotentRequest = { key, path: request.path, body: input.body, retention: route.idempotencyKeys };
-  return runIdempotently(context, idempotentRequest, () => route.handler(context, input));
+  return runIdempotently(context, idempotentRequest, runTransaction, handleInput);
 }
 
 async function sendResult(response, route, result, logger) {
@@ -38,17 +40,15 @@ async function sendResult(response, route, result, logger) {
   else response.end();
 }
 
-function createRequestHandler(route, dependencies, runRateLimited) {
+function createRequestHandler(route, createRequestContext, runRateLimited) {
   const readBody = createBodyReader(route);
-  const runTransaction = TRANSACTION_RUNNERS[route.transaction];
 
   return async function handleRequest(request, response) {
     // Authorization comes first, so that an anonymous caller cannot make the server buffer an upload.
-    const context = await authorizeRequest(createContext(dependencies), route, request);
+    const context = await authorizeRequest(createRequestContext(), route, request);
     await readBody?.(request, response);
     const input = parseRequestInput(route, request);
-    const runHandler = () =>
-      runTransaction(context, (transactionContext) => callHandler(transactionContext, route, request, input));
+    const runHandler = () => callHandler(context, route, request, input);
     const result = await (route.rateLimit
       ? runRateLimited({ route, context, input, ipAddress: request.ip }, runHandler)
       : runHandler());
@@ -56,9 +56,9 @@ function createRequestHandler(route, dependencies, runRateLimited) {
   };
 }
 
-function createStreamHandler(route, dependencies) {
+function createStreamHandler(route, createRequestContext) {
   return async function handleStreamRequest(request, response) {
-    const context = await authorizeRequest(createContext(dependencies), route, request);
+    const context = await authorizeRequest(createRequestContext(), route, request);
     const startStream = () => startEventStream(request, response);
     await route.handler(context, { ...parseRequestInput(route, request), startStream });
   };
@@ -66,10 +66,13 @@ function createStreamHandler(route, dependencies) {
 
 export function createApiRouter(routes, dependencies) {
   const router = express.Router();
+  // Requests share one `db`, so that their statements can share a batch.
+  const sharedContext = createContext(dependencies);
+  const createRequestContext = () => ({ ...sharedContext, now: dependencies.clock.now() });
   const runRateLimited = createRateLimiter(dependencies.pool);
   for (const route of routes) {
     const createHandler = route.streamResponse ? createStreamHandler : createRequestHandler;
-    router[route.method](route.path, createHandler(route, dependencies, runRateLimited));
+    router[route.method](route.path, createHandler(route, createRequestContext, runRateLimited));
   }
   return router;
 }

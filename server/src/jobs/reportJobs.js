@@ -1,3 +1,0 @@
-import { createPhotoThumbnail } from '../services/photos.js';
-
-export const reportJobs = [{ name: 'createPhotoThumbnail', handler: createPhotoThumbnail }];
