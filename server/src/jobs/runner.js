@@ -7,7 +7,6 @@ import { startHeartbeat } from './heartbeat.js';
 import { startLane } from './lane.js';
 import { notificationJobs } from './notificationJobs.js';
 import { positionJobs } from './positionJobs.js';
-import { reportJobs } from './reportJobs.js';
 import { webhookJobs } from './webhookJobs.js';
 
 /** How many jobs of each lane a process runs at once. A slow SMTP server or receiver fills only its own lane. */
@@ -27,7 +26,6 @@ const BACKFILL_PERIOD_MS = 24 * 60 * 60 * 1000;
 const JOBS = [
   ...accountJobs,
   ...positionJobs,
-  ...reportJobs,
   ...addressJobs,
   ...dayPlanJobs,
   ...notificationJobs,

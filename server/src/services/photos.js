@@ -1,9 +1,7 @@
 import { hash } from 'node:crypto';
 import { createThumbnailImage, normalizePhotoImage } from '../documents/photoImages.js';
 import { ApiError, NotFoundError } from '../errors/ApiError.js';
-import { enqueueJob } from '../models/jobs.js';
 import {
-  findPhotos,
   findPhotoUploadState,
   findVisiblePhotoContent,
   insertPhoto,
@@ -11,18 +9,8 @@ import {
 } from '../models/photos.js';
 import { assertCanEditReport } from '../rules/reports.js';
 import { presentPhoto } from './reportPresentation.js';
-import { runWriteTransaction } from './transactions.js';
 
 const IMMUTABLE_CACHE_CONTROL = 'private, max-age=31536000, immutable';
-
-/** Returns false when a concurrent upload has stored the photo first. */
-function storePhoto(context, reportId, photoId, values) {
-  return runWriteTransaction(context, async ({ db, now }) => {
-    const isInserted = await insertPhoto(db, { ...values, reportId, id: photoId, createdAt: now });
-    if (isInserted) await enqueueJob(db, 'createPhotoThumbnail', { reportId, photoId });
-    return isInserted;
-  });
-}
 
 function presentRepeatedUpload(context, reportId, photoId, uploadHash, storedPhoto) {
   if (storedPhoto.uploadHash.equals(uploadHash)) return presentPhoto(context, reportId, photoId, storedPhoto);
@@ -43,11 +31,24 @@ export async function uploadPhoto(context, reportId, photoId, upload = Buffer.al
     return presentRepeatedUpload(context, reportId, photoId, uploadHash, uploadState);
 
   const image = await normalizePhotoImage(upload);
-  const isStored = await storePhoto(context, reportId, photoId, { ...image, uploadHash });
+  const isStored = await insertPhoto(context.db, {
+    ...image,
+    reportId,
+    id: photoId,
+    uploadHash,
+    createdAt: context.now,
+  });
   if (isStored) return presentPhoto(context, reportId, photoId, image);
 
   const concurrentUpload = await findPhotoUploadState(context, reportId, photoId);
   return presentRepeatedUpload(context, reportId, photoId, uploadHash, concurrentUpload);
+}
+
+/** A thumbnail is made when it is first asked for, so that an upload decodes its image only once. */
+async function createPhotoThumbnail({ db }, reportId, photoId, fullImage) {
+  const content = await createThumbnailImage(fullImage);
+  await insertPhotoThumbnail(db, { reportId, photoId, content });
+  return content;
 }
 
 export async function getPhotoFile(context, reportId, photoId, size) {
@@ -55,19 +56,15 @@ export async function getPhotoFile(context, reportId, photoId, size) {
   const photo = await findVisiblePhotoContent(context, reportId, photoId, isThumbnailRequested);
   if (!photo) throw new NotFoundError('photo', photoId);
 
-  // A cached fallback would hide the thumbnail forever.
-  const isFallback = isThumbnailRequested && !photo.isThumbnail;
+  const isThumbnailMissing = isThumbnailRequested && !photo.isThumbnail;
   return {
-    content: photo.content,
+    content: isThumbnailMissing
+      ? await createPhotoThumbnail(context, reportId, photoId, photo.content)
+      : photo.content,
     headers: {
       'Content-Type': 'image/jpeg',
-      'Cache-Control': isFallback ? 'no-store' : IMMUTABLE_CACHE_CONTROL,
+      'Cache-Control': IMMUTABLE_CACHE_CONTROL,
       Vary: 'Authorization',
     },
   };
-}
-
-export async function createPhotoThumbnail({ db }, { reportId, photoId }) {
-  const [photo] = await findPhotos(db, reportId, [photoId]);
-  await insertPhotoThumbnail(db, { reportId, photoId, content: await createThumbnailImage(photo.content) });
 }
