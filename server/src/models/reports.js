@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import { getDayBounds } from '../rules/calendar.js';
 import { hasAnyPrivilege } from '../rules/privileges.js';
 import { REPORT_READ_ALL_PRIVILEGES } from '../rules/reports.js';
-import { buildPage } from './pages.js';
+import { buildPage, buildPageLimit, isCommonPageQuery } from './pages.js';
 import {
   buildAssignments,
   buildContainsPattern,
@@ -85,9 +85,8 @@ export async function findReportPage(context, query) {
   const rows = await context.db.queryRows(
     sql`
       SELECT ${REPORT_COLUMNS} FROM reports WHERE ${conditions}
-      ORDER BY reports.started_at DESC, reports.id DESC LIMIT ${limit + 1}`,
-    // The best plan for a search depends on its text.
-    { prepare: !q },
+      ORDER BY reports.started_at DESC, reports.id DESC LIMIT ${buildPageLimit(limit)}`,
+    { prepare: isCommonPageQuery(query) },
   );
   return buildPage(rows, limit, (report) => [report.startedAt, report.id]);
 }

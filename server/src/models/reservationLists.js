@@ -1,6 +1,6 @@
 import sql, { join } from 'sql-template-tag';
 import { getDayBounds, getMonthBounds } from '../rules/calendar.js';
-import { buildPage } from './pages.js';
+import { buildPage, buildPageLimit, isCommonPageQuery } from './pages.js';
 import { buildMatchesSelect, listAlertRules, listAttentionRules } from './reservationAlerts.js';
 import { buildReservationScope, buildReservationSelect } from './reservations.js';
 import { findSearchCondition } from './reservationSearch.js';
@@ -60,30 +60,27 @@ export async function findFilterCondition(
   ]);
 }
 
-/** Every match when `limit` is null. The joins and the alerts are computed only for the rows within the limit. */
-function findSortedReservations(
+/** The joins and the alerts are computed only for the rows within `rowLimit`. */
+function buildSortedSelect(
   context,
-  condition,
-  { columns },
-  limit,
-  buildSelect = buildReservationSelect,
+  { condition, sortOrder, rowLimit, buildSelect = buildReservationSelect },
 ) {
-  const source = sql`(SELECT * FROM reservations WHERE ${condition} ORDER BY ${columns} LIMIT ${limit})`;
-  return context.db.queryRows(sql`${buildSelect(context, source)} ORDER BY ${columns}`);
+  const source = sql`(SELECT * FROM reservations WHERE ${condition} ORDER BY ${sortOrder.columns} LIMIT ${rowLimit})`;
+  return sql`${buildSelect(context, source)} ORDER BY ${sortOrder.columns}`;
 }
 
 /** `buildSelect` replaces buildReservationSelect, for a caller that needs other columns. */
-export async function findReservationPage(
-  context,
-  { order = 'asc', cursor, limit, ...filters },
-  buildSelect,
-) {
+export async function findReservationPage(context, query, buildSelect) {
+  const { order = 'asc', cursor, limit, ...filters } = query;
   const sortOrder = SORT_ORDERS[order];
   const condition = joinConditions([
     await findFilterCondition(context, filters),
     cursor && sql`(reservations.start_at, reservations.id) ${sortOrder.cursorOperator} (${join(cursor)})`,
   ]);
-  const rows = await findSortedReservations(context, condition, sortOrder, limit + 1, buildSelect);
+  const rows = await context.db.queryRows(
+    buildSortedSelect(context, { condition, sortOrder, rowLimit: buildPageLimit(limit), buildSelect }),
+    { prepare: isCommonPageQuery(query) },
+  );
   return buildPage(rows, limit, (reservation) => [reservation.startAt, reservation.id]);
 }
 
@@ -99,5 +96,7 @@ export async function countReservationsByStatus(context, filters) {
 export async function findAffectedReservations(context, { vehicleId, driverId }) {
   const alert = vehicleId ? 'vehicle_unavailable' : 'driver_unavailable';
   const condition = await findFilterCondition(context, { vehicleId, driverId, alert });
-  return findSortedReservations(context, condition, SORT_ORDERS.asc, null);
+  return context.db.queryRows(
+    buildSortedSelect(context, { condition, sortOrder: SORT_ORDERS.asc, rowLimit: sql`ALL` }),
+  );
 }

@@ -39,22 +39,23 @@ export function isDispatcherOrRequester(reservation, actor) {
   return ROLE_PREDICATES.dispatcher(reservation, actor) || ROLE_PREDICATES.requester(reservation, actor);
 }
 
-function listPermittedStatuses(reservation, action, actor) {
-  return Object.entries(STATUSES_BY_ACTION_AND_ROLE[action])
-    .filter(([role]) => ROLE_PREDICATES[role](reservation, actor))
-    .flatMap(([, statuses]) => statuses);
+function listRoles(reservation, actor) {
+  return Object.keys(ROLE_PREDICATES).filter((role) => ROLE_PREDICATES[role](reservation, actor));
 }
 
 /** Ignores the clock, so that a cached copy stays right. */
 export function listAllowedActions(reservation, actor) {
+  const roles = listRoles(reservation, actor);
   return RESERVATION_ACTIONS.filter((action) =>
-    listPermittedStatuses(reservation, action, actor).includes(reservation.status),
+    roles.some((role) => STATUSES_BY_ACTION_AND_ROLE[action][role]?.includes(reservation.status)),
   );
 }
 
 /** Throws a 403 when the actor may never take `action` on this reservation, and a 409 when its status forbids it. */
 export function assertActionAllowed(reservation, action, { actor }) {
-  const permittedStatuses = listPermittedStatuses(reservation, action, actor);
+  const permittedStatuses = listRoles(reservation, actor).flatMap(
+    (role) => STATUSES_BY_ACTION_AND_ROLE[action][role] ?? [],
+  );
   if (permittedStatuses.length === 0) {
     throw new ApiError('missing_privilege', `The caller may not ${action} reservation ${reservation.id}`);
   }
