@@ -1,4 +1,7 @@
 import { hash } from 'node:crypto';
+import DataLoader from 'dataloader';
+
+const MAX_BATCH_SIZE = 8;
 
 /** The inputs come from the source code, so the cache is bounded. */
 function memoizeText(convertText) {
@@ -16,8 +19,10 @@ const getStatementName = memoizeText((text) => hash('sha1', text));
 
 function convertToRecords({ fields, rows }) {
   const fieldNames = fields.map((field) => convertToCamelCase(field.name));
+  // V8 turns an object that gains many fields one by one into a hash table, which is slow to copy and serialize.
+  const emptyRecord = { ...Object.fromEntries(fieldNames.map((fieldName) => [fieldName, null])) };
   return rows.map((row) => {
-    const record = {};
+    const record = { ...emptyRecord };
     fieldNames.forEach((fieldName, index) => {
       record[fieldName] = row[index];
     });
@@ -30,6 +35,8 @@ function convertToRecords({ fields, rows }) {
  * `{ prepare: true }` caches the statement's plan: use it on hot paths whose best plan is independent of the values.
  */
 function createQueryMethods(queryable) {
+  const loadersByBatchFunction = new Map();
+
   function sendQuery({ text, values }, { prepare = false } = {}) {
     const name = prepare ? getStatementName(text) : undefined;
     return queryable.query({ name, text, values, rowMode: 'array' });
@@ -50,7 +57,20 @@ function createQueryMethods(queryable) {
     return rowCount;
   }
 
-  return { queryRows, queryRow, executeStatement };
+  /**
+   * The calls of one turn of the event loop share one `runBatch(db, items)`, which returns a result for each item.
+   * So concurrent requests share a round trip and a commit, and a lone request waits for nothing. Nothing is cached.
+   */
+  function addToBatch(runBatch, item) {
+    if (!loadersByBatchFunction.has(runBatch)) {
+      const options = { cache: false, batchScheduleFn: setImmediate, maxBatchSize: MAX_BATCH_SIZE };
+      loadersByBatchFunction.set(runBatch, new DataLoader((items) => runBatch(db, items), options));
+    }
+    return loadersByBatchFunction.get(runBatch).load(item);
+  }
+
+  const db = { queryRows, queryRow, executeStatement, addToBatch };
+  return db;
 }
 
 export function createDatabase(pool) {

@@ -7,35 +7,32 @@ const PICKUP_RADIUS_M = sql`200`;
  * The lock orders a batch against the trip's End and against other batches, and id order prevents deadlocks.
  * A cancelled reservation never changes again, so its updated_at is the time of the cancellation.
  */
-function buildLockedTrips(driverId) {
-  return sql`
-    SELECT
-      id, vehicle_id, driver_id, pickup_lat, pickup_lng, started_at, pings_deleted_before,
-      CASE status WHEN 'completed' THEN completed_at WHEN 'cancelled' THEN updated_at END AS ended_at
-    FROM reservations
-    WHERE id = ANY (ARRAY(SELECT DISTINCT reservation_id FROM batch))
-      AND driver_id = ${driverId} AND status IN ('in_progress', 'completed', 'cancelled')
-    ORDER BY id
-    FOR NO KEY UPDATE`;
-}
+const LOCK_TRIPS = sql`
+  SELECT
+    id, vehicle_id, driver_id, pickup_lat, pickup_lng, started_at, pings_deleted_before,
+    CASE status WHEN 'completed' THEN completed_at WHEN 'cancelled' THEN updated_at END AS ended_at
+  FROM reservations
+  WHERE id = ANY (ARRAY(SELECT DISTINCT reservation_id FROM batch))
+    AND (id, driver_id) IN (SELECT reservation_id, driver_id FROM batch)
+    AND status IN ('in_progress', 'completed', 'cancelled')
+  ORDER BY id
+  FOR NO KEY UPDATE`;
 
-function buildCheckedPings(driverId, now) {
-  return sql`
-    SELECT
-      batch.*, trips.vehicle_id, trips.driver_id, trips.pickup_lat, trips.pickup_lng, trips.ended_at,
-      CASE
-        WHEN trips.id IS NULL AND (SELECT driver_id FROM reservations WHERE id = batch.reservation_id)
-          IS DISTINCT FROM ${driverId} THEN 'not_trip_driver'
-        WHEN trips.started_at IS NULL THEN 'trip_not_started'
-        WHEN batch.lat = 0 AND batch.lng = 0 THEN 'zero_coordinates'
-        WHEN batch.recorded_at < trips.started_at - ${CLOCK_TOLERANCE} THEN 'before_trip_start'
-        WHEN batch.recorded_at > trips.ended_at THEN 'after_trip_end'
-        WHEN batch.recorded_at > ${now}::timestamptz + ${CLOCK_TOLERANCE} THEN 'future_timestamp'
-        WHEN batch.recorded_at < trips.pings_deleted_before THEN 'retention_expired'
-      END AS rejection_code
-    FROM batch
-    LEFT JOIN trips ON trips.id = batch.reservation_id`;
-}
+const CHECK_PINGS = sql`
+  SELECT
+    batch.*, trips.vehicle_id, trips.pickup_lat, trips.pickup_lng, trips.ended_at,
+    CASE
+      WHEN trips.id IS NULL AND (SELECT driver_id FROM reservations WHERE id = batch.reservation_id)
+        IS DISTINCT FROM batch.driver_id THEN 'not_trip_driver'
+      WHEN trips.started_at IS NULL THEN 'trip_not_started'
+      WHEN batch.lat = 0 AND batch.lng = 0 THEN 'zero_coordinates'
+      WHEN batch.recorded_at < trips.started_at - ${CLOCK_TOLERANCE} THEN 'before_trip_start'
+      WHEN batch.recorded_at > trips.ended_at THEN 'after_trip_end'
+      WHEN batch.recorded_at > batch.received_at + ${CLOCK_TOLERANCE} THEN 'future_timestamp'
+      WHEN batch.recorded_at < trips.pings_deleted_before THEN 'retention_expired'
+    END AS rejection_code
+  FROM batch
+  LEFT JOIN trips ON trips.id = batch.reservation_id AND trips.driver_id = batch.driver_id`;
 
 const INSERT_PINGS = sql`
   INSERT INTO position_pings (reservation_id, vehicle_id, driver_id, lat, lng, speed_kmh, recorded_at)
@@ -82,32 +79,55 @@ const UPDATE_PICKUP_TIMES = sql`
   WHERE reservations.id = arrivals.reservation_id
     AND arrivals.reached_at < coalesce(reservations.pickup_reached_at, 'infinity')`;
 
-/**
- * Checks and stores a batch in one statement.
- * Returns `{ index, reservationId, rejectionCode, isTripEnded }` for each ping that is rejected or whose trip has ended.
- *
- * The batch is one JSON value: PostgreSQL would plan the statement again for each length of an array parameter.
- */
-export function insertPingBatch({ db, actor, now }, pings) {
-  return db.queryRows(
+// One JSON value, because PostgreSQL would plan the statement again for each length of an array parameter.
+function buildBatchSelect(requests) {
+  const requestsJson = JSON.stringify(
+    requests.map(({ driverId, now, pings }, requestIndex) => ({
+      requestIndex,
+      driverId,
+      receivedAt: now,
+      // A number takes a tenth of a Date's time to serialize.
+      pings: pings.map((ping) => ({ ...ping, recordedAt: ping.recordedAt.getTime() / 1000 })),
+    })),
+  );
+  return sql`
+    SELECT
+      "requestIndex" AS request_index, "driverId" AS driver_id, "receivedAt" AS received_at, index,
+      "reservationId" AS reservation_id, lat, lng, "speedKmh" AS speed_kmh,
+      to_timestamp("recordedAt")::timestamptz(3) AS recorded_at
+    FROM
+      jsonb_to_recordset(${requestsJson}) AS requests (
+        "requestIndex" integer, "driverId" uuid, "receivedAt" timestamptz, pings jsonb),
+      jsonb_to_recordset(requests.pings) AS pings (
+        index integer, "reservationId" uuid, lat float8, lng float8, "speedKmh" real, "recordedAt" float8)`;
+}
+
+async function insertPingsOfRequests(db, requests) {
+  const outcomes = await db.queryRows(
     sql`
       WITH
-        batch AS (
-          SELECT index, "reservationId" AS reservation_id, lat, lng, "speedKmh" AS speed_kmh,
-            "recordedAt" AS recorded_at
-          FROM json_to_recordset(${JSON.stringify(pings)}) AS pings (
-            index integer, "reservationId" uuid, lat float8, lng float8, "speedKmh" real, "recordedAt" timestamptz)
-        ),
-        trips AS (${buildLockedTrips(actor.userId)}),
-        checked AS (${buildCheckedPings(actor.userId, now)}),
+        batch AS (${buildBatchSelect(requests)}),
+        trips AS (${LOCK_TRIPS}),
+        checked AS (${CHECK_PINGS}),
         accepted AS (SELECT * FROM checked WHERE rejection_code IS NULL),
         inserted_pings AS (${INSERT_PINGS}),
         moved_trips AS (${UPSERT_TRIP_POSITIONS}),
         moved_vehicles AS (${UPSERT_VEHICLE_POSITIONS}),
         reached_pickups AS (${UPDATE_PICKUP_TIMES})
-      SELECT index, reservation_id, rejection_code, ended_at IS NOT NULL AS is_trip_ended
+      SELECT request_index, index, reservation_id, rejection_code, ended_at IS NOT NULL AS is_trip_ended
       FROM checked
       WHERE rejection_code IS NOT NULL OR ended_at IS NOT NULL`,
     { prepare: true },
   );
+  return requests.map((_, requestIndex) =>
+    outcomes.filter((outcome) => outcome.requestIndex === requestIndex),
+  );
+}
+
+/**
+ * Checks and stores the caller's pings in one statement, which concurrent requests share.
+ * Returns `{ index, reservationId, rejectionCode, isTripEnded }` for each ping that is rejected or whose trip has ended.
+ */
+export function insertPingBatch({ db, actor, now }, pings) {
+  return db.addToBatch(insertPingsOfRequests, { driverId: actor.userId, now, pings });
 }
