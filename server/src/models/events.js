@@ -1,17 +1,14 @@
 import sql from 'sql-template-tag';
 
-/** Returns the new ids, in the order of `events`. */
 export async function insertEvents(db, { orgId, actorId, apiKeyId, createdAt }, events) {
-  const rows = await db.queryRows(
+  await db.executeStatement(
     sql`
       INSERT INTO events (
         org_id, actor_id, api_key_id, created_at,
         type, record_type, record_id, record_label, previous_values, new_values)
       SELECT ${orgId}, ${actorId}, ${apiKeyId}, ${createdAt}, events.*
       FROM json_to_recordset(${JSON.stringify(events)}) AS events (
-        type text, "recordType" text, "recordId" uuid, "recordLabel" text, "previousValues" jsonb, "newValues" jsonb)
-      RETURNING id`,
+        type text, "recordType" text, "recordId" uuid, "recordLabel" text, "previousValues" jsonb, "newValues" jsonb)`,
     { prepare: true },
   );
-  return rows.map((row) => row.id);
 }

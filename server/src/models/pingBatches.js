@@ -86,7 +86,7 @@ function buildBatchSelect(requests) {
       requestIndex,
       driverId,
       receivedAt: now,
-      // A number takes a tenth of a Date's time to serialize.
+      // A Date is much slower to serialize than a number.
       pings: pings.map((ping) => ({ ...ping, recordedAt: ping.recordedAt.getTime() / 1000 })),
     })),
   );

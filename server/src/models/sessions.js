@@ -2,9 +2,10 @@ import sql from 'sql-template-tag';
 import { buildInsertValues } from './sqlFragments.js';
 import { IS_USER_ACTIVE } from './users.js';
 
+// pg parses JSON much faster than an array.
 const CALLER_COLUMNS = sql`
   users.id AS user_id, users.client_id, users.is_driver, users.language, ${IS_USER_ACTIVE} AS is_active,
-  profiles.privileges AS profile_privileges,
+  to_json(profiles.privileges) AS profile_privileges,
   users.org_id, organizations.name AS organization_name, organizations.mode, organizations.time_zone,
   organizations.average_speed_kmh, organizations.webhook_event_types`;
 
@@ -17,15 +18,27 @@ export async function insertSession(db, session) {
   await db.executeStatement(sql`INSERT INTO sessions ${buildInsertValues(session)}`);
 }
 
-/** Reads everything that a request needs to know about its caller in one round trip. */
-export function findSession(db, tokenHash) {
-  return db.queryRow(
+// LIMIT makes the lookup of each hash a subquery of its own, whose plan does not depend on the batch's size.
+async function findSessions(db, tokenHashes) {
+  const hexHashes = JSON.stringify(tokenHashes.map((tokenHash) => tokenHash.toString('hex')));
+  const rows = await db.queryRows(
     sql`
-      SELECT sessions.last_used_at, ${CALLER_COLUMNS}
-      FROM sessions JOIN users ON users.id = sessions.user_id ${CALLER_JOINS}
-      WHERE sessions.token_hash = ${tokenHash}`,
+      SELECT callers.*
+      FROM json_array_elements_text(${hexHashes}) WITH ORDINALITY AS hashes (hex_hash, index)
+      LEFT JOIN LATERAL (
+        SELECT sessions.last_used_at, ${CALLER_COLUMNS}
+        FROM sessions JOIN users ON users.id = sessions.user_id ${CALLER_JOINS}
+        WHERE sessions.token_hash = decode(hashes.hex_hash, 'hex') LIMIT 1
+      ) AS callers ON true
+      ORDER BY hashes.index`,
     { prepare: true },
   );
+  return rows.map((row) => (row.userId ? row : null));
+}
+
+/** Reads everything that a request needs to know about its caller, in a round trip that concurrent requests share. */
+export function findSession(db, tokenHash) {
+  return db.addToBatch(findSessions, tokenHash);
 }
 
 /** The same for an unrevoked API key, whose creator is the caller. */

@@ -7,7 +7,7 @@ import { queueWebhookDeliveries } from './webhookEvents.js';
  * Each is called once per write transaction that recorded events, before the commit, so a series or an import is one call.
  * An event holds the whole record before and after. `context.organization` is null while an account is being set up.
  *
- * @type {((context: object, events: { id, orgId, type, recordType, recordId, previousValues, newValues }[]) => Promise<void>)[]}
+ * @type {((context: object, events: { orgId, type, recordType, recordId, previousValues, newValues }[]) => Promise<void>)[]}
  */
 const EVENT_CONSUMERS = [
   revokeKeysOfDeactivatedCreators,

@@ -31,8 +31,8 @@ export async function recordEvents(context, changes) {
     apiKeyId: actor?.apiKeyId ?? null,
     createdAt: now,
   };
-  const ids = await insertEvents(db, origin, events.map(buildStoredEvent));
-  events.forEach((event, index) => recordedEvents.push({ ...event, id: ids[index], orgId: origin.orgId }));
+  await insertEvents(db, origin, events.map(buildStoredEvent));
+  for (const event of events) recordedEvents.push({ ...event, orgId: origin.orgId });
 }
 
 export function recordEvent(context, type, { previousValues, newValues }) {
