@@ -153,6 +153,10 @@ test('the preview shows the proposal and the unserved trip, in both themes', asy
     /Proposed/,
   );
   await expect(getPlanPanel(page).getByRole('note')).toContainText('No vehicle has enough seats');
+  await expect(page.getByRole('button', { name: 'New reservation' })).toHaveAttribute(
+    'data-variant',
+    'default',
+  );
   await expectNoSeriousAxeFindings(page);
   await page.emulateMedia({ colorScheme: 'dark' });
   await expectNoSeriousAxeFindings(page);

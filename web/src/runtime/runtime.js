@@ -21,5 +21,11 @@ export function createRuntime() {
   const session = createSession({ apiClient, queryClient });
   session.refreshAccount();
 
-  return { apiClient, queryClient, session, settingsStore: createSettingsStore() };
+  return {
+    apiClient,
+    queryClient,
+    session,
+    settingsStore: createSettingsStore(),
+    layoutStore: createStore(() => ({ hasPageAction: false })),
+  };
 }

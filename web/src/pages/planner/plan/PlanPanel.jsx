@@ -6,6 +6,7 @@ import { Badge } from '../../../components/Badge';
 import { EmptyState } from '../../../components/EmptyState';
 import { Notice } from '../../../components/Notice';
 import { useFocusRestore } from '../../../hooks/useFocusRestore';
+import { usePageAction } from '../../../hooks/usePageAction';
 import { PlanDetails } from './PlanDetails';
 import classes from './PlanPanel.module.css';
 
@@ -45,6 +46,7 @@ function ProblemState({ optimizer: { status, error, optimizeDay } }) {
 
 function PlanActions({ optimizer: { dayPlan, error, isApplying, apply, discard } }) {
   const { t } = useLocale();
+  usePageAction();
 
   return (
     <Stack gap="sm" p="lg" pt="md" className={classes.actions}>
