@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useFocusRestore } from '../../hooks/useFocusRestore';
+import { useHistoryGuard } from '../../hooks/useHistoryGuard';
 import { Form } from './Form';
 import classes from './FormModal.module.css';
 
@@ -25,10 +26,10 @@ export function FormModal({
   const [isConfirming, setIsConfirming] = useState(false);
 
   useFocusRestore();
+  useHistoryGuard(isDirty, confirmDiscarding, onClose);
   useWindowEvent('beforeunload', (event) => isDirty && event.preventDefault());
 
-  async function closeAfterConfirmation() {
-    if (!isDirty) return onClose();
+  async function confirmDiscarding() {
     setIsConfirming(true);
     const isConfirmed = await requestConfirmation({
       title: t('form.discardTitle'),
@@ -37,7 +38,11 @@ export function FormModal({
       cancelLabel: t('form.keepEditing'),
     });
     setIsConfirming(false);
-    if (isConfirmed) onClose();
+    return isConfirmed;
+  }
+
+  async function closeAfterConfirmation() {
+    if (!isDirty || (await confirmDiscarding())) onClose();
   }
 
   const actions = (

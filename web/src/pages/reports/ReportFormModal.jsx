@@ -1,13 +1,14 @@
 import { Fieldset, Stack } from '@mantine/core';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useFormState, useWatch } from 'react-hook-form';
+import { History } from 'lucide-react';
+import { useWatch } from 'react-hook-form';
 import { FormModal } from '../../components/form/FormModal';
 import { Notice } from '../../components/Notice';
 import { useAccount } from '../../hooks/useAccount';
-import { useHistoryGuard } from '../../hooks/useHistoryGuard';
 import { ConflictChoice } from './ConflictChoice';
 import { PhotoField } from './PhotoField';
 import { ReportFields } from './ReportFields';
+import { useDraftSaving } from './useReportDraft';
 import { useReportForm } from './useReportForm';
 
 function getSubmitLabelKey(conflict, hasFailedUpload) {
@@ -15,14 +16,14 @@ function getSubmitLabelKey(conflict, hasFailedUpload) {
   return hasFailedUpload ? 'actions.retry' : 'reportForm.save';
 }
 
-/** `report` must stay as it was when the form opened. A new report has `version` 0. */
-export function ReportFormModal({ title, report, onSaved, onClose }) {
+/** `report` must stay as it was when the form opened. A new report has `version` 0. `draft` is useReportDraft's. */
+export function ReportFormModal({ title, report, draft, onSaved, onClose }) {
   const { t } = useLocale();
   const { user } = useAccount();
   const { submission, uploads, selection, reservation, selectReservation, conflict, setConflict } =
-    useReportForm(report, onSaved);
+    useReportForm(report, draft?.values, onSaved);
   const { control } = submission.form;
-  useHistoryGuard(useFormState({ control }).isDirty);
+  useDraftSaving({ form: submission.form, title, report, reservation });
   const photoIds = useWatch({ control, name: 'photoIds' });
   const hasFailedUpload = uploads.getPhotos(photoIds).some(({ error }) => error);
 
@@ -46,6 +47,14 @@ export function ReportFormModal({ title, report, onSaved, onClose }) {
         // The form closes after the uploads, which would lose whatever is typed during them.
         <Fieldset variant="unstyled" disabled={uploads.isUploading}>
           <Stack gap="lg">
+            {draft && (
+              <Notice
+                tone="info"
+                icon={History}
+                title={t('reportTable.draftRestored')}
+                message={draft.hasLostPhotos && t('reportTable.draftPhotosLost')}
+              />
+            )}
             {report.approval && report.authorId === user.id && (
               <Notice message={t('reportForm.approvalWarning')} />
             )}

@@ -2,15 +2,14 @@ import { Button } from '@mantine/core';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useReports } from '@redlane/common/queries/reports';
 import { FileText, Plus } from 'lucide-react';
-import { useNavigate } from 'react-router';
 import { DataTable } from '../../components/DataTable';
 import { EmptyState, NoMatchState } from '../../components/EmptyState';
 import { Page, Toolbar } from '../../components/Page';
 import { useAccount } from '../../hooks/useAccount';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { useUrlFilters } from '../../hooks/useUrlFilters';
-import { NewReportModal } from './NewReportModal';
 import { ReportChips, ReportFilters } from './ReportFilters';
+import { ReportPageForms } from './ReportPageForms';
 import { ReportPanel } from './ReportPanel';
 import { useReportColumns } from './useReportColumns';
 
@@ -18,7 +17,6 @@ const DEFAULT_FILTERS = { q: '', type: null, authorId: null, date: null, approve
 
 export function ReportsPage() {
   const { t } = useLocale();
-  const navigate = useNavigate();
   const canWrite = useAccount().hasPrivilege('reports.write');
   const { filters, setFilters, isFiltered, clearFilters } = useUrlFilters(DEFAULT_FILTERS);
   const formParams = useUrlFilters({ new: null, reservationId: null });
@@ -60,13 +58,7 @@ export function ReportsPage() {
         chips={<ReportChips filters={filters} setFilters={setFilters} />}
         emptyState={isFiltered ? <NoMatchState onClearFilters={clearFilters} /> : noReports}
       />
-      {canWrite && formParams.filters.new && (
-        <NewReportModal
-          reservationId={formParams.filters.reservationId}
-          onSaved={(reportId) => navigate(`/reports/${reportId}`, { replace: true })}
-          onClose={formParams.clearFilters}
-        />
-      )}
+      <ReportPageForms formParams={formParams} canWrite={canWrite} />
     </Page>
   );
 }

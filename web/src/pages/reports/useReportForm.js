@@ -5,7 +5,7 @@ import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useSaveReport } from '@redlane/common/queries/reports';
 import { createReportFormSchema, getReportFormValues } from '@redlane/common/schemas/reports';
 import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useToast } from '../../hooks/useToast';
 import { createReportSaver } from './reportSaver';
 import { usePhotoSelection } from './usePhotoSelection';
@@ -54,7 +54,7 @@ function useReportSaving({ report, reservation, uploads, onSaved }) {
 }
 
 /** The state of ReportFormModal. */
-export function useReportForm(report, onSaved) {
+export function useReportForm(report, draftValues, onSaved) {
   const initialValues = getReportFormValues(report);
   const schemaForm = useSchemaForm(createReportFormSchema, initialValues);
   const [reservation, setReservation] = useState(report.reservation);
@@ -66,6 +66,12 @@ export function useReportForm(report, onSaved) {
     schemaForm.form,
     report.version === 0 ? initialValues.mileageStartKm : '',
   );
+
+  // The defaults stay the report's, so that the restored input counts as unsaved.
+  const { reset } = schemaForm.form;
+  useEffect(() => {
+    if (draftValues) reset(draftValues, { keepDefaultValues: true });
+  }, [draftValues, reset]);
 
   function selectReservation(selectedReservation) {
     setReservation(selectedReservation);
