@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { IS_USER_ACTIVE } from './users.js';
 
+// An invited user's address is unconfirmed, and they can neither open a mail's link nor switch the mails off.
 const SELECT_ACTIVE_USERS = sql`
   SELECT
     users.id, users.org_id, users.client_id, users.display_name, users.email, users.language,

@@ -7,6 +7,7 @@ import { Link, matchPath, useLocation } from 'react-router';
 import { UserAvatar } from '../components/UserAvatar';
 import { useAccount } from '../hooks/useAccount';
 import { useRuntime } from '../hooks/useRuntime';
+import { NotificationBell } from '../pages/notifications/NotificationBell';
 import { NewReservationButton } from '../pages/reservations/NewReservationButton';
 import { GlobalSearch } from '../pages/search/GlobalSearch';
 import { SECTIONS } from '../sections';
@@ -60,6 +61,7 @@ export function Header() {
       <GlobalSearch />
       <NewReservationButton />
       <Divider orientation="vertical" my={18} color="var(--color-border)" />
+      <NotificationBell />
       <AccountMenu now={now} />
     </header>
   );

@@ -1,4 +1,4 @@
-import { Input, SegmentedControl, useMantineColorScheme } from '@mantine/core';
+import { Input, SegmentedControl, Switch, useMantineColorScheme } from '@mantine/core';
 import { LANGUAGE_VALUES } from '@redlane/common/api/generated/constants';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useUpdateAccount } from '@redlane/common/queries/account';
@@ -59,6 +59,32 @@ function LanguageSetting() {
   );
 }
 
+function EmailNotificationsSetting() {
+  const { t } = useLocale();
+  const { user } = useAccount();
+  const { session } = useRuntime();
+  const { showError } = useToast();
+  const updateMutation = useUpdateAccount();
+  const [pendingValue, setPendingValue] = useState(null);
+
+  async function savePreference(emailNotifications) {
+    // Two requests could arrive out of order, and disabling the switch would take the focus from it.
+    if (pendingValue !== null) return;
+    setPendingValue(emailNotifications);
+    await updateMutation.mutateAsync({ emailNotifications }).then(session.refreshAccount, showError);
+    setPendingValue(null);
+  }
+
+  return (
+    <Switch
+      label={t('notifications.email')}
+      description={t('notifications.emailHint', { email: user.email })}
+      checked={pendingValue ?? user.emailNotifications}
+      onChange={({ target }) => savePreference(target.checked)}
+    />
+  );
+}
+
 export function PreferencesCard() {
   const { t } = useLocale();
   const { colorScheme, setColorScheme } = useMantineColorScheme();
@@ -78,6 +104,7 @@ export function PreferencesCard() {
           value={colorScheme}
           onChange={setColorScheme}
         />
+        <EmailNotificationsSetting />
       </div>
     </Panel>
   );
