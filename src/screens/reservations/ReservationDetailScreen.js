@@ -63,8 +63,8 @@ function ReservationContent({ query, refetchInterval }) {
         <ReservationNotices reservation={reservation} now={now} />
         {reservation.vehicle && <DriverCard reservation={reservation} />}
         {reservation.series && <SeriesCard reservation={reservation} />}
-        <TimelineCard reservation={reservation} refetchInterval={refetchInterval} />
         <TrackingLinkCard reservation={reservation} refetchInterval={refetchInterval} />
+        <TimelineCard reservation={reservation} refetchInterval={refetchInterval} />
         <FactsCard reservation={reservation} />
         <LinkedReports reservationId={reservation.id} />
       </ScrollContent>

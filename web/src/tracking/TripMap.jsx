@@ -8,7 +8,7 @@ import { useBasemap } from '../components/map/useBasemap';
 import { VehicleMarker } from '../components/map/VehicleMarker';
 import { language } from './locale';
 
-const MAP_PADDING = { top: 16, right: 64, bottom: 40, left: 32 };
+const MAP_PADDING = { top: 16, right: 76, bottom: 40, left: 32 };
 
 function TripCanvas({ trip, isStale, coverage }) {
   const { formatTime } = useLocale();

@@ -27,14 +27,6 @@ function SharingSection({ reservation, statusQuery }) {
         </Group>
         <Text c="dimmed">{sharing.description}</Text>
       </div>
-      {sharing.url && (
-        <TextInput
-          readOnly
-          aria-label={t('trackingLink.url')}
-          value={sharing.url}
-          onFocus={({ target }) => target.select()}
-        />
-      )}
       {(canCreate || canRevoke) && (
         <Group gap="sm">
           {canCreate && (
@@ -59,6 +51,14 @@ function SharingSection({ reservation, statusQuery }) {
             </Button>
           )}
         </Group>
+      )}
+      {sharing.url && (
+        <TextInput
+          readOnly
+          aria-label={t('trackingLink.url')}
+          value={sharing.url}
+          onFocus={({ target }) => target.select()}
+        />
       )}
     </DetailSection>
   );
