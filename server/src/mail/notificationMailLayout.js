@@ -5,8 +5,8 @@ const STYLES = {
   section: 'margin:16px 0 12px;padding:12px 16px;border-radius:10px;background:#F3F4F6',
   sectionTitle: 'margin:4px 0;font-weight:600',
   table: 'table-layout:fixed;font-size:14px;line-height:20px',
-  label: 'width:30%;padding:4px 12px 4px 0;color:#4B5563;font-weight:400;text-align:left;vertical-align:top',
-  value: 'padding:4px 0;color:#111827;font-weight:500',
+  label: 'width:34%;padding:4px 12px 4px 0;color:#4B5563;font-weight:400;text-align:left;vertical-align:top',
+  value: 'padding:4px 0;color:#111827;font-weight:500;vertical-align:top',
   settingsLink: 'color:#4B5563',
 };
 

@@ -101,6 +101,7 @@ describe('the inbox', () => {
 describe('the stream', () => {
   it('announces a new notification to its recipient alone', async () => {
     const team = await createTeam();
+    await team.dependencies.liveUpdates.flushMessages();
     const origin = await serveTestApp(team);
     const streams = await Promise.all(
       [team.driver, team.administrator].map((user) => openStream(origin, user)),
