@@ -42,8 +42,8 @@ export const LIMITS = {
   maxTrackingLinks: 20,
   streamHeartbeatSeconds: 15,
 
-  maxXlsxExportRows: 50_000,
-  maxXlsxExportBytes: 50_000_000,
+  maxXlsxExportRows: 20_000,
+  maxXlsxExportBytes: 30_000_000,
   maxStatementPdfTrips: 5000,
 
   maxNotificationItems: 5,
