@@ -2,17 +2,18 @@ const HISTORY_STATUSES = ['all', 'completed', 'cancelled'];
 
 /**
  * The selected status chip, and the query of useReservations.
- * Until a chip is chosen (`chosenStatus` is null), a search or a date also finds the trips that are over.
+ * Until a chip is chosen (`chosenStatus` is null), a search or a period also finds the trips that are over.
  */
 export function resolveReservationFilters({ status: chosenStatus, q, ...filters }) {
-  const status = chosenStatus ?? (q || filters.date ? 'all' : 'open');
+  const hasPeriod = Boolean(filters.date || filters.month);
+  const status = chosenStatus ?? (q || hasPeriod ? 'all' : 'open');
   return {
     status,
     query: {
       ...filters,
       q: q || null,
       status: status === 'all' ? null : status,
-      order: HISTORY_STATUSES.includes(status) && !filters.date ? 'desc' : 'asc',
+      order: HISTORY_STATUSES.includes(status) && !hasPeriod ? 'desc' : 'asc',
     },
   };
 }

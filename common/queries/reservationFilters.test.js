@@ -15,6 +15,13 @@ describe('resolveReservationFilters', () => {
     });
   });
 
+  it("lists all of a month's trips in their order", () => {
+    expect(resolveReservationFilters({ status: null, month: '2027-01' }).query).toMatchObject({
+      status: null,
+      order: 'asc',
+    });
+  });
+
   it("lists one day's trips in their order", () => {
     expect(resolveReservationFilters({ status: 'completed', date: '2027-01-12' }).query.order).toBe('asc');
   });

@@ -18,13 +18,15 @@ export function useReservations(filters, options) {
   return usePagedQuery(['reservations'], listReservations, filters, options);
 }
 
-/** Runs only when `filters` hold `date`, `seriesId`, or `fromDate` and `toDate`. Every status is counted. */
+/** Runs only when `filters` hold `date`, `month`, `seriesId`, or `fromDate` and `toDate`. Every status is counted. */
 export function useReservationCounts({ status, order, ...filters }, options) {
   const client = useApiClient();
   return useQuery({
     queryKey: ['reservationCounts', filters],
     queryFn: () => countReservations(client, filters),
-    enabled: Boolean(filters.date || filters.seriesId || (filters.fromDate && filters.toDate)),
+    enabled: Boolean(
+      filters.date || filters.month || filters.seriesId || (filters.fromDate && filters.toDate),
+    ),
     ...options,
   });
 }

@@ -1,17 +1,25 @@
 import { Button, Popover, Stack, TextInput } from '@mantine/core';
 import { addDaysToDate } from '@redlane/common/format/calendar';
+import { formatMonth } from '@redlane/common/format/months';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { CalendarDays, Check, ChevronDown } from 'lucide-react';
 import { useState } from 'react';
+import { MonthSelect } from './MonthSelect';
 
 const SHORTCUT_DAY_OFFSETS = [0, 1, -1];
+const FUTURE_MONTH_COUNT = 3;
 
-/** `value` is a calendar date in the organization's time zone, or null for any date. */
-export function DateFilter({ value, onChange }) {
-  const { t, getDate, formatRelativeDay } = useLocale();
+/**
+ * `value` is a calendar date in the organization's time zone, or null for any date.
+ * With `onMonthChange`, a whole `month` can be chosen in its place.
+ */
+export function DateFilter({ value, onChange, month, onMonthChange }) {
+  const locale = useLocale();
+  const { t, getDate, formatRelativeDay } = locale;
   const [isOpen, setIsOpen] = useState(false);
   const shortcutDates = [null, ...SHORTCUT_DAY_OFFSETS.map((offset) => addDaysToDate(getDate(), offset))];
   const describeDate = (date) => (date ? formatRelativeDay(date) : t('reservationList.anyDate'));
+  const isSelected = (date) => !month && date === value;
 
   function selectShortcut(date) {
     onChange(date);
@@ -28,7 +36,7 @@ export function DateFilter({ value, onChange }) {
           rightSection={<ChevronDown size={14} />}
           onClick={() => setIsOpen(!isOpen)}
         >
-          {describeDate(value)}
+          {month ? formatMonth(locale, month) : describeDate(value)}
         </Button>
       </Popover.Target>
       <Popover.Dropdown p="xs" w={208}>
@@ -41,8 +49,8 @@ export function DateFilter({ value, onChange }) {
               px="sm"
               fw={500}
               justify="space-between"
-              rightSection={date === value ? <Check size={16} /> : <span />}
-              aria-pressed={date === value}
+              rightSection={isSelected(date) ? <Check size={16} /> : <span />}
+              aria-pressed={isSelected(date)}
               onClick={() => selectShortcut(date)}
             >
               {describeDate(date)}
@@ -58,6 +66,17 @@ export function DateFilter({ value, onChange }) {
             onChange={({ target }) => target.value && target.validity.valid && onChange(target.value)}
             onKeyDown={({ key }) => key === 'Enter' && setIsOpen(false)}
           />
+          {onMonthChange && (
+            <MonthSelect
+              mx="sm"
+              mb="sm"
+              label={t('monthFilter.label')}
+              emptyLabel={t('monthFilter.none')}
+              futureMonthCount={FUTURE_MONTH_COUNT}
+              value={month}
+              onChange={onMonthChange}
+            />
+          )}
         </Stack>
       </Popover.Dropdown>
     </Popover>

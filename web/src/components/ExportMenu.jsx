@@ -13,7 +13,7 @@ export function ExportMenuItem({ icon: Icon, label, description, ...itemProps })
   return (
     <Menu.Item leftSection={<Icon size={16} />} {...itemProps}>
       <Text fw={600}>{label}</Text>
-      <Text size="xs" c="dimmed">
+      <Text size="xs" c="var(--color-text-secondary)">
         {description}
       </Text>
     </Menu.Item>

@@ -9,7 +9,7 @@ const MIN_REFETCH_INTERVAL_MS = 1000;
 const QUERY_NAMES_BY_RECORD_TYPE = {
   reservation: {
     own: ['reservations', 'timeline', 'tracks', 'trackingLinks'],
-    related: ['reservationCounts', 'candidates', 'dashboard', 'schedule'],
+    related: ['reservationCounts', 'statements', 'candidates', 'dashboard', 'schedule'],
   },
   vehicle: {
     own: ['vehicles'],

@@ -1,6 +1,7 @@
 import { Anchor, Button } from '@mantine/core';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useClient, useUpdateClient } from '@redlane/common/queries/clients';
+import { ReceiptText } from 'lucide-react';
 import { useState } from 'react';
 import { Link } from 'react-router';
 import { StatusBadge } from '../../components/Badge';
@@ -12,9 +13,30 @@ import { useToast } from '../../hooks/useToast';
 import { ActivationButton } from '../users/ActivationButton';
 import { MembersSection } from '../users/MembersSection';
 import { ClientFormModal } from './ClientFormModal';
+import { StatementModal } from './StatementModal';
 
 export function ClientStatusBadge({ client }) {
   return <StatusBadge status={client.active ? 'active' : 'deactivated'} />;
+}
+
+function StatementButton({ client }) {
+  const { t } = useLocale();
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <Button variant="default" leftSection={<ReceiptText size={16} />} onClick={() => setIsOpen(true)}>
+        {t('statement.title')}
+      </Button>
+      {isOpen && (
+        <StatementModal
+          initialClientId={client.id}
+          clientName={client.name}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
 }
 
 function ClientDetails({ client }) {
@@ -36,6 +58,7 @@ function ClientDetails({ client }) {
             {t('consoleClients.viewReservations')}
           </Anchor>
         )}
+        {canViewReservations && <StatementButton client={client} />}
       </DetailSection>
       <MembersSection filters={{ clientId: client.id }} />
     </>

@@ -4,6 +4,7 @@ import { useReports } from '@redlane/common/queries/reports';
 import { FileText, Plus } from 'lucide-react';
 import { DataTable } from '../../components/DataTable';
 import { EmptyState, NoMatchState } from '../../components/EmptyState';
+import { ExportMenu } from '../../components/ExportMenu';
 import { Page, Toolbar } from '../../components/Page';
 import { useAccount } from '../../hooks/useAccount';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
@@ -45,7 +46,14 @@ export function ReportsPage() {
 
   return (
     <Page detail={recordId && <ReportPanel key={recordId} reportId={recordId} onClose={closeRecord} />}>
-      <Toolbar actions={addButton}>
+      <Toolbar
+        actions={
+          <>
+            <ExportMenu resource="reports" filters={filters} />
+            {addButton}
+          </>
+        }
+      >
         <ReportFilters filters={filters} setFilters={setFilters} />
       </Toolbar>
       <DataTable

@@ -9,6 +9,7 @@ import { Toolbar } from '../../components/Page';
 import { SearchInput } from '../../components/SearchInput';
 import { useAccount } from '../../hooks/useAccount';
 import { DateFilter } from '../../components/DateFilter';
+import { ReservationExports } from './ReservationExports';
 
 const SELECT_STYLES = { input: { fontWeight: 600 } };
 
@@ -80,13 +81,18 @@ export function ReservationToolbar({ listFilters }) {
     !account.user.clientId && account.hasPrivilege('reservations.assign', 'reservations.viewAll');
 
   return (
-    <Toolbar>
+    <Toolbar actions={<ReservationExports query={listFilters.query} />}>
       <SearchInput
         placeholder={t('reservationTable.searchPlaceholder')}
         value={filters.q}
         onChange={(q) => setFilters({ q })}
       />
-      <DateFilter value={filters.date} onChange={(date) => setFilters({ date })} />
+      <DateFilter
+        value={filters.date}
+        onChange={(date) => setFilters({ date, month: null })}
+        month={filters.month}
+        onMonthChange={(month) => setFilters({ month, date: null })}
+      />
       {canChooseClient(account) && (
         <ClientSelect
           w={152}
