@@ -25,7 +25,7 @@ export function SearchInput({ placeholder, value, onChange }) {
   return (
     <TextInput
       type="search"
-      flex="1 1 200px"
+      flex="1 1 140px"
       maw={420}
       aria-label={placeholder}
       placeholder={placeholder}

@@ -66,7 +66,7 @@ export function ReservationsPage() {
   const { query, isFiltered, clearFilters } = listFilters;
   const { recordId, getRecordUrl, closeRecord } = useOpenRecord('/reservations');
   const reservationsQuery = useReservations(query);
-  const columns = useReservationColumns(query.date);
+  const columns = useReservationColumns(query);
   const [isCreating, setIsCreating] = useState(false);
 
   return (

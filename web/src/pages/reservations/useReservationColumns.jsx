@@ -99,15 +99,17 @@ function buildPartyColumn(t, account) {
 }
 
 /** A row names its day unless it is `filterDate`. */
-export function useReservationColumns(filterDate) {
+export function useReservationColumns({ date: filterDate, month }) {
   const { t } = useLocale();
   const account = useAccount();
   const listProblems = useProblems();
+  // A month can be of another year, which its rows then name.
+  const datedTimeWidth = month ? 184 : 152;
 
   return [
     {
       header: t('reservationTable.time'),
-      width: filterDate ? 132 : 152,
+      width: filterDate ? 132 : datedTimeWidth,
       renderCell: (reservation) => <TimeCell reservation={reservation} filterDate={filterDate} />,
     },
     {
