@@ -1,5 +1,6 @@
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { NeedsAttentionScreen } from '../screens/home/NeedsAttentionScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { Stack } from './Stack';
 
 export function renderHomeScreens({ t }) {
@@ -14,6 +15,11 @@ export function renderHomeScreens({ t }) {
         name="NeedsAttention"
         component={NeedsAttentionScreen}
         options={{ title: t('attention.title') }}
+      />
+      <Stack.Screen
+        name="Notifications"
+        component={NotificationsScreen}
+        options={{ title: t('notifications.title') }}
       />
     </Stack.Group>
   );

@@ -17,6 +17,7 @@ import exportTexts from './exports.json';
 import general from './general.json';
 import home from './home.json';
 import integrations from './integrations.json';
+import inbox from './inbox.json';
 import map from './map.json';
 import notifications from './notifications.json';
 import profiles from './profiles.json';
@@ -52,6 +53,7 @@ export const FRENCH_BUNDLES = [
   general,
   home,
   integrations,
+  inbox,
   map,
   notifications,
   profiles,

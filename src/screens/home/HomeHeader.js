@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { getFirstName, joinDetails } from '@redlane/common/format/names';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { heights, spacing } from '@redlane/common/theme';
+import { heights, radii, spacing } from '@redlane/common/theme';
 import Settings from 'lucide-react-native/icons/settings';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { Touchable } from '../../components/Touchable';
 import { useAccount } from '../../hooks/useAccount';
 import { useNow } from '@redlane/common/hooks/useNow';
 import { createStyles, useTheme } from '../../theme/ThemeProvider';
+import { NotificationBell } from '../notifications/NotificationBell';
 
 const MAX_FONT_SCALE = 1.3;
 
@@ -34,13 +35,16 @@ export function HomeHeader() {
           {joinDetails(formatDay(getDate(now)), organization.name)}
         </Text>
       </View>
+      <NotificationBell />
       <Touchable
         aria-label={t('home.shortcuts.Settings')}
         onPress={() => navigation.navigate('Settings')}
         style={styles.settings}
       >
-        <Settings size={22} color={colors.onSolid} />
         <Avatar name={user.displayName} variant="ringed" />
+        <View style={styles.settingsBadge}>
+          <Settings size={12} color={colors.night} strokeWidth={2.25} />
+        </View>
       </Touchable>
     </View>
   );
@@ -50,11 +54,23 @@ const useStyles = createStyles(({ colors }) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
     backgroundColor: colors.header,
   },
   texts: { flex: 1 },
-  settings: { minHeight: heights.control, flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  settings: {
+    minWidth: heights.control,
+    minHeight: heights.control,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+  settingsBadge: {
+    position: 'absolute',
+    right: -6,
+    bottom: 0,
+    padding: 2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.onSolid,
+  },
 }));

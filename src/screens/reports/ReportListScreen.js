@@ -71,12 +71,12 @@ function useOfflineBannerProps() {
   return { offlineMessage, offlineAside: t('reportList.lastSync', { time }) };
 }
 
-export function ReportListScreen({ navigation }) {
+export function ReportListScreen({ navigation, route }) {
   const { t } = useLocale();
   const canWrite = useAccount().hasPrivilege('reports.write');
   const offlineBannerProps = useOfflineBannerProps();
   const search = useSearchText();
-  const [type, setType] = useState(null);
+  const [type, setType] = useState(route.params?.type ?? null);
   const [filters, setFilters] = useState(NO_FILTERS);
   const { query, reports } = useMergedReports({ ...filters, type, q: search.q });
   const isFiltered = search.q !== '' || [type, ...Object.values(filters)].some((value) => value !== null);

@@ -13,6 +13,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { useAccount } from '../../hooks/useAccount';
 import { useDevice } from '../../hooks/useRuntime';
+import { EmailSettingCard } from '../notifications/EmailSettingCard';
 import { ReminderSettingsCard } from '../reminders/ReminderSettingsCard';
 import { UserSummary } from '../users/UserSummary';
 import { PreferencesCard } from './PreferencesCard';
@@ -71,9 +72,11 @@ export function SettingsScreen({ navigation }) {
             }
           />
         </Card>
+        <SectionHeader title={t('notifications.title')} />
+        <EmailSettingCard />
+        {user.isDriver && <ReminderSettingsCard />}
         <SectionHeader title={t('settings.sections.phone')} />
         <SyncCard />
-        {user.isDriver && <ReminderSettingsCard />}
         <PreferencesCard />
         <SectionHeader title={t('settings.sections.about')} />
         <AboutCard />
