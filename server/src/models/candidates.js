@@ -37,7 +37,8 @@ export function findVehicleCandidates(context, reservation, vehicleId) {
     sql`vehicles.org_id = ${context.organization.id}`,
     vehicleId && sql`vehicles.id = ${vehicleId}`,
   ]);
-  return context.db.queryRows(sql`
+  return context.db.queryRows(
+    sql`
     SELECT
       vehicles.id, vehicles.seats, vehicles.mileage_km, vehicles.base_status, vehicles.next_service_date,
       vehicle_positions.lat, vehicle_positions.lng,
@@ -47,7 +48,9 @@ export function findVehicleCandidates(context, reservation, vehicleId) {
     LEFT JOIN (${buildOccupancySelect(context, reservation, raw('vehicle_id'))}) AS occupancy
       ON occupancy.resource_id = vehicles.id
     WHERE ${conditions}
-    ORDER BY vehicles.plate_key COLLATE "C"`);
+    ORDER BY vehicles.plate_key COLLATE "C"`,
+    { prepare: true },
+  );
 }
 
 function buildWorkloadSelect(context, reservation, date) {
@@ -79,7 +82,8 @@ function buildDriverScheduleSelect(context, reservation) {
 /** Every active driver with what ranks them for `reservation`; only the user `driverId` when it is given. */
 export function findDriverCandidates(context, reservation, driverId) {
   const isActiveDriver = sql`users.active AND users.is_driver`;
-  return context.db.queryRows(sql`
+  return context.db.queryRows(
+    sql`
     SELECT
       users.id, ${isActiveDriver} AS is_active_driver, schedules.absent_until,
       schedules.booked_until, schedules.has_finished_early IS TRUE AS has_finished_early,
@@ -87,17 +91,20 @@ export function findDriverCandidates(context, reservation, driverId) {
     FROM users
     LEFT JOIN (${buildDriverScheduleSelect(context, reservation)}) AS schedules ON schedules.id = users.id
     WHERE users.org_id = ${context.organization.id} AND ${driverId ? sql`users.id = ${driverId}` : isActiveDriver}
-    ORDER BY users.display_name COLLATE "C", users.id`);
+    ORDER BY users.display_name COLLATE "C", users.id`,
+    { prepare: true },
+  );
 }
 
 /** The columns of findVehicleCandidates that depend on the window, for the vehicles that have a booking in it. */
 export function findVehicleSchedules(context, reservation) {
   return context.db.queryRows(
     sql`SELECT * FROM (${buildOccupancySelect(context, reservation, raw('vehicle_id'))}) AS occupancy (id)`,
+    { prepare: true },
   );
 }
 
 /** The columns of findDriverCandidates that depend on the window, for the drivers whose day is not empty. */
 export function findDriverSchedules(context, reservation) {
-  return context.db.queryRows(buildDriverScheduleSelect(context, reservation));
+  return context.db.queryRows(buildDriverScheduleSelect(context, reservation), { prepare: true });
 }

@@ -91,9 +91,17 @@ export async function insertReservation(context, values) {
     SELECT coalesce(max(number) + 1, ${FIRST_RESERVATION_NUMBER}) FROM reservations WHERE org_id = ${organization.id})`;
   const row = { ...values, orgId: organization.id, number, createdAt: now, updatedAt: now };
 
-  const { id } = await db.queryRow(sql`INSERT INTO reservations ${buildInsertValues(row)} RETURNING id`);
-  if (values.driverId) await insertReservationDriver(db, id, values.driverId);
-  return findReservation(context, id, buildOrganizationScope(context));
+  return db.queryRow(
+    sql`
+      WITH
+        new_reservations AS (INSERT INTO reservations ${buildInsertValues(row)} RETURNING *),
+        new_drivers AS (
+          INSERT INTO reservation_drivers (reservation_id, driver_id)
+          SELECT id, driver_id FROM new_reservations WHERE driver_id IS NOT NULL
+        )
+      ${buildReservationSelect(context, sql`new_reservations`)}`,
+    { prepare: true },
+  );
 }
 
 /** Applies `changes`, raises the version and returns the whole reservation. */

@@ -1,13 +1,23 @@
 import { insertEvents } from '../models/events.js';
 import { AUDITED_RECORDS, diffAuditedFields, hasAuditedChanges } from '../rules/auditedRecords.js';
 
-function buildEvent({ type, previousValues, newValues }) {
+function buildEvent({ actor, organization }, { type, previousValues, newValues, isAutomatic }) {
   const [recordType] = type.split('.');
-  return { type, recordType, recordId: (newValues ?? previousValues).id, previousValues, newValues };
+  return {
+    orgId: organization.id,
+    author: isAutomatic ? null : actor,
+    type,
+    recordType,
+    recordId: (newValues ?? previousValues).id,
+    previousValues,
+    newValues,
+  };
 }
 
-function buildStoredEvent({ type, recordType, recordId, previousValues, newValues }) {
+function buildStoredEvent({ author, type, recordType, recordId, previousValues, newValues }) {
   return {
+    actorId: author?.userId,
+    apiKeyId: author?.apiKeyId,
     type,
     recordType,
     recordId,
@@ -19,20 +29,14 @@ function buildStoredEvent({ type, recordType, recordId, previousValues, newValue
 /**
  * Records changes in the write transaction that makes them, which hands them to the event consumers before it commits.
  *
- * @param {{ type: string, previousValues?: object, newValues?: object }[]} changes `type` is the record type and a past
- *   participle, such as `vehicle.updated`. The values are the whole record before and after.
+ * @param {{ type: string, previousValues?: object, newValues?: object, isAutomatic?: boolean }[]} changes `type` is the
+ *   record type and a past participle, such as `vehicle.updated`. The values are the whole record before and after.
+ *   An automatic change names no actor.
  */
 export async function recordEvents(context, changes) {
-  const { db, actor, organization, now, recordedEvents } = context;
-  const events = changes.map(buildEvent);
-  const origin = {
-    orgId: organization.id,
-    actorId: actor?.userId ?? null,
-    apiKeyId: actor?.apiKeyId ?? null,
-    createdAt: now,
-  };
-  await insertEvents(db, origin, events.map(buildStoredEvent));
-  for (const event of events) recordedEvents.push({ ...event, orgId: origin.orgId });
+  const events = changes.map((change) => buildEvent(context, change));
+  await insertEvents(context, events.map(buildStoredEvent));
+  for (const event of events) context.recordedEvents.push(event);
 }
 
 export function recordEvent(context, type, { previousValues, newValues }) {

@@ -4,7 +4,7 @@ import { insertReservation, updateReservation } from '../models/reservations.js'
 import { buildUnassignedValues, hasEnoughSeats } from '../rules/assignment.js';
 import { assertStartNotPast, assertValidWindow } from '../rules/reservationWindow.js';
 import { assertAssignmentFits, findAutomaticAssignment } from './assignment.js';
-import { recordEvent } from './events.js';
+import { recordEvents } from './events.js';
 import {
   changeReservation,
   findVisibleReservation,
@@ -21,12 +21,12 @@ function hasChanges(reservation, changes, fields = Object.keys(changes)) {
   return fields.some((field) => field in changes && !isDeepStrictEqual(reservation[field], changes[field]));
 }
 
-/** Records what automatic assignment changed, as an event without an actor. */
-async function recordAutomaticAssignment(context, previousValues, newValues) {
+/** What automatic assignment changed, as one change for recordEvents or none. */
+function listAssignmentChanges(previousValues, newValues) {
   if (previousValues.vehicleId === newValues.vehicleId && previousValues.driverId === newValues.driverId)
-    return;
+    return [];
   const type = newValues.status === 'assigned' ? 'reservation.assigned' : 'reservation.unassigned';
-  await recordEvent({ ...context, actor: null }, type, { previousValues, newValues });
+  return [{ type, previousValues, newValues, isAutomatic: true }];
 }
 
 export async function getReservation(context, reservationId) {
@@ -42,8 +42,10 @@ export async function createReservation(context, values, findAssignment = findAu
   const reservation = await insertReservation(context, { ...request, ...assignment });
 
   const requestedReservation = { ...reservation, ...request };
-  await recordEvent(context, 'reservation.created', { newValues: requestedReservation });
-  await recordAutomaticAssignment(context, requestedReservation, reservation);
+  await recordEvents(context, [
+    { type: 'reservation.created', newValues: requestedReservation },
+    ...listAssignmentChanges(requestedReservation, reservation),
+  ]);
   return presentReservation(context, reservation);
 }
 
@@ -75,11 +77,10 @@ export async function applyEdit(context, reservation, values, findAssignment = f
   const updatedReservation = await updateReservation(context, reservation, { ...changes, ...assignment });
 
   const editedReservation = { ...reservation, ...changes };
-  await recordEvent(context, 'reservation.updated', {
-    previousValues: reservation,
-    newValues: editedReservation,
-  });
-  await recordAutomaticAssignment(context, editedReservation, updatedReservation);
+  await recordEvents(context, [
+    { type: 'reservation.updated', previousValues: reservation, newValues: editedReservation },
+    ...listAssignmentChanges(editedReservation, updatedReservation),
+  ]);
   return presentReservation(context, updatedReservation);
 }
 

@@ -2,11 +2,14 @@ import PQueue from 'p-queue';
 import { acquireTransactionLock } from '../models/locks.js';
 import { runEventConsumers } from './eventConsumers.js';
 
+// One write runs while the next has begun and waits for the lock, so that no round trip lies between them.
+const SCHEDULE_QUEUE_CONCURRENCY = 2;
+
 const scheduleQueuesByOrganizationId = new Map();
 
 function getScheduleQueue(organizationId) {
   if (!scheduleQueuesByOrganizationId.has(organizationId)) {
-    const queue = new PQueue({ concurrency: 1 });
+    const queue = new PQueue({ concurrency: SCHEDULE_QUEUE_CONCURRENCY });
     queue.addEventListener('idle', () => scheduleQueuesByOrganizationId.delete(organizationId));
     scheduleQueuesByOrganizationId.set(organizationId, queue);
   }
@@ -28,7 +31,7 @@ export async function runWriteTransaction(context, callback) {
 
 /**
  * Runs a write that reads or changes who is free when, one at a time per organization.
- * The advisory lock orders the processes; the queue keeps this process's waiters from holding connections.
+ * The advisory lock orders the writes; the queue keeps the other waiters of this process from holding connections.
  */
 export function runScheduleTransaction(context, callback) {
   const organizationId = context.organization.id;
