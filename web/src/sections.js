@@ -9,6 +9,7 @@ import {
   LayoutDashboard,
   Map as MapIcon,
   MapPin,
+  Plug,
   Settings,
   ShieldCheck,
   Users,
@@ -134,6 +135,15 @@ export const SECTIONS = [
     icon: ShieldCheck,
     isAllowed: requireAnyPrivilege('profiles.manage'),
     Page: loadLazily(() => import('./pages/profiles/ProfilesPage'), 'ProfilesPage'),
+  },
+  {
+    name: 'integrations',
+    group: 'organization',
+    path: '/integrations',
+    hasRecords: true,
+    icon: Plug,
+    isAllowed: requireAnyPrivilege('organization.manage'),
+    Page: loadLazily(() => import('./pages/integrations/IntegrationsPage'), 'IntegrationsPage'),
   },
   {
     name: 'settings',

@@ -8,6 +8,7 @@ export default async function startConsoleServer() {
   await startTestServer({
     SMTP_URL: `smtp://127.0.0.1:${mailbox.port}`,
     BASEMAP_FILE: path.join(import.meta.dirname, '../../../dev/demo/basemap.pmtiles'),
+    WEBHOOK_ALLOWED_ADDRESSES: '127.0.0.1',
   });
 
   return async function stopConsoleServer() {

@@ -6,6 +6,8 @@ const SECTION_NAMES_BY_RECORD_TYPE = {
   user: 'users',
   profile: 'profiles',
   client: 'clients',
+  apiKey: 'integrations',
+  webhook: 'integrations',
   vehicle: 'fleet',
   absence: 'absences',
   reservation: 'reservations',
@@ -20,6 +22,7 @@ export function useEventRecordUrl() {
   return function getEventRecordUrl({ type, recordType, recordId }) {
     const section = sections.find(({ name }) => name === SECTION_NAMES_BY_RECORD_TYPE[recordType]);
     if (!section || type.endsWith('.deleted')) return null;
-    return section.hasRecords ? `${section.path}/${recordId}` : section.path;
+    // The records of the Integrations section are its webhooks: a key has only a row in the list.
+    return section.hasRecords && recordType !== 'apiKey' ? `${section.path}/${recordId}` : section.path;
   };
 }

@@ -1,24 +1,9 @@
-import { summarizePrivileges } from '@redlane/common/format/privileges';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useProfiles } from '@redlane/common/queries/profiles';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { SwitchField } from '../../components/form/fields';
-import { ClientSelect, RecordField, RecordSelect } from '../../components/form/RecordSelect';
+import { ProfileSelect } from '../../components/form/ProfileSelect';
+import { ClientSelect, RecordField } from '../../components/form/RecordSelect';
 import { useAccount } from '../../hooks/useAccount';
-
-function useAssignableProfiles(filters, options) {
-  const profilesQuery = useProfiles(filters, options);
-  return { ...profilesQuery, data: profilesQuery.data?.filter((profile) => profile.canAssign) };
-}
-
-function AssignableProfileSelect(props) {
-  const { t } = useLocale();
-  const describeProfile = (profile) => ({
-    label: profile.name,
-    description: summarizePrivileges(t, profile),
-  });
-  return <RecordSelect useRecords={useAssignableProfiles} describeRecord={describeProfile} {...props} />;
-}
 
 /** The profile, client and driver fields. `user` is missing for an invite. */
 export function AccessFields({ user }) {
@@ -34,7 +19,7 @@ export function AccessFields({ user }) {
   return (
     <>
       <RecordField
-        component={AssignableProfileSelect}
+        component={ProfileSelect}
         name="profileId"
         label={t('user.profile')}
         description={t('userForm.profileHint')}
