@@ -27,6 +27,7 @@ export function SearchInput({ placeholder, value, onChange }) {
       type="search"
       flex="1 1 140px"
       maw={420}
+      styles={{ input: { textOverflow: 'ellipsis' } }}
       aria-label={placeholder}
       placeholder={placeholder}
       leftSection={<Search size={16} />}
