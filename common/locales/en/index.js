@@ -16,6 +16,7 @@ import driving from './driving.json';
 import exportTexts from './exports.json';
 import general from './general.json';
 import home from './home.json';
+import imports from './imports.json';
 import integrations from './integrations.json';
 import inbox from './inbox.json';
 import map from './map.json';
@@ -52,6 +53,7 @@ export const ENGLISH_BUNDLES = [
   exportTexts,
   general,
   home,
+  imports,
   integrations,
   inbox,
   map,

@@ -3,6 +3,7 @@ import { ADDRESS_ERRORS } from './addressErrors.js';
 import { DAY_PLAN_ERRORS } from './dayPlanErrors.js';
 import { EXPORT_ERRORS } from './exportErrors.js';
 import { GENERAL_ERRORS } from './generalErrors.js';
+import { IMPORT_ERRORS } from './importErrors.js';
 import { INTEGRATION_ERRORS } from './integrationErrors.js';
 import { REPORT_ERRORS } from './reportErrors.js';
 import { RESERVATION_ERRORS } from './reservationErrors.js';
@@ -24,6 +25,7 @@ export const ERROR_CATALOGUE = {
   ...TRIP_ERRORS,
   ...TRACKING_ERRORS,
   ...REPORT_ERRORS,
+  ...IMPORT_ERRORS,
   ...EXPORT_ERRORS,
   ...ADDRESS_ERRORS,
 };

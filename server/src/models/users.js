@@ -12,12 +12,13 @@ const USER_STATUS = sql`
     ELSE 'active'
   END`;
 
-const USER_COLUMNS = sql`
+export const USER_COLUMNS = sql`
   users.id, users.org_id, users.display_name, users.email, users.phone, users.language,
   users.profile_id, profiles.name AS profile_name, users.client_id, clients.name AS client_name,
-  users.is_driver, users.active, users.email_notifications, users.created_at, ${USER_STATUS} AS status`;
+  users.is_driver, users.active, users.email_notifications, users.is_invite_deferred, users.created_at,
+  ${USER_STATUS} AS status`;
 
-const USER_TABLES = sql`
+export const USER_TABLES = sql`
   users
   LEFT JOIN profiles ON profiles.id = users.profile_id
   LEFT JOIN clients ON clients.id = users.client_id`;
@@ -36,7 +37,7 @@ const SELECT_CREDENTIALS = sql`
 
 const USER_ORDER = { nameColumn: sql`users.display_name`, idColumn: sql`users.id`, nameField: 'displayName' };
 
-function buildUserScope({ actor, organization }) {
+export function buildUserScope({ actor, organization }) {
   const organizationCondition = sql`users.org_id = ${organization.id}`;
   return actor.clientId
     ? sql`${organizationCondition} AND users.client_id = ${actor.clientId}`
@@ -89,11 +90,11 @@ export async function lockCredentials(db, userId) {
 }
 
 /** True when a user who can sign in, and whom no client caps, holds all of `privileges`. */
-export async function hasActiveUserWithPrivileges(db, orgId, privileges) {
+export async function hasActiveUserWithPrivileges(db, orgId, privileges, { exceptUserIds = [] } = {}) {
   const user = await db.queryRow(sql`
     SELECT users.id FROM ${USER_TABLES}
     WHERE profiles.org_id = ${orgId} AND profiles.privileges @> ${privileges}
-      AND ${USER_STATUS} = 'active' AND users.client_id IS NULL
+      AND ${USER_STATUS} = 'active' AND users.client_id IS NULL AND users.id <> ALL(${exceptUserIds})
     LIMIT 1`);
   return user !== null;
 }
@@ -108,6 +109,6 @@ export async function updateUser(db, userId, changes) {
   return findUser(db, userId);
 }
 
-export async function deleteUserWithoutOrganization(db, email) {
-  await db.executeStatement(sql`DELETE FROM users WHERE email = ${email} AND org_id IS NULL`);
+export async function deleteUsersWithoutOrganization(db, emails) {
+  await db.executeStatement(sql`DELETE FROM users WHERE email = ANY(${emails}) AND org_id IS NULL`);
 }

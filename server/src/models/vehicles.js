@@ -12,7 +12,7 @@ export const VEHICLE_TABLES = sql`
   LEFT JOIN reservations AS active_trips
     ON active_trips.vehicle_id = vehicles.id AND active_trips.status = 'in_progress'`;
 
-const SELECT_VEHICLES = sql`
+export const SELECT_VEHICLES = sql`
   SELECT
     vehicles.id, vehicles.org_id, vehicles.plate, vehicles.make, vehicles.model, vehicles.year, vehicles.fuel,
     vehicles.seats, vehicles.mileage_km, vehicles.next_service_date, vehicles.insurance_expiry,

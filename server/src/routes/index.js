@@ -10,6 +10,7 @@ import { dayPlanRoutes } from './dayPlanRoutes.js';
 import { eventRoutes } from './eventRoutes.js';
 import { exportRoutes } from './exportRoutes.js';
 import { healthRoutes } from './healthRoutes.js';
+import { importRoutes } from './importRoutes.js';
 import { notificationRoutes } from './notificationRoutes.js';
 import { organizationRoutes } from './organizationRoutes.js';
 import { photoRoutes } from './photoRoutes.js';
@@ -43,6 +44,7 @@ export const routes = [
   ...dashboardRoutes,
   ...positionRoutes,
   ...vehicleRoutes,
+  ...importRoutes,
   ...absenceRoutes,
   ...reservationRoutes,
   ...seriesRoutes,

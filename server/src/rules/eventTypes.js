@@ -1,6 +1,6 @@
 const ACTIONS_BY_RECORD_TYPE = {
   organization: ['created', 'updated'],
-  user: ['invited', 'reinvited', 'joined', 'updated', 'passwordReset', 'passwordChanged'],
+  user: ['created', 'invited', 'reinvited', 'joined', 'updated', 'passwordReset', 'passwordChanged'],
   profile: ['created', 'updated', 'deleted'],
   client: ['created', 'updated'],
   apiKey: ['created', 'revoked'],

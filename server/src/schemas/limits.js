@@ -50,6 +50,14 @@ export const LIMITS = {
   maxUnreadCount: 100,
   notificationRetentionDays: 90,
 
+  maxImportBytes: 10_000_000,
+  maxImportUnpackedBytes: 100_000_000,
+  maxImportRows: 20_000,
+  maxImportColumns: 250,
+  maxImportCells: 5_000_000,
+  maxImportErrors: 20_000,
+  maxImportPreviewRows: 50,
+
   maxReportBodyLength: 20_000,
   maxPhotosPerReport: 10,
   maxPhotoBytes: 10_000_000,

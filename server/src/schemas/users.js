@@ -47,6 +47,7 @@ export const userSchema = z
     isDriver: z.boolean(),
     active: z.boolean(),
     status: userStatusSchema,
+    isInviteDeferred: z.boolean().describe('True while an import has left the user without an invite'),
     createdAt: timestampSchema,
   })
   .meta({ id: 'User' });

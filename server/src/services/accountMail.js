@@ -1,6 +1,6 @@
 import { buildInviteMail, buildResetMail } from '../mail/passwordMails.js';
 import { sendMail } from '../mail/transport.js';
-import { enqueueJob } from '../models/jobs.js';
+import { enqueueJob, enqueueJobs } from '../models/jobs.js';
 import { findOrganization } from '../models/organizations.js';
 import { deletePasswordCode } from '../models/passwordCodes.js';
 import { findCredentials, findUser, lockCredentials } from '../models/users.js';
@@ -8,11 +8,19 @@ import { hashCode } from '../rules/secrets.js';
 import { issuePasswordCode } from './passwordCodes.js';
 import { runWriteTransaction } from './transactions.js';
 
+const BULK_MAIL_PRIORITY = 10;
+
 // A queued job holds no code: the job issues one as it sends, so no plain code is ever in the database.
 // Its key replaces a mail to the same recipient that is still waiting.
 
 export async function queueInviteMail({ db, actor }, userId) {
   await enqueueJob(db, 'sendInviteMail', { userId, inviterId: actor.userId }, { jobKey: `invite:${userId}` });
+}
+
+/** Thousands of invites take a while to send, and must not delay anyone's reset mail. */
+export async function queueBulkInviteMails({ db, actor }, userIds) {
+  const payloads = userIds.map((userId) => ({ userId, inviterId: actor.userId }));
+  await enqueueJobs(db, 'sendInviteMail', payloads, { priority: BULK_MAIL_PRIORITY });
 }
 
 export async function queueResetMail(db, email) {

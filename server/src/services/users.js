@@ -4,7 +4,7 @@ import { deleteUserPasswordCodes } from '../models/passwordCodes.js';
 import { findProfile } from '../models/profiles.js';
 import { deleteUserSessions } from '../models/sessions.js';
 import {
-  deleteUserWithoutOrganization,
+  deleteUsersWithoutOrganization,
   findManagedUser,
   findPersonPage,
   findUserPage,
@@ -13,12 +13,16 @@ import {
   updateUser,
 } from '../models/users.js';
 import { assertEveryPrivilege, hasEveryPrivilege } from '../rules/privileges.js';
+import {
+  assertClientActive,
+  assertNotClientDriver,
+  getNewUserDefaults,
+  isCodeRevokingChange,
+} from '../rules/userChanges.js';
 import { queueInviteMail } from './accountMail.js';
 import { assertAdministratorRemains } from './administrators.js';
 import { recordEvent, recordUpdateEvent } from './events.js';
 import { issuePasswordCode } from './passwordCodes.js';
-
-const CODE_REVOKING_FIELDS = ['email', 'profileId', 'clientId', 'active'];
 
 function presentUser({ actor }, { profilePrivileges, ...user }) {
   return { ...user, canEdit: hasEveryPrivilege(actor, profilePrivileges) };
@@ -48,14 +52,7 @@ async function getAssignableProfile(context, profileId) {
 async function assertClientAssignable(context, clientId) {
   const client = await findClient(context, clientId);
   if (!client) throw new InvalidFieldError('clientId', 'not_found', `No client with id ${clientId}`);
-  if (!client.active) {
-    throw new InvalidFieldError('clientId', 'client_deactivated', `Client ${clientId} is deactivated`);
-  }
-}
-
-function assertNotClientDriver({ clientId, isDriver }) {
-  if (!clientId || !isDriver) return;
-  throw new InvalidFieldError('isDriver', 'client_user_cannot_drive', 'Expected false when clientId is set');
+  assertClientActive(client);
 }
 
 export async function listUsers(context, query) {
@@ -77,11 +74,10 @@ export async function inviteUser(context, values) {
   if (values.clientId) await assertClientAssignable(context, values.clientId);
   assertNotClientDriver(values);
   // With sign-up closed, an account that lost the race to set up the organization would block its address for good.
-  if (!config.allowSignUp) await deleteUserWithoutOrganization(db, values.email);
+  if (!config.allowSignUp) await deleteUsersWithoutOrganization(db, [values.email]);
 
   const user = await insertUser(db, {
-    isDriver: profile.marksDriver && !values.clientId,
-    language: actor.language,
+    ...getNewUserDefaults(actor, profile, values.clientId),
     ...values,
     orgId: organization.id,
     createdAt: now,
@@ -101,7 +97,9 @@ export async function renewInvite(context, userId) {
 
   await deleteUserPasswordCodes(context.db, userId);
   await queueInviteMail(context, userId);
-  await recordEvent(context, 'user.reinvited', { previousValues: user, newValues: user });
+  const invitedUser = await updateUser(context.db, userId, { isInviteDeferred: false });
+  const eventType = user.isInviteDeferred ? 'user.invited' : 'user.reinvited';
+  await recordEvent(context, eventType, { previousValues: user, newValues: invitedUser });
   return issuePasswordCode(context, userId, 'invite');
 }
 
@@ -118,9 +116,10 @@ export async function editUser(context, userId, changes) {
 
   const { isActive } = await lockCredentials(db, userId);
   if (isActive && !credentials.isActive) await deleteUserSessions(db, userId);
-  if (CODE_REVOKING_FIELDS.some((field) => user[field] !== updatedUser[field])) {
+  if (isCodeRevokingChange(user, updatedUser)) {
     await deleteUserPasswordCodes(db, userId);
-    if (updatedUser.status === 'invited') await queueInviteMail(context, userId);
+    if (updatedUser.status === 'invited' && !updatedUser.isInviteDeferred)
+      await queueInviteMail(context, userId);
   }
   await recordUpdateEvent(context, 'user', user, updatedUser);
   return getUser(context, userId);

@@ -4,6 +4,7 @@ import { CONSOLE_CASES } from './console.js';
 import { DAY_PLAN_CASES } from './dayPlans.js';
 import { EXPORT_CASES } from './exports.js';
 import { FLEET_CASES } from './fleet.js';
+import { IMPORT_CASES } from './imports.js';
 import { NOTIFICATION_CASES } from './notifications.js';
 import { INTEGRATION_CASES } from './integrations.js';
 import { PEOPLE_CASES } from './people.js';
@@ -32,6 +33,7 @@ export const ACCESS_CASES = {
   ...NOTIFICATION_CASES,
   ...INTEGRATION_CASES,
   ...FLEET_CASES,
+  ...IMPORT_CASES,
   ...RESERVATION_CASES,
   ...SERIES_CASES,
   ...DAY_PLAN_CASES,

@@ -1,0 +1,73 @@
+import { normalizeLabel } from './cellText.js';
+import { parseDate } from './dates.js';
+import { parseNumber } from './numbers.js';
+
+/** @typedef {{ value: unknown } | { code: string, details?: object }} CellResult */
+
+/**
+ * @typedef {object} FieldType
+ * @property {(text: string, options: { cell: unknown, dateOrder: string | null }) => CellResult} parseText
+ * @property {string} invalidCode The code for a value that the field's schema rejects.
+ * @property {boolean} [isFreeText] When true, "-" and "N/A" are values. Otherwise they mean an empty cell.
+ */
+
+const KILOMETER_UNIT_PATTERN = / ?(?:kms?|kilom[eè]t(?:re|er)s?)\.?$/i;
+const SEAT_UNIT_PATTERN = / ?(?:seats?|places?)$/i;
+const EMAIL_WRAPPER_PATTERN = /^mailto:|^[^<>]*<(?=[^<>]+>$)|>$/gi;
+// A program that reads "12.500" with a decimal point stores 12.5, so a small fraction may be mistaken thousands.
+const MIN_ROUNDED_KILOMETERS = 1000;
+
+function parseInteger(text, cell, minRoundedValue = Infinity) {
+  const number = typeof cell === 'number' ? cell : parseNumber(text);
+  const value = number >= minRoundedValue ? Math.round(number) : number;
+  return Number.isInteger(value) ? { value } : { code: 'invalid_number' };
+}
+
+export const TEXT = { isFreeText: true, invalidCode: 'invalid_text', parseText: (text) => ({ value: text }) };
+
+export const NAME_REFERENCE = { ...TEXT, isFreeText: false };
+
+export const PHONE = { ...NAME_REFERENCE, invalidCode: 'invalid_phone' };
+
+export const EMAIL = {
+  invalidCode: 'invalid_email',
+  parseText: (text) => ({ value: text.replace(EMAIL_WRAPPER_PATTERN, '') }),
+};
+
+export const INTEGER = {
+  invalidCode: 'invalid_number',
+  parseText: (text, { cell }) => parseInteger(text, cell),
+};
+
+export const SEAT_COUNT = {
+  ...INTEGER,
+  parseText: (text, { cell }) => parseInteger(text.replace(SEAT_UNIT_PATTERN, ''), cell),
+};
+
+export const KILOMETERS = {
+  ...INTEGER,
+  parseText: (text, { cell }) =>
+    parseInteger(text.replace(KILOMETER_UNIT_PATTERN, ''), cell, MIN_ROUNDED_KILOMETERS),
+};
+
+export const DATE = {
+  invalidCode: 'invalid_date',
+  parseText: (text, { dateOrder }) => parseDate(text, dateOrder),
+};
+
+/** @param {[value: unknown, labels: string[]][]} choices A value's own name is a label too. */
+export function createChoiceType(choices) {
+  const valuesByLabel = new Map(
+    choices.flatMap(([value, labels]) =>
+      [String(value), ...labels].map((label) => [normalizeLabel(label), value]),
+    ),
+  );
+  const refusal = { code: 'unknown_choice', details: { choices: choices.map(([value]) => String(value)) } };
+
+  function parseText(text) {
+    const value = valuesByLabel.get(normalizeLabel(text));
+    return value === undefined ? refusal : { value };
+  }
+
+  return { invalidCode: 'unknown_choice', parseText };
+}
