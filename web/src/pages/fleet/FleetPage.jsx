@@ -1,4 +1,4 @@
-import { Button } from '@mantine/core';
+import { Button, Group } from '@mantine/core';
 import { VEHICLE_STATUS_VALUES } from '@redlane/common/api/generated/constants';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useVehicles } from '@redlane/common/queries/vehicles';
@@ -6,12 +6,14 @@ import { CarFront, Plus } from 'lucide-react';
 import { useState } from 'react';
 import { DataTable } from '../../components/DataTable';
 import { EmptyState, NoMatchState } from '../../components/EmptyState';
+import { ExportMenu } from '../../components/ExportMenu';
 import { FilterChips } from '../../components/FilterChips';
 import { Page, Toolbar } from '../../components/Page';
 import { SearchInput } from '../../components/SearchInput';
 import { useAccount } from '../../hooks/useAccount';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { useUrlFilters } from '../../hooks/useUrlFilters';
+import { useImportDialog } from '../imports/useImportDialog';
 import { useVehicleColumns } from './useVehicleColumns';
 import { VehicleFormModal } from './VehicleFormModal';
 import { VehiclePanel } from './VehiclePanel';
@@ -54,6 +56,7 @@ export function FleetPage() {
   const vehiclesQuery = useVehicles(filters);
   const columns = useVehicleColumns({ hasPanel: Boolean(recordId) });
   const [isAdding, setIsAdding] = useState(false);
+  const { importButton, importDialog } = useImportDialog('vehicles');
 
   const addButton = canManageFleet && (
     <Button variant="default" leftSection={<Plus size={16} />} onClick={() => setIsAdding(true)}>
@@ -66,13 +69,25 @@ export function FleetPage() {
       title={t('fleet.empty.title')}
       message={t(canManageFleet ? 'fleet.empty.message' : 'fleet.empty.readOnlyMessage')}
     >
-      {addButton}
+      {canManageFleet && (
+        <Group gap="sm">
+          {addButton}
+          {importButton}
+        </Group>
+      )}
     </EmptyState>
+  );
+  const actions = (
+    <>
+      {canManageFleet && importButton}
+      <ExportMenu resource="vehicles" filters={filters} />
+      {addButton}
+    </>
   );
 
   return (
     <Page detail={recordId && <VehiclePanel key={recordId} vehicleId={recordId} onClose={closeRecord} />}>
-      <Toolbar actions={addButton}>
+      <Toolbar actions={actions}>
         <SearchInput
           placeholder={t('fleet.searchPlaceholder')}
           value={filters.q}
@@ -90,6 +105,7 @@ export function FleetPage() {
         emptyState={isFiltered ? <NoMatchState onClearFilters={clearFilters} /> : emptyFleet}
       />
       {isAdding && <VehicleFormModal onClose={() => setIsAdding(false)} />}
+      {importDialog}
     </Page>
   );
 }

@@ -62,11 +62,13 @@ export function InviteSection({ user }) {
   }
 
   return (
-    <DetailSection title={t('invite.pendingTitle')}>
-      <Text c="var(--color-text-secondary)">{t('consoleUsers.inviteHint')}</Text>
+    <DetailSection title={t(user.isInviteDeferred ? 'invite.deferredTitle' : 'invite.pendingTitle')}>
+      <Text c="var(--color-text-secondary)">
+        {t(user.isInviteDeferred ? 'invite.deferredMessage' : 'consoleUsers.inviteHint')}
+      </Text>
       <Group gap="sm">
         <Button leftSection={<Send size={16} />} {...getActionProps('resend', resendInvite)}>
-          {t('invite.resend')}
+          {t(user.isInviteDeferred ? 'userForm.submitInvite' : 'invite.resend')}
         </Button>
         <Button leftSection={<Link2 size={16} />} {...getActionProps('copy', copyLink)}>
           {t('consoleUsers.copyLink')}

@@ -16,6 +16,7 @@ import { SearchInput } from '../../components/SearchInput';
 import { useAccount } from '../../hooks/useAccount';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { useUrlFilters } from '../../hooks/useUrlFilters';
+import { useImportDialog } from '../imports/useImportDialog';
 import { UserFormModal } from './UserFormModal';
 import { UserPanel } from './UserPanel';
 import { useUserColumns } from './useUserColumns';
@@ -75,6 +76,7 @@ export function UsersPage() {
   const usersQuery = useUsers(filters);
   const columns = useUserColumns({ isPanelOpen: Boolean(recordId) });
   const [isInviting, setIsInviting] = useState(false);
+  const { importButton, importDialog, openImportDialog } = useImportDialog('users');
   const isOnlyUser = !isFiltered && usersQuery.data?.length === 1;
 
   const inviteButton = (
@@ -85,7 +87,14 @@ export function UsersPage() {
 
   return (
     <Page detail={recordId && <UserPanel key={recordId} userId={recordId} onClose={closeRecord} />}>
-      <Toolbar actions={inviteButton}>
+      <Toolbar
+        actions={
+          <>
+            {importButton}
+            {inviteButton}
+          </>
+        }
+      >
         <UserFilters filters={filters} onChange={setFilters} />
       </Toolbar>
       {isOnlyUser && (
@@ -95,6 +104,8 @@ export function UsersPage() {
           icon={UserPlus}
           title={t('users.aloneTitle')}
           message={t('users.aloneMessage')}
+          actionLabel={t('import.users.title')}
+          onAction={openImportDialog}
         />
       )}
       <DataTable
@@ -113,6 +124,7 @@ export function UsersPage() {
           onClose={() => setIsInviting(false)}
         />
       )}
+      {importDialog}
     </Page>
   );
 }
