@@ -12,6 +12,8 @@ const LINE_BREAKS = ['\r\n', '\n', '\r'];
 // Excel obeys this line and hides it, so it has no row number.
 const DELIMITER_LINE_PATTERN = /^"?sep=([^\r\n])"?[,;\t]*(?:\r\n|\n|\r)/i;
 const HEAD_LENGTH = 100_000;
+// csv-parse builds an Error for each row that is not as wide as the first, blank or not, which is slow.
+const MAX_UNEVEN_ROW_COUNT = 3 * MAX_SHEET_ROW_COUNT;
 
 function decodeText(content) {
   try {
@@ -53,7 +55,8 @@ function readRows(text, delimiter) {
   const rows = [];
   let lastRowNumber = 0;
 
-  function addRow(cells, { records, empty_lines: emptyLineCount }) {
+  function addRow(cells, { records, empty_lines: emptyLineCount, invalid_field_length: unevenRowCount }) {
+    assertRowCount(unevenRowCount, MAX_UNEVEN_ROW_COUNT);
     lastRowNumber = records + emptyLineCount;
     const columnCount = cells.findLastIndex((cell) => !isBlankCell(cell)) + 1;
     if (columnCount === 0) return;

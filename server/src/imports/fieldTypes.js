@@ -8,6 +8,7 @@ import { parseNumber } from './numbers.js';
  * @typedef {object} FieldType
  * @property {(text: string, options: { cell: unknown, dateOrder: string | null }) => CellResult} parseText
  * @property {string} invalidCode The code for a value that the field's schema rejects.
+ * @property {boolean} [keepsCharacters] When false, full-width digits and the like are replaced by plain ones.
  * @property {boolean} [isFreeText] When true, "-" and "N/A" are values. Otherwise they mean an empty cell.
  */
 
@@ -23,11 +24,16 @@ function parseInteger(text, cell, minRoundedValue = Infinity) {
   return Number.isInteger(value) ? { value } : { code: 'invalid_number' };
 }
 
-export const TEXT = { isFreeText: true, invalidCode: 'invalid_text', parseText: (text) => ({ value: text }) };
+export const TEXT = {
+  isFreeText: true,
+  keepsCharacters: true,
+  invalidCode: 'invalid_text',
+  parseText: (text) => ({ value: text }),
+};
 
 export const NAME_REFERENCE = { ...TEXT, isFreeText: false };
 
-export const PHONE = { ...NAME_REFERENCE, invalidCode: 'invalid_phone' };
+export const PHONE = { ...NAME_REFERENCE, keepsCharacters: false, invalidCode: 'invalid_phone' };
 
 export const EMAIL = {
   invalidCode: 'invalid_email',

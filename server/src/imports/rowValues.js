@@ -22,7 +22,10 @@ function parseCell(field, cell, dateOrder) {
   const text = getCellText(cell);
   if (text === '' || (!field.type.isFreeText && PLACEHOLDER_PATTERN.test(text))) return { value: undefined };
 
-  const result = field.type.parseText(text, { cell, dateOrder });
+  const result = field.type.parseText(field.type.keepsCharacters ? text : text.normalize('NFKC'), {
+    cell,
+    dateOrder,
+  });
   if (result.code) return result;
   const { success, data, error } = field.schema.safeParse(result.value);
   return success ? { value: data } : describeIssue(field, error.issues[0]);

@@ -36,23 +36,35 @@ function assertUnpackedSize(entries) {
 
 /** Returns the count of cells from A1 to the last value, plus `earlierCellCount`. Throws at the first limit. */
 function countSheetCells(xml, earlierCellCount) {
-  const extent = { rowCount: 0, lastRowNumber: 0, columnCount: 0, cellCount: earlierCellCount };
+  const filledRowNumbers = new Set();
+  const extent = { columnCount: 0, cellCount: earlierCellCount };
+  let rowNumber = 0;
   let cellAddress = '';
+
+  function addCells(address, cellCount) {
+    extent.cellCount = Math.max(extent.cellCount, earlierCellCount + cellCount);
+    assertCellInRange(address, extent);
+  }
+
+  // A row without values takes memory too, about as much as a cell.
+  function addRow(attributes) {
+    rowNumber = Number(attributes.r) || rowNumber + 1;
+    addCells(`A${rowNumber}`, rowNumber);
+  }
 
   function addValue() {
     const [, letters, digits] = CELL_ADDRESS_PATTERN.exec(cellAddress);
-    if (Number(digits) !== extent.lastRowNumber) extent.rowCount += 1;
-    extent.lastRowNumber = Number(digits);
+    rowNumber = Math.max(rowNumber, Number(digits));
+    assertRowCount(filledRowNumbers.add(rowNumber).size, MAX_SHEET_ROW_COUNT);
     extent.columnCount = Math.max(extent.columnCount, parseColumnLetter(letters) + 1);
-    extent.cellCount = earlierCellCount + extent.lastRowNumber * extent.columnCount;
-    assertRowCount(extent.rowCount, MAX_SHEET_ROW_COUNT);
-    assertCellInRange(cellAddress, extent);
+    addCells(cellAddress, rowNumber * extent.columnCount);
   }
 
   const parser = new Parser();
   parser.on('openTag', (tagName, getAttributes) => {
     const localName = tagName.slice(tagName.indexOf(':') + 1);
-    if (localName === 'c') cellAddress = getAttributes().r;
+    if (localName === 'row') addRow(getAttributes());
+    else if (localName === 'c') cellAddress = getAttributes().r;
     else if (cellAddress && (localName === 'v' || localName === 'is')) addValue();
   });
   parser.parse(xml);

@@ -132,6 +132,14 @@ describe('a workbook', () => {
     });
   });
 
+  it('is refused for a distant row without values', async () => {
+    const workbook = await buildEditedWorkbook((xml) =>
+      xml.replace('</sheetData>', '<row r="2000000000"/>$&'),
+    );
+
+    expect(getRefusal(await checkFile(workbook))).toEqual([413, 'import_cell_too_far']);
+  });
+
   it.each([
     ['declares more than the unpacked limit', LIMITS.maxImportUnpackedBytes + 1, [413, 'import_too_large']],
     ['unpacks to more than it declares', 10, [400, 'import_unreadable']],

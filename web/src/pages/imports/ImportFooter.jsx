@@ -31,8 +31,13 @@ function ImportButton({ flow: { resource, result, settings, progress, importRows
   const rowCount = result.createdCount + result.updatedCount;
   const sendsInvitesOnly = rowCount === 0 && settings.sendInvites && result.uninvitedCount > 0;
 
+  function handleClick({ detail: clickCount }) {
+    // This button takes the position of "Review rows", where a double click would import unseen rows.
+    if (clickCount < 2) importRows();
+  }
+
   return (
-    <Button disabled={rowCount === 0 && !sendsInvitesOnly} loading={Boolean(progress)} onClick={importRows}>
+    <Button disabled={rowCount === 0 && !sendsInvitesOnly} loading={Boolean(progress)} onClick={handleClick}>
       {sendsInvitesOnly
         ? translateCount(locale, 'import.sendInvitesOnly', result.uninvitedCount)
         : translateCount(locale, `import.${resource}.submit`, rowCount)}
