@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
-import { LATE_START_MINUTES } from './reservationAlerts.js';
 import { buildReservationScope } from './reservations.js';
 import { buildOverlapCondition } from './reservationWindows.js';
+import { IS_ON_TIME } from './statistics.js';
 
 /** Each of `days` is `{ date, startAt, endAt }`, and is counted from its own index range. */
 export function countTripsPerDay(context, days) {
@@ -19,7 +19,7 @@ export function countStarts(context, { startAt, endAt }) {
   return context.db.queryRow(sql`
     SELECT
       count(started_at) AS started_count,
-      count(*) FILTER (WHERE started_at < start_at + make_interval(mins => ${LATE_START_MINUTES})) AS on_time_count
+      count(*) FILTER (WHERE ${IS_ON_TIME}) AS on_time_count
     FROM reservations
     WHERE ${buildReservationScope(context)} AND start_at >= ${startAt} AND start_at < ${endAt}`);
 }

@@ -22,6 +22,7 @@ import { savedAddressRoutes } from './savedAddressRoutes.js';
 import { seriesRoutes } from './seriesRoutes.js';
 import { scheduleRoutes } from './scheduleRoutes.js';
 import { statementRoutes } from './statementRoutes.js';
+import { statisticsRoutes } from './statisticsRoutes.js';
 import { streamRoutes } from './streamRoutes.js';
 import { trackingRoutes } from './trackingRoutes.js';
 import { tripRoutes } from './tripRoutes.js';
@@ -42,6 +43,7 @@ export const routes = [
   ...eventRoutes,
   ...notificationRoutes,
   ...dashboardRoutes,
+  ...statisticsRoutes,
   ...positionRoutes,
   ...vehicleRoutes,
   ...importRoutes,

@@ -2,7 +2,7 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { ApiError } from '../errors/ApiError.js';
 import { hasAnyPrivilege, hasPrivilege } from './privileges.js';
 
-const MAX_EARLY_START_MINUTES = 30;
+export const MAX_EARLY_START_MINUTES = 30;
 
 export const UNSTARTED_STATUSES = ['requested', 'assigned'];
 export const OPEN_STATUSES = [...UNSTARTED_STATUSES, 'in_progress'];

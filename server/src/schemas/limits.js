@@ -34,6 +34,7 @@ export const LIMITS = {
   maxSeriesYears: 1,
   pastStartToleranceMinutes: 5,
   maxCountedDays: 31,
+  maxStatisticsDays: 1827,
   maxDayPlanTrips: 2000,
   maxDayPlanVehicles: 1000,
   maxScheduleItems: 5000,
