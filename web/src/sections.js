@@ -3,6 +3,7 @@ import {
   CalendarDays,
   CalendarOff,
   CarFront,
+  ChartColumn,
   ChartGantt,
   FileText,
   History,
@@ -37,6 +38,13 @@ export const SECTIONS = [
       !user.clientId &&
       hasPrivilege('reservations.viewAll', 'reservations.assign', 'fleet.track', 'fleet.manage'),
     Page: loadLazily(() => import('./pages/overview/OverviewPage'), 'OverviewPage'),
+  },
+  {
+    name: 'statistics',
+    path: '/statistics',
+    icon: ChartColumn,
+    isAllowed: requireAnyPrivilege('activity.view'),
+    Page: loadLazily(() => import('./pages/statistics/StatisticsPage'), 'StatisticsPage'),
   },
   {
     name: 'reservations',

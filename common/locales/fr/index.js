@@ -28,6 +28,7 @@ import reportScreens from './reportScreens.json';
 import reservations from './reservations.json';
 import series from './series.json';
 import settings from './settings.json';
+import statistics from './statistics.json';
 import sync from './sync.json';
 import tracking from './tracking.json';
 import trips from './trips.json';
@@ -65,6 +66,7 @@ export const FRENCH_BUNDLES = [
   reservations,
   series,
   settings,
+  statistics,
   sync,
   tracking,
   trips,

@@ -1,7 +1,7 @@
 import { Button, Text } from '@mantine/core';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { ChevronLeft, ChevronRight } from 'lucide-react';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Link, useNavigate } from 'react-router';
 import { LIMITS } from '@redlane/common/api/generated/constants';
 import classes from './DataTable.module.css';
@@ -59,8 +59,8 @@ function TableRow({ record, columns, url, isSelected }) {
 
   return (
     <tr data-selected={isSelected || undefined} data-linked={url ? true : undefined} onClick={openRecord}>
-      {columns.map(({ header, renderCell }, index) => (
-        <td key={header}>
+      {columns.map(({ header, align, renderCell }, index) => (
+        <td key={header} style={{ textAlign: align }}>
           {url && index === 0 ? (
             <Link to={url} className={classes.rowLink}>
               {renderCell(record)}
@@ -74,20 +74,30 @@ function TableRow({ record, columns, url, isSelected }) {
   );
 }
 
-function PagedTable({ label, query, columns, getRecordUrl, selectedId }) {
-  const [requestedIndex, setRequestedIndex] = useState(0);
-  const firstIndex = requestedIndex < query.data.length ? requestedIndex : 0;
+/**
+ * The table and its pager. `query` needs only `data` when that holds every record.
+ * A change of `resetKey` returns to the first page, and leaves the focus where it is.
+ */
+export function PagedTable({ label, query, columns, getRecordUrl, selectedId, resetKey }) {
+  const [page, setPage] = useState({ index: 0, resetKey });
+  const scrollerRef = useRef(null);
+  if (page.resetKey !== resetKey) setPage({ index: 0, resetKey });
+  const firstIndex = page.index < query.data.length ? page.index : 0;
   const records = query.data.slice(firstIndex, firstIndex + PAGE_SIZE);
+
+  useEffect(() => {
+    scrollerRef.current.scrollTop = 0;
+  }, [firstIndex, resetKey]);
 
   return (
     <>
-      <div key={firstIndex} role="region" aria-label={label} tabIndex={0} className={classes.scroller}>
+      <div ref={scrollerRef} role="region" aria-label={label} tabIndex={0} className={classes.scroller}>
         <table className={classes.table}>
           <thead>
             <tr>
-              {columns.map(({ header, width }) => (
-                <th key={header} scope="col" style={{ width }}>
-                  {header}
+              {columns.map(({ header, headerControl, sortDirection, width, align }) => (
+                <th key={header} scope="col" aria-sort={sortDirection} style={{ width, textAlign: align }}>
+                  {headerControl ?? header}
                 </th>
               ))}
             </tr>
@@ -109,7 +119,7 @@ function PagedTable({ label, query, columns, getRecordUrl, selectedId }) {
         query={query}
         firstIndex={firstIndex}
         rowCount={records.length}
-        onPageChange={setRequestedIndex}
+        onPageChange={(index) => setPage({ index, resetKey })}
       />
     </>
   );
@@ -130,7 +140,11 @@ export function DataTable({ filters, chips, emptyState, columns, ...tableProps }
           records.length === 0 ? (
             emptyState
           ) : (
-            <PagedTable key={JSON.stringify(filters)} columns={columns.filter(Boolean)} {...tableProps} />
+            <PagedTable
+              resetKey={JSON.stringify(filters)}
+              columns={columns.filter(Boolean)}
+              {...tableProps}
+            />
           )
         }
       </QueryState>

@@ -2,9 +2,10 @@ import { Button, Popover, Stack, TextInput } from '@mantine/core';
 import { addDaysToDate } from '@redlane/common/format/calendar';
 import { formatMonth } from '@redlane/common/format/months';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { CalendarDays, Check, ChevronDown } from 'lucide-react';
+import { CalendarDays, ChevronDown } from 'lucide-react';
 import { useState } from 'react';
 import { MonthSelect } from './MonthSelect';
+import { OptionButton } from './OptionButton';
 
 const SHORTCUT_DAY_OFFSETS = [0, 1, -1];
 const FUTURE_MONTH_COUNT = 3;
@@ -42,19 +43,13 @@ export function DateFilter({ value, onChange, month, onMonthChange }) {
       <Popover.Dropdown p="xs" w={208}>
         <Stack gap={0}>
           {shortcutDates.map((date) => (
-            <Button
+            <OptionButton
               key={date ?? 'any'}
-              variant="default"
-              bd={0}
-              px="sm"
-              fw={500}
-              justify="space-between"
-              rightSection={isSelected(date) ? <Check size={16} /> : <span />}
-              aria-pressed={isSelected(date)}
+              isSelected={isSelected(date)}
               onClick={() => selectShortcut(date)}
             >
               {describeDate(date)}
-            </Button>
+            </OptionButton>
           ))}
           <TextInput
             type="date"

@@ -2,7 +2,7 @@ import { listFleetShares } from '@redlane/common/format/vehicles';
 import { memo } from 'react';
 import { Pie, PieChart, ResponsiveContainer } from 'recharts';
 import { getMarkerColor } from '../../components/map/StatusDot';
-import classes from './OverviewPage.module.css';
+import classes from '../../components/chart.module.css';
 
 /** Hidden from screen readers, because the legend under it has the same figures. */
 export const FleetDonut = memo(function FleetDonut({ fleetCounts }) {

@@ -4,6 +4,7 @@ import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { CarFront } from 'lucide-react';
 import { lazy, Suspense } from 'react';
 import { Link } from 'react-router';
+import chartClasses from '../../components/chart.module.css';
 import { StatusDot } from '../../components/map/StatusDot';
 import { Panel } from '../../components/Panel';
 import { QueryState } from '../../components/QueryState';
@@ -39,7 +40,7 @@ function FleetShares({ fleetCounts }) {
 
   return (
     <Stack flex={1} gap={6} px="lg" py="sm">
-      <div className={classes.chart}>
+      <div className={chartClasses.chart}>
         <Suspense>
           <FleetDonut fleetCounts={fleetCounts} />
         </Suspense>

@@ -7,66 +7,6 @@
   padding: 8px 0;
 }
 
-.tiles {
-  display: flex;
-  flex-wrap: wrap;
-  gap: 16px;
-}
-
-.tile {
-  display: flex;
-  flex: 1 1 0;
-  flex-direction: column;
-  justify-content: space-between;
-  gap: 8px;
-  min-width: 0;
-  min-height: 96px;
-  padding: 14px 16px;
-  border-radius: 12px;
-  background: var(--color-slate);
-  color: var(--color-on-solid);
-  text-decoration: none;
-}
-
-.tile[data-primary] {
-  background: var(--color-primary);
-}
-
-.tile:hover {
-  filter: brightness(0.92);
-}
-
-.tile:focus-visible {
-  outline: 2px solid var(--color-text);
-  outline-offset: 2px;
-}
-
-.figure {
-  font-size: 28px;
-  font-weight: 700;
-  line-height: 32px;
-}
-
-.figure small {
-  font-size: 15px;
-  font-weight: 500;
-  line-height: 1;
-  color: var(--color-on-solid-secondary);
-}
-
-.note {
-  padding: 3px 8px;
-  border-radius: 11px;
-  background: var(--color-slate-raised);
-  font-size: var(--mantine-font-size-xs);
-  font-weight: 500;
-  line-height: 16px;
-}
-
-.tile[data-primary] .note {
-  background: var(--color-primary-deep);
-}
-
 .panels {
   display: grid;
   flex: 1;
@@ -134,29 +74,9 @@ a.row:hover p {
   border-left: 1px solid var(--color-border);
 }
 
-.chart {
-  --chart-bar: var(--color-slate-raised);
-  --chart-weekend-bar: var(--marker-retired);
-
-  position: relative;
-  flex: 1;
-  min-height: 112px;
-  font-size: 11px;
-}
-
-[data-mantine-color-scheme='dark'] .chart {
-  --chart-bar: var(--color-text-tertiary);
-  --chart-weekend-bar: var(--color-slate-raised);
-}
-
-/* Out of the flow, so that a chart follows its panel's size and never holds it. */
-.chartArea {
+.donutTotal {
   position: absolute;
   inset: 0;
-}
-
-.donutTotal {
-  composes: chartArea;
   display: grid;
   place-content: center;
   text-align: center;
@@ -178,10 +98,6 @@ a.row:hover p {
 }
 
 @container (width < 960px) {
-  .tile {
-    flex-basis: 40%;
-  }
-
   div.panels {
     grid-template: none / repeat(2, minmax(0, 1fr));
     grid-auto-rows: minmax(300px, auto);

@@ -1,38 +1,10 @@
-import { Group, Skeleton, Text } from '@mantine/core';
 import { getNoonOfDate } from '@redlane/common/format/calendar';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { CalendarDays, CarFront, Route, Timer, Wrench } from 'lucide-react';
-import { Link } from 'react-router';
-import classes from './OverviewPage.module.css';
+import { Tile, TileRow } from '../../components/Tile';
+import { useAccount } from '../../hooks/useAccount';
 
 const DAYS_PER_WEEK = 7;
-
-/** Without a `figure`, it shows a skeleton while `query` loads and a dash afterwards. */
-function Tile({ query, to, icon: Icon, title, figure, total, note, isPrimary }) {
-  const { formatNumber } = useLocale();
-
-  return (
-    <Link to={to} className={classes.tile} data-primary={isPrimary || undefined}>
-      <Group justify="space-between" wrap="nowrap">
-        <Text size="md" fw={600}>
-          {title}
-        </Text>
-        <Icon size={18} aria-hidden />
-      </Group>
-      <Group justify="space-between" gap="4px 8px">
-        {query.isPending ? (
-          <Skeleton w={56} h={32} opacity={0.25} />
-        ) : (
-          <span className={classes.figure}>
-            {typeof figure === 'number' ? formatNumber(figure) : (figure ?? '–')}
-            {total !== undefined && <small> / {formatNumber(total)}</small>}
-          </span>
-        )}
-        {note && <span className={classes.note}>{note}</span>}
-      </Group>
-    </Link>
-  );
-}
 
 export function countTodayTrips({ todayCounts }) {
   return todayCounts.total - todayCounts.cancelled;
@@ -80,6 +52,7 @@ function TripTiles({ query, trends }) {
 
 function OnTimeTile({ query }) {
   const { t } = useLocale();
+  const { hasPrivilege } = useAccount();
   const starts = query.data?.starts;
   const percentage =
     starts?.startedCount > 0 ? Math.round((100 * starts.onTimeCount) / starts.startedCount) : null;
@@ -87,7 +60,7 @@ function OnTimeTile({ query }) {
   return (
     <Tile
       query={query}
-      to="/reservations?status=completed"
+      to={hasPrivilege('activity.view') ? '/statistics?period=last7Days' : '/reservations?status=completed'}
       icon={Timer}
       title={t('overview.onTimeStarts')}
       figure={percentage === null ? null : t('home.fleet.percentage', { value: percentage })}
@@ -130,10 +103,10 @@ function FleetTiles({ query, isAlone }) {
 
 export function OverviewTiles({ dashboardQuery, trendsQuery, canReadTrips, canReadFleet }) {
   return (
-    <div className={classes.tiles}>
+    <TileRow>
       {canReadTrips && <TripTiles query={dashboardQuery} trends={trendsQuery.data} />}
       {canReadFleet && <FleetTiles query={dashboardQuery} isAlone={!canReadTrips} />}
       {canReadTrips && <OnTimeTile query={trendsQuery} />}
-    </div>
+    </TileRow>
   );
 }

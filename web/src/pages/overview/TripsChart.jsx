@@ -13,7 +13,7 @@ import {
   XAxis,
   YAxis,
 } from 'recharts';
-import classes from './OverviewPage.module.css';
+import classes from '../../components/chart.module.css';
 
 const WEEKEND_ISO_DAYS = ['6', '7'];
 const MAX_LABELLED_DAY_COUNT = 14;

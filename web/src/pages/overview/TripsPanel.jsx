@@ -4,7 +4,7 @@ import { ChartColumn, ChevronDown } from 'lucide-react';
 import { lazy, Suspense, useMemo } from 'react';
 import { Panel } from '../../components/Panel';
 import { QueryState } from '../../components/QueryState';
-import classes from './OverviewPage.module.css';
+import classes from '../../components/chart.module.css';
 import { countTodayTrips } from './OverviewTiles';
 import { PanelMessage } from './PanelParts';
 
