@@ -54,7 +54,7 @@ export function BucketChart({ title, statistics: { buckets, bucketUnit }, series
       <ComposedChart
         aria-label={title}
         data={buckets}
-        margin={{ top: 20, right: 20, bottom: 4, left: 8 }}
+        margin={{ top: 20, right: 24, bottom: 4, left: 8 }}
         barCategoryGap="16%"
       >
         <CartesianGrid vertical={false} stroke="var(--color-border)" />
@@ -63,11 +63,13 @@ export function BucketChart({ title, statistics: { buckets, bucketUnit }, series
           dataKey="fromDate"
           interval="equidistantPreserveStart"
           minTickGap={20}
+          tickMargin={8}
           tickFormatter={(date) => formatCalendarDate(date, TICK_PATTERNS[bucketUnit])}
         />
         <YAxis
           {...AXIS_PROPS}
           width="auto"
+          niceTicks="snap125"
           allowDecimals={isRatio}
           ticks={isRatio ? RATIO_TICKS : undefined}
           domain={[0, isRatio ? 1 : 'auto']}

@@ -19,7 +19,7 @@ const TRIP_FIGURES = [
   'onTimeRatio',
   'cancelledCount',
 ];
-const RESERVATION_FIGURES = [...TRIP_FIGURES, 'unservedCount', 'openCount'];
+const RESERVATION_FIGURES = [...TRIP_FIGURES, 'unservedCount', 'openCount', 'reservationCount'];
 const VEHICLE_FIGURES = ['utilization', 'tripHours', ...TRIP_FIGURES];
 
 function VehicleTable({ label, vehicles, searchText, onClearSearch }) {

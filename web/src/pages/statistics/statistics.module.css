@@ -86,7 +86,10 @@
 }
 
 .tables {
-  max-height: 640px;
+  max-height: 720px;
+}
+
+.tables td + td {
   font-variant-numeric: tabular-nums;
 }
 
@@ -99,7 +102,7 @@
 }
 
 .tables table {
-  min-width: 1040px;
+  min-width: 1120px;
 }
 
 .tables tbody td {
