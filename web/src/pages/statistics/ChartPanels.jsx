@@ -96,7 +96,7 @@ function UtilizationPanel({ vehicles, onShowTable }) {
       <div className={classes.ranking}>
         {rankedVehicles.map(({ id, plate, utilization }) => (
           <Link key={id} to={`/fleet/${id}`} className={classes.rankingRow}>
-            <span>
+            <span className={classes.plateCell}>
               <PlateChip plate={plate} />
             </span>
             <span

@@ -26,7 +26,7 @@ function VehicleTable({ label, vehicles, searchText, onClearSearch }) {
   const { t } = useLocale();
   const rows = searchVehicles(vehicles, searchText);
   const renderCell = ({ plate, make, model }) => (
-    <Group gap="sm" wrap="nowrap">
+    <Group gap="sm" wrap="nowrap" className={classes.plateCell}>
       <PlateChip plate={plate} />
       <Text span c="var(--color-text-secondary)" truncate>{`${make} ${model}`}</Text>
     </Group>
@@ -48,14 +48,14 @@ function VehicleTable({ label, vehicles, searchText, onClearSearch }) {
 /** A table whose rows are named by the text that `getRowName` returns. */
 function NamedRowTable({ header, getRowName, ...props }) {
   const renderCell = (row) => (
-    <Text fw={600} truncate>
+    <Text fw={600} lineClamp={2}>
       {getRowName(row)}
     </Text>
   );
   return (
     <FigureTable
       {...props}
-      labelColumn={{ header, width: 210, renderCell }}
+      labelColumn={{ header, width: 160, renderCell }}
       figureNames={RESERVATION_FIGURES}
     />
   );

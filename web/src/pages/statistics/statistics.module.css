@@ -75,6 +75,10 @@
   text-align: right;
 }
 
+.plateCell {
+  overflow: hidden;
+}
+
 .bar {
   height: 10px;
   border-radius: 3px;
@@ -102,7 +106,7 @@
 }
 
 .tables table {
-  min-width: 1120px;
+  min-width: 1000px;
 }
 
 .tables tbody td {
@@ -118,7 +122,7 @@
   display: inline-flex;
   align-items: center;
   gap: 4px;
-  min-height: 36px;
+  min-height: 28px;
   font: inherit;
   line-height: 1.2;
   text-align: inherit;
