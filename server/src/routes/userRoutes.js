@@ -1,5 +1,4 @@
 import { defineRoute } from '../http/defineRoute.js';
-import { assertUserEditAllowedForKey } from '../rules/apiKeys.js';
 import { PEOPLE_READ_PRIVILEGES } from '../rules/privileges.js';
 import { idParamsSchema } from '../schemas/common.js';
 import {
@@ -59,10 +58,7 @@ export const userRoutes = [
     body: updateUserSchema,
     response: managedUserSchema,
     transaction: 'schedule',
-    handler: (context, { params, body }) => {
-      assertUserEditAllowedForKey(context.actor, params.id, body);
-      return editUser(context, params.id, body);
-    },
+    handler: (context, { params, body }) => editUser(context, params.id, body),
   }),
   defineRoute({
     operationId: 'renewInvite',

@@ -9,8 +9,12 @@ export function assertSessionCaller(actor, actionName) {
   throw new ApiError('session_required', `${actionName} needs a session token; received an API key`);
 }
 
-/** Whoever sets a user's e-mail address can reset their password. */
-export function assertUserEditAllowedForKey(actor, userId, changes) {
-  if (changes.email !== undefined) assertSessionCaller(actor, "Changing a user's email");
-  if (userId === actor.userId) assertSessionCaller(actor, "Editing the caller's own user");
+/** An event consumer, so that it covers imports too. Whoever chooses a user's address can set their password. */
+export function refuseAccountChangesByKeys({ actor }, events) {
+  if (!actor?.apiKeyId) return;
+  for (const { recordType, recordId, previousValues, newValues } of events) {
+    if (recordType !== 'user') continue;
+    if (previousValues?.email !== newValues.email) assertSessionCaller(actor, "Setting a user's email");
+    if (recordId === actor.userId) assertSessionCaller(actor, "Editing the caller's own user");
+  }
 }
