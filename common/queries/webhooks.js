@@ -16,8 +16,13 @@ import { usePagedQuery } from './usePagedQuery';
 
 const POLL_INTERVAL_MS = 2000;
 
+/** A failed first load is not polled: each attempt would replace its message with a skeleton. */
+function getPollInterval({ state: { data, error } }) {
+  return data !== undefined && !error?.isAccessDenied && POLL_INTERVAL_MS;
+}
+
 // An attempt is not an event, so no live update announces its result.
-const POLLING_OPTIONS = { refetchInterval: ({ state }) => !state.error?.isAccessDenied && POLL_INTERVAL_MS };
+const POLLING_OPTIONS = { refetchInterval: getPollInterval };
 
 export function useWebhooks() {
   return usePagedQuery(['webhooks'], listWebhooks, {}, POLLING_OPTIONS);

@@ -46,6 +46,13 @@ function describeOperation(route) {
   };
 }
 
+/** The reference builds its examples from these, and would show -9007199254740991 or random text for a date. */
+function removeImpliedKeywords({ jsonSchema }) {
+  if (jsonSchema.minimum === Number.MIN_SAFE_INTEGER) delete jsonSchema.minimum;
+  if (jsonSchema.maximum === Number.MAX_SAFE_INTEGER) delete jsonSchema.maximum;
+  if (jsonSchema.format) delete jsonSchema.pattern;
+}
+
 const WEBHOOK_OPERATION = {
   operationId: 'receiveEvent',
   summary: "What Redlane sends to a webhook's URL",
@@ -72,7 +79,7 @@ export function buildOpenApiDocument(routes) {
     paths[openApiPath] = { ...paths[openApiPath], [route.method]: describeOperation(route) };
   }
 
-  return createDocument({
+  const document = {
     openapi: '3.1.0',
     info: { title: 'Redlane API', version: '1', description: API_DESCRIPTION },
     tags: TAGS.map(({ name, description }) => ({ name, description })),
@@ -81,5 +88,6 @@ export function buildOpenApiDocument(routes) {
     components: { securitySchemes: { bearerToken: BEARER_SCHEME } },
     paths,
     webhooks: { event: { post: WEBHOOK_OPERATION } },
-  });
+  };
+  return createDocument(document, { override: removeImpliedKeywords });
 }

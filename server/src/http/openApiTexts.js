@@ -46,8 +46,8 @@ id. Deliveries can repeat and arrive out of order: \`webhook-id\` identifies a r
 export const TAGS = [
   {
     name: 'Reservations',
-    description: 'Book, assign, start and complete trips, once or as a series',
-    segments: ['reservations', 'reservation-series', 'travel-estimate'],
+    description: 'Book, assign, follow and complete trips, once or as a series',
+    segments: ['reservations', 'reservation-series', 'travel-estimate', 'tracking'],
   },
   {
     name: 'Planning',

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { buildUser, generateEmail, getRefusal } from '../accounts/fixtures.js';
 import { OPERATIONS, callOperation } from '../access/operations.js';
 import { captureEvents, openStream, serveTestApp } from '../console/streamClient.js';
+import { postFile } from '../imports/importFixtures.js';
 import { requireSuccess } from '../support/apiClient.js';
 import { createTestOrganization } from '../support/testOrganization.js';
 import { createKeyCaller } from './integrationFixtures.js';
@@ -112,6 +113,17 @@ describe('a key with every privilege', () => {
     expect(getRefusal(response)).toEqual([403, 'session_required']);
   });
 
+  it('cannot add a user by import', async () => {
+    const { key } = await createColleagueKey();
+
+    const response = await postFile(key, 'users', [
+      'Name,E-mail,Profile',
+      `Ana,${generateEmail()},Requester`,
+    ]);
+
+    expect(getRefusal(response)).toEqual([403, 'session_required']);
+  });
+
   it('cannot edit its creator', async () => {
     const { key, creator } = await createColleagueKey();
 
@@ -120,10 +132,10 @@ describe('a key with every privilege', () => {
     expect(getRefusal(response)).toEqual([403, 'session_required']);
   });
 
-  it('can deactivate a user', async () => {
+  it('can deactivate a user, also with their unchanged address in the body', async () => {
     const { key, requester } = await createColleagueKey();
 
-    const response = await key.patch(`/users/${requester.id}`, { active: false });
+    const response = await key.patch(`/users/${requester.id}`, { email: requester.email, active: false });
 
     expect(response.body.status).toBe('deactivated');
   });

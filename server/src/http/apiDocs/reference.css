@@ -72,6 +72,6 @@ body {
   color: #b91c1c;
 }
 
-.swagger-ui .btn.authorize svg {
+.swagger-ui .btn.authorize svg path {
   fill: currentcolor;
 }

@@ -1,5 +1,6 @@
 import { Text } from '@mantine/core';
 import { LIMITS, WEBHOOK_DELIVERY_STATUS_VALUES } from '@redlane/common/api/generated/constants';
+import { formatTimelineTime } from '@redlane/common/format/timeline';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useDeliveries } from '@redlane/common/queries/webhooks';
 import { Send } from 'lucide-react';
@@ -12,14 +13,15 @@ import { MainWebhookButton } from './WebhookActions';
 import { formatAttemptResult, formatEventType } from './webhookFormat';
 
 function AttemptsCell({ delivery: { attemptCount, nextAttemptAt }, isPaused }) {
-  const { t, formatDateTime } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
 
   return (
     <>
       {t('deliveries.attemptCount', { count: attemptCount })}
       {nextAttemptAt && attemptCount > 0 && !isPaused && (
         <Text size="xs" c="var(--color-text-secondary)">
-          {t('deliveries.nextAttempt', { time: formatDateTime(nextAttemptAt) })}
+          {t('deliveries.nextAttempt', { time: formatTimelineTime(locale, nextAttemptAt) })}
         </Text>
       )}
     </>
