@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { buildVehicle } from '../support/vehicleFixtures.js';
+import { PICKUP } from '../support/reservationFixtures.js';
 import {
   createProcessFixture,
   lockTable,
@@ -26,7 +26,7 @@ function waitUntilNotListening(server) {
 /** A process that has received SIGTERM while `sendRequest(server)` waits for `unlockTable`. */
 async function stopDuringRequest(fixture, sendRequest) {
   const server = await fixture.startProcess();
-  const unlockTable = await lockTable(fixture.database, 'vehicles');
+  const unlockTable = await lockTable(fixture.database, 'saved_addresses');
   const responsePromise = sendRequest(server);
   await waitForBlockedQuery(fixture.db);
 
@@ -41,7 +41,9 @@ describe('on SIGTERM, a process', SUITE_OPTIONS, () => {
     const fixture = await createProcessFixture();
 
     const { response, exitPromise } = await stopDuringRequest(fixture, (server) =>
-      server.createCaller(fixture.administrator).post('/vehicles', buildVehicle()),
+      server
+        .createCaller(fixture.administrator)
+        .post('/saved-addresses', { name: 'Depot', address: 'Paris', ...PICKUP }),
     );
 
     expect([response.status, await exitPromise]).toEqual([201, 0]);
@@ -54,7 +56,7 @@ describe('on SIGTERM, a process', SUITE_OPTIONS, () => {
     const options = { agent, headers: { Authorization: `Bearer ${fixture.administrator.token}` } };
 
     async function getConnectionHeader({ origin }) {
-      const [response] = await once(http.get(`${origin}/api/vehicles`, options), 'response');
+      const [response] = await once(http.get(`${origin}/api/saved-addresses`, options), 'response');
       return response.resume().headers.connection;
     }
 
