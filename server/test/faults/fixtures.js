@@ -31,6 +31,17 @@ export function listJobs(db, taskName) {
   );
 }
 
+// graphile-worker reads PostgreSQL's clock, so these two stand in for a minute that passes.
+export function backdateJobLocks(db) {
+  return db.executeStatement(
+    sql`UPDATE graphile_worker._private_jobs SET locked_at = locked_at - interval '1 minute'`,
+  );
+}
+
+export function backdateHeartbeats(db) {
+  return db.executeStatement(sql`UPDATE job_heartbeats SET recorded_at = recorded_at - interval '1 minute'`);
+}
+
 /** Holds `tableName` against every other query until the returned function is called, or the test ends. */
 export async function lockTable({ pool }, tableName) {
   const connection = await pool.connect();

@@ -4,6 +4,8 @@ import { createContext } from '../../src/context.js';
 import { unlockAbandonedJobs } from '../../src/services/jobRecovery.js';
 import { startMailbox } from '../support/mailbox.js';
 import {
+  backdateHeartbeats,
+  backdateJobLocks,
   createProcessFixture,
   listJobs,
   listRecipients,
@@ -14,17 +16,6 @@ import {
   waitForBlockedQuery,
 } from './fixtures.js';
 import { startTcpProxy } from './tcpProxy.js';
-
-// graphile-worker reads PostgreSQL's clock, so these two stand in for a minute that passes.
-function backdateJobLocks(db) {
-  return db.executeStatement(
-    sql`UPDATE graphile_worker._private_jobs SET locked_at = locked_at - interval '1 minute'`,
-  );
-}
-
-function backdateHeartbeats(db) {
-  return db.executeStatement(sql`UPDATE job_heartbeats SET recorded_at = recorded_at - interval '1 minute'`);
-}
 
 /** A process that is in the middle of the job of `dayPlan` until `unlockTable` is called. */
 async function startBlockedDayPlan() {
