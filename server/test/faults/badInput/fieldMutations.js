@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { anyValueArbitrary, buildTypedArbitrary, forgedCursorArbitrary } from './values.js';
+import { anyValueArbitrary, buildTypedArbitrary, forgedCursorArbitrary, listFixedValues } from './values.js';
 
 // A mutation is a function from a request, `{ params, query, headers, body }`, to a changed copy of it.
 
@@ -41,13 +41,21 @@ function buildValueArbitrary({ path, schema }, recordIds) {
   return fc.oneof({ arbitrary: typedArbitrary, weight: 3 }, anyValueArbitrary);
 }
 
+function buildMutation({ path }, value) {
+  return (request) => replaceValue(request, path, value);
+}
+
+export function listFixedMutations(fields) {
+  return fields.flatMap((field) => listFixedValues(field.schema).map((value) => buildMutation(field, value)));
+}
+
 /** Sets one of `fields`, or up to three, to an extreme or wrong value. */
 export function buildFieldMutationArbitrary(fields, recordIds) {
-  const arbitraries = fields.map((field) =>
-    buildValueArbitrary(field, recordIds).map(
-      (value) => (request) => replaceValue(request, field.path, value),
-    ),
-  );
+  const arbitraries = fields.map((field) => ({
+    arbitrary: buildValueArbitrary(field, recordIds).map((value) => buildMutation(field, value)),
+    // Texts and dates have more ways to be wrong than ids and flags.
+    weight: 1 + listFixedValues(field.schema).length,
+  }));
   const singleMutationArbitrary = fc.oneof(...arbitraries);
   const combinedMutationArbitrary = fc
     .array(singleMutationArbitrary, { minLength: 2, maxLength: 3 })

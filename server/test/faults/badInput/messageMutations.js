@@ -1,5 +1,6 @@
 import { gzipSync } from 'node:zlib';
 import * as fc from 'fast-check';
+import { cellTextArbitrary } from './values.js';
 
 // A mutation is a function from an HTTP message, `{ url, headers, content }`, to a changed copy of it.
 
@@ -53,8 +54,17 @@ const getOffset = (content, fraction) => Math.floor(content.length * fraction);
 
 const fractionArbitrary = fc.noBias(fc.nat(999)).map((permille) => permille / 1000);
 
-/** Truncates the content, or overwrites one of its bytes. */
+function replaceCell(content, fraction, text) {
+  const parts = String(content).split(/([,;\n])/);
+  const cellIndex = 2 * Math.floor((fraction * (parts.length + 1)) / 2);
+  return Buffer.from(parts.with(cellIndex, `"${text.replaceAll('"', '""')}"`).join(''));
+}
+
+/** Replaces what would be a cell of a CSV file, truncates the content, or overwrites one of its bytes. */
 export const corruptionArbitrary = fc.oneof(
+  fc
+    .tuple(fractionArbitrary, cellTextArbitrary)
+    .map(([fraction, text]) => changeContent((content) => replaceCell(content, fraction, text))),
   fractionArbitrary.map((fraction) =>
     changeContent((content) => content.subarray(0, getOffset(content, fraction))),
   ),

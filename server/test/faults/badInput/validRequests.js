@@ -27,7 +27,13 @@ export const OPERATIONS = Object.entries(openApiDocument.paths).flatMap(([path, 
   })),
 );
 
-/** For these operations the access walk has no request, or one that ends before its body is used. */
+/** A vehicle export has every column that an import reads. */
+async function exportVehicleFiles(caller) {
+  const { text } = await caller.get('/exports/vehicles', { format: 'csv' });
+  return [Buffer.from(text), await requireSuccess(caller.get('/exports/vehicles', { format: 'xlsx' }))];
+}
+
+/** For these operations the access walk has no request, or one that exercises little of the handler. */
 async function buildOwnRequests({ administrator, driver, invitedUser, activeTrip, createUser }) {
   const invite = await requireSuccess(administrator.post(`/users/${invitedUser.id}/invite`));
   const link = await requireSuccess(administrator.post(`/reservations/${activeTrip.id}/tracking-link`));
@@ -43,6 +49,7 @@ async function buildOwnRequests({ administrator, driver, invitedUser, activeTrip
     setPassword: [{ body: { code: invite.code, password: NEW_PASSWORD } }],
     changePassword: [{ body: { currentPassword: TEST_PASSWORD, newPassword: NEW_PASSWORD } }],
     createOrganization: [{ caller: founder, body: { name: 'Acme', mode: 'b2b', timeZone: 'Europe/Paris' } }],
+    importVehicles: (await exportVehicleFiles(administrator)).map((body) => ({ body })),
     getTrackedTrip: [{ params: { token: link.token } }],
     uploadPhoto: images.map((body) => ({ params: { id: report.id, photoId: report.photoIds[0] }, body })),
   };

@@ -65,10 +65,32 @@ const TIMES = [
 const MONTHS = DATES.map((date) => date.slice(0, date.lastIndexOf('-')));
 const NIL_ID = '00000000-0000-0000-0000-000000000000';
 
-const textArbitrary = fc.oneof(fc.constantFrom(...TEXTS), fc.string({ unit: 'binary', maxLength: 12 }));
+// These have broken the most servers, so every field of their type gets them whatever the seed.
+const FIXED_VALUES_BY_TYPE = {
+  string: ['a\0b', 'a\ud800', "\\'%:*&("],
+  integer: [2147483648],
+  number: [1e-50, 1e39],
+  date: ['2027-02-29', '0000-01-01', '2199-12-31'],
+  'date-time': ['0000-01-01T00:00:00Z', '2199-12-31T23:59:59-23:59'],
+  uuid: ['1'],
+};
+
+export function listFixedValues(schema) {
+  if (schema.anyOf) return schema.anyOf.flatMap(listFixedValues);
+  if (schema.enum) return [];
+  return FIXED_VALUES_BY_TYPE[schema.format] ?? FIXED_VALUES_BY_TYPE[[schema.type].flat()[0]] ?? [];
+}
+
+const textArbitrary = fc.oneof(
+  { arbitrary: fc.constantFrom(...TEXTS), weight: 5 },
+  fc.string({ unit: 'binary', maxLength: 12 }),
+);
 const numberArbitrary = fc.constantFrom(...NUMBER_TEXTS).map(JSON.rawJSON);
 const dateArbitrary = fc.constantFrom(...DATES);
 const timestampArbitrary = fc.tuple(dateArbitrary, fc.constantFrom(...TIMES)).map((parts) => parts.join(''));
+
+/** What a spreadsheet's cell may hold. */
+export const cellTextArbitrary = fc.oneof(textArbitrary, fc.constantFrom(...NUMBER_TEXTS), dateArbitrary);
 
 /** Any value, whatever the field's type. */
 export const anyValueArbitrary = fc.oneof(
