@@ -5,21 +5,18 @@ import {
   findNotificationPage,
   updateReadTime,
 } from '../models/inbox.js';
-import { sendLiveMessages } from '../models/liveMessages.js';
 import { LIMITS } from '../schemas/limits.js';
 
-/** Tells the open streams of these users, and no others, when the transaction commits. */
-export async function announceInboxChanges({ db, organization }, userIds) {
-  const message = { kind: 'record', orgId: organization.id, type: 'inbox.updated', states: [{}] };
-  await sendLiveMessages(
-    db,
-    userIds.map((userId) => ({ ...message, recordId: userId })),
-  );
+/** Tells the open streams of these users, and no others, after the transaction commits. */
+export function announceInboxChanges({ organization, streamOnlyEvents }, userIds) {
+  for (const userId of userIds) {
+    streamOnlyEvents.push({ orgId: organization.id, type: 'inbox.updated', recordId: userId, newValues: {} });
+  }
 }
 
 async function markAsRead(context, notificationId) {
   const markedCount = await updateReadTime(context, notificationId);
-  if (markedCount > 0) await announceInboxChanges(context, [context.actor.userId]);
+  if (markedCount > 0) announceInboxChanges(context, [context.actor.userId]);
 }
 
 export async function listNotifications(context, query) {

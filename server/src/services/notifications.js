@@ -16,13 +16,18 @@ import { announceInboxChanges } from './inbox.js';
 // A lower number runs first, so that an invite or a password reset never waits behind a day plan's mails.
 const MAIL_JOB_PRIORITY = 10;
 
+function isRequesterNoticeOf(actor, { userId, record }) {
+  return Boolean(actor) && userId === actor.userId && record.driverId !== userId;
+}
+
 async function findNoticeRecipients(context, notices) {
   const userIds = new Set(notices.map(({ userId }) => userId).filter(Boolean));
   const privileges = new Set(notices.flatMap(({ audience }) => STAFF_AUDIENCES[audience]?.privilege ?? []));
   const users = await findRecipients(context, [...userIds], [...privileges]);
-  return users
-    .filter(({ id }) => id !== context.actor?.userId)
-    .map((user) => ({ ...user, privileges: getEffectivePrivileges(user.profilePrivileges, user.clientId) }));
+  return users.map((user) => ({
+    ...user,
+    privileges: getEffectivePrivileges(user.profilePrivileges, user.clientId),
+  }));
 }
 
 async function queueMails(db, notifications, recipients) {
@@ -34,16 +39,20 @@ async function queueMails(db, notifications, recipients) {
   await enqueueJobs(db, 'sendNotificationMail', payloads, { priority: MAIL_JOB_PRIORITY });
 }
 
-/** Gives each person whom `notices` concern one message, except the actor. Needs a transaction. */
-async function sendNotices(context, notices) {
+/** Gives each person whom the notices concern one message, except the actor. Needs a transaction. */
+async function sendNotices(context, allNotices) {
+  const { actor } = context;
+  const notices = allNotices.filter((notice) => !isRequesterNoticeOf(actor, notice));
   if (notices.length === 0) return;
-  const recipients = await findNoticeRecipients(context, notices);
+  const users = await findNoticeRecipients(context, notices);
+  // A key's creator has not seen what the outside system did, so they hear of it as a driver or a dispatcher.
+  const recipients = users.filter(({ id }) => id !== actor?.userId || actor.apiKeyId);
   const messages = buildMessages(notices, recipients, context.organization.timeZone);
   if (messages.length === 0) return;
 
   const notifications = await insertNotifications(context, messages);
   await queueMails(context.db, notifications, recipients);
-  await announceInboxChanges(
+  announceInboxChanges(
     context,
     messages.map(({ userId }) => userId),
   );

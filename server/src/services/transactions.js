@@ -16,16 +16,21 @@ function getScheduleQueue(organizationId) {
   return scheduleQueuesByOrganizationId.get(organizationId);
 }
 
-/** The events that `callback` records go to their consumers before the commit, and to the open streams after it. */
+/**
+ * The events that `callback` records go to their consumers before the commit, and to the open streams after it.
+ * `streamOnlyEvents` takes what the streams alone need to hear, in the same shape.
+ */
 export async function runWriteTransaction(context, callback) {
   const recordedEvents = [];
+  const streamOnlyEvents = [];
   const result = await context.db.runTransaction(async (db) => {
-    const transactionContext = { ...context, db, recordedEvents };
+    const transactionContext = { ...context, db, recordedEvents, streamOnlyEvents };
     const callbackResult = await callback(transactionContext);
     if (recordedEvents.length > 0) await runEventConsumers(transactionContext, recordedEvents);
     return callbackResult;
   });
-  if (recordedEvents.length > 0) context.liveUpdates.publishEvents(recordedEvents);
+  const events = [...streamOnlyEvents, ...recordedEvents];
+  if (events.length > 0) context.liveUpdates.publishEvents(events);
   return result;
 }
 
