@@ -1,11 +1,10 @@
-import { Button, Popover, Stack, TextInput } from '@mantine/core';
+import { TextInput } from '@mantine/core';
 import { addDaysToDate } from '@redlane/common/format/calendar';
 import { formatMonth } from '@redlane/common/format/months';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { CalendarDays, ChevronDown } from 'lucide-react';
 import { useState } from 'react';
 import { MonthSelect } from './MonthSelect';
-import { OptionButton } from './OptionButton';
+import { CalendarPopover, OptionButton } from './CalendarPopover';
 
 const SHORTCUT_DAY_OFFSETS = [0, 1, -1];
 const FUTURE_MONTH_COUNT = 3;
@@ -28,52 +27,38 @@ export function DateFilter({ value, onChange, month, onMonthChange }) {
   }
 
   return (
-    <Popover opened={isOpen} onChange={setIsOpen} position="bottom-start" shadow="md" trapFocus returnFocus>
-      <Popover.Target>
-        <Button
-          variant="default"
-          px="md"
-          leftSection={<CalendarDays size={16} />}
-          rightSection={<ChevronDown size={14} />}
-          onClick={() => setIsOpen(!isOpen)}
-        >
-          {month ? formatMonth(locale, month) : describeDate(value)}
-        </Button>
-      </Popover.Target>
-      <Popover.Dropdown p="xs" w={208}>
-        <Stack gap={0}>
-          {shortcutDates.map((date) => (
-            <OptionButton
-              key={date ?? 'any'}
-              isSelected={isSelected(date)}
-              onClick={() => selectShortcut(date)}
-            >
-              {describeDate(date)}
-            </OptionButton>
-          ))}
-          <TextInput
-            type="date"
-            m="sm"
-            min="2000-01-01"
-            max="2199-12-31"
-            label={t('reservationTable.otherDate')}
-            defaultValue={value ?? ''}
-            onChange={({ target }) => target.value && target.validity.valid && onChange(target.value)}
-            onKeyDown={({ key }) => key === 'Enter' && setIsOpen(false)}
-          />
-          {onMonthChange && (
-            <MonthSelect
-              mx="sm"
-              mb="sm"
-              label={t('monthFilter.label')}
-              emptyLabel={t('monthFilter.none')}
-              futureMonthCount={FUTURE_MONTH_COUNT}
-              value={month}
-              onChange={onMonthChange}
-            />
-          )}
-        </Stack>
-      </Popover.Dropdown>
-    </Popover>
+    <CalendarPopover
+      text={month ? formatMonth(locale, month) : describeDate(value)}
+      width={208}
+      isOpen={isOpen}
+      onOpenChange={setIsOpen}
+    >
+      {shortcutDates.map((date) => (
+        <OptionButton key={date ?? 'any'} isSelected={isSelected(date)} onClick={() => selectShortcut(date)}>
+          {describeDate(date)}
+        </OptionButton>
+      ))}
+      <TextInput
+        type="date"
+        m="sm"
+        min="2000-01-01"
+        max="2199-12-31"
+        label={t('reservationTable.otherDate')}
+        defaultValue={value ?? ''}
+        onChange={({ target }) => target.value && target.validity.valid && onChange(target.value)}
+        onKeyDown={({ key }) => key === 'Enter' && setIsOpen(false)}
+      />
+      {onMonthChange && (
+        <MonthSelect
+          mx="sm"
+          mb="sm"
+          label={t('monthFilter.label')}
+          emptyLabel={t('monthFilter.none')}
+          futureMonthCount={FUTURE_MONTH_COUNT}
+          value={month}
+          onChange={onMonthChange}
+        />
+      )}
+    </CalendarPopover>
   );
 }

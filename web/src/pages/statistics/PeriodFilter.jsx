@@ -1,9 +1,8 @@
-import { Button, Divider, Popover, Stack, TextInput } from '@mantine/core';
+import { Button, Divider, Stack, TextInput } from '@mantine/core';
 import { getPeriodErrorCode, PRESET_NAMES } from '@redlane/common/format/periods';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { CalendarDays, ChevronDown } from 'lucide-react';
 import { useState } from 'react';
-import { OptionButton } from '../../components/OptionButton';
+import { CalendarPopover, OptionButton } from '../../components/CalendarPopover';
 import { MAX_DATE, MIN_DATE } from './useStatisticsFilters';
 
 function CustomPeriodForm({ initialPeriod, onSubmit }) {
@@ -58,37 +57,27 @@ export function PeriodFilter({ filters: { presetName, period, selectPreset, sele
   }
 
   return (
-    <Popover opened={isOpen} onChange={setIsOpen} position="bottom-start" shadow="md" trapFocus returnFocus>
-      <Popover.Target>
-        <Button
-          variant="default"
-          px="md"
-          aria-label={t('statistics.period.label', { period: label })}
-          leftSection={<CalendarDays size={16} />}
-          rightSection={<ChevronDown size={14} />}
-          onClick={() => setIsOpen(!isOpen)}
+    <CalendarPopover
+      text={label}
+      width={232}
+      isOpen={isOpen}
+      onOpenChange={setIsOpen}
+      aria-label={t('statistics.period.label', { period: label })}
+    >
+      {PRESET_NAMES.map((name) => (
+        <OptionButton
+          key={name}
+          isSelected={name === presetName}
+          onClick={() => selectAndClose(selectPreset, name)}
         >
-          {label}
-        </Button>
-      </Popover.Target>
-      <Popover.Dropdown p="xs" w={232}>
-        <Stack gap={0}>
-          {PRESET_NAMES.map((name) => (
-            <OptionButton
-              key={name}
-              isSelected={name === presetName}
-              onClick={() => selectAndClose(selectPreset, name)}
-            >
-              {t(`statistics.period.${name}`)}
-            </OptionButton>
-          ))}
-          <Divider my="xs" />
-          <CustomPeriodForm
-            initialPeriod={period}
-            onSubmit={(newPeriod) => selectAndClose(selectCustomPeriod, newPeriod)}
-          />
-        </Stack>
-      </Popover.Dropdown>
-    </Popover>
+          {t(`statistics.period.${name}`)}
+        </OptionButton>
+      ))}
+      <Divider my="xs" />
+      <CustomPeriodForm
+        initialPeriod={period}
+        onSubmit={(newPeriod) => selectAndClose(selectCustomPeriod, newPeriod)}
+      />
+    </CalendarPopover>
   );
 }
