@@ -57,6 +57,8 @@ module.exports = [
     files: ['*.config.js', 'dev/**', 'scripts/**', 'test/**', 'web/{test,bench}/**', 'web/*.js'],
     languageOptions: { globals: globals.node },
   },
+  // Node 24 has `await using`, which the Expo preset's syntax version lacks.
+  { files: ['dev/**'], languageOptions: { ecmaVersion: 'latest' } },
   // The rule reports what React Compiler would skip, and the console is built without it.
   { files: ['web/src/**'], rules: { 'react-hooks/incompatible-library': 'off' } },
   {

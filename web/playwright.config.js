@@ -1,15 +1,5 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
 import { defineConfig } from '@playwright/test';
-
-function findChromium() {
-  const candidates = process.env.PATH.split(path.delimiter).flatMap((directory) =>
-    ['chromium', 'chromium-browser'].map((name) => path.join(directory, name)),
-  );
-  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
-  if (!executablePath) throw new Error('Expected chromium on PATH, or its path in CHROMIUM_PATH');
-  return executablePath;
-}
+import { getChromiumLaunchOptions } from '../dev/environment/chromium.js';
 
 export default defineConfig({
   testDir: 'test',
@@ -26,7 +16,6 @@ export default defineConfig({
     // No organization in the tests uses this zone, so code that reads the browser's zone fails them.
     timezoneId: 'America/New_York',
     contextOptions: { reducedMotion: 'reduce' },
-    // Software WebGL, for the map on a machine without a graphics card.
-    launchOptions: { executablePath: findChromium(), args: ['--enable-unsafe-swiftshader'] },
+    launchOptions: getChromiumLaunchOptions(),
   },
 });

@@ -28,5 +28,6 @@ export async function startApi({ publicUrl, databaseUrl, port, host, mailbox, cl
     await Promise.all([ledger.close(), server.close()]);
   }
 
-  return { sessions: createSessions(`http://127.0.0.1:${server.port}/api`), ledger, clock, close: closeApi };
+  const origin = `http://127.0.0.1:${server.port}`;
+  return { origin, sessions: createSessions(`${origin}/api`), ledger, clock, close: closeApi };
 }

@@ -8,10 +8,11 @@ import { startApi } from './api.js';
 import { ensureDatabase, getDatabaseName } from './database.js';
 import { SetupError } from './SetupError.js';
 
-async function seedDatabase(settings, databaseUrl) {
+/** Fills the staging database at `databaseUrl` with the demo organization as it stands at `seedTime`. */
+export async function seedDatabase(settings, databaseUrl, seedTime) {
   console.log(`Seeding ${getDatabaseName(settings.databaseUrl)}…`);
   const startTimeMs = performance.now();
-  const clock = createSettableClock(systemClock.now());
+  const clock = createSettableClock(seedTime);
   // A mailbox of its own keeps the seed's used invites out of the developer's.
   const mailbox = await startMailbox(0);
   const api = await startApi({
@@ -37,7 +38,7 @@ export async function startBackend(settings) {
   const { databaseUrl, ports } = settings;
   const mailbox = await startMailbox(ports.smtp);
   const httpServices = await startHttpServices(ports.services, mailbox);
-  await ensureDatabase(databaseUrl, (stagingUrl) => seedDatabase(settings, stagingUrl));
+  await ensureDatabase(databaseUrl, (stagingUrl) => seedDatabase(settings, stagingUrl, systemClock.now()));
 
   const api = await startApi({
     publicUrl: settings.urls.console,

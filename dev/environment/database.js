@@ -77,6 +77,14 @@ export function ensureDatabase(databaseUrl, fillDatabase) {
   });
 }
 
+/** Creates a database named `copyName` from the one at `templateUrl`, and resolves to its URL. */
+export async function copyDatabase(templateUrl, copyName) {
+  await runMaintenance(templateUrl, (client, templateName) =>
+    client.query(`CREATE DATABASE ${escapeIdentifier(copyName)} TEMPLATE ${escapeIdentifier(templateName)}`),
+  );
+  return replaceDatabaseName(templateUrl, copyName);
+}
+
 export function dropDatabase(databaseUrl) {
   return runMaintenance(databaseUrl, (client, databaseName) =>
     client.query(`DROP DATABASE IF EXISTS ${escapeIdentifier(databaseName)}`),

@@ -40,14 +40,14 @@ function parsePorts(portText) {
   return Object.fromEntries(offsets.map(([name, offset]) => [name, basePort + offset]));
 }
 
-function buildDevDatabaseUrl(databaseUrl) {
+function addDatabaseSuffix(databaseUrl, suffix) {
   const url = URL.parse(databaseUrl);
   if (!url?.protocol.startsWith('postgres') || url.pathname.length < 2) {
     throw new SetupError(
       `DATABASE_URL must be a URL that names a database, such as ${DEFAULT_DATABASE_URL}.`,
     );
   }
-  url.pathname += '_dev';
+  url.pathname += suffix;
   return url.href;
 }
 
@@ -65,9 +65,11 @@ export function findLanAddress(interfacesByName) {
 export function readSettings(environment, args) {
   const ports = parsePorts(environment.PORT || DEFAULT_PORT);
   const lanAddress = environment.LAN_ADDRESS || findLanAddress(networkInterfaces());
+  const databaseUrl = environment.DATABASE_URL || DEFAULT_DATABASE_URL;
   return {
     componentNames: parseComponentNames(args),
-    databaseUrl: buildDevDatabaseUrl(environment.DATABASE_URL || DEFAULT_DATABASE_URL),
+    databaseUrl: addDatabaseSuffix(databaseUrl, '_dev'),
+    screenshotDatabaseUrl: addDatabaseSuffix(databaseUrl, '_screenshots'),
     ports,
     lanAddress,
     urls: {

@@ -73,5 +73,9 @@ export function createSessions(apiUrl) {
     });
   }
 
-  return { anonymousClient, getClient };
+  async function getToken({ email }) {
+    return (await signIn(email)).token;
+  }
+
+  return { anonymousClient, getClient, getToken };
 }
