@@ -12,7 +12,9 @@ const KEY_LIFETIME_DAYS = 30;
  * write again and is rolled back, by the write's own refusal or by the key's unique index.
  */
 export async function runIdempotently(context, { key, path, body, retention }, runTransaction, callback) {
-  const keyIdentity = { userId: context.actor.userId, path, key };
+  const { userId, apiKeyId } = context.actor;
+  // An API key is a caller of its own: it must not get a response that was stored for its creator or another key.
+  const keyIdentity = { userId, path: apiKeyId ? `${path}#${apiKeyId}` : path, key };
   const requestHash = hash('sha256', JSON.stringify(body ?? null), 'buffer');
   const expiresAt = retention === 'permanent' ? null : addDays(context.now, KEY_LIFETIME_DAYS);
 

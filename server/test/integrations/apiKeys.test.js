@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { LIMITS } from '../../src/schemas/limits.js';
 import { getRefusal, listItemValues } from '../accounts/fixtures.js';
 import { requireSuccess } from '../support/apiClient.js';
-import { bookReservation } from '../support/reservationFixtures.js';
+import { bookReservation, buildReservation } from '../support/reservationFixtures.js';
 import { createTestOrganization } from '../support/testOrganization.js';
 import { createKeyCaller } from './integrationFixtures.js';
 
@@ -100,6 +100,19 @@ describe('an API key', () => {
     const expectedItems = [{ actorName: 'Administrator', apiKeyName: 'Payroll' }];
     expect(events.body.items).toMatchObject(expectedItems);
     expect(timeline.body.items).toMatchObject(expectedItems);
+  });
+
+  it('shares no idempotency key with its creator', async () => {
+    const fixture = await createTestOrganization();
+    const key = await createKeyCaller(fixture);
+    const bookTrip = (caller) =>
+      requireSuccess(caller.post('/reservations', buildReservation(), { 'Idempotency-Key': 'order-1' }));
+    const creatorTrip = await bookTrip(fixture.administrator);
+
+    const keyTrip = await bookTrip(key);
+
+    expect(keyTrip.id).not.toBe(creatorTrip.id);
+    expect((await bookTrip(key)).id).toBe(keyTrip.id);
   });
 
   it('is hidden in the activity log without organization.manage', async () => {
