@@ -1,4 +1,4 @@
-import { refuseAccountChangesByKeys } from '../rules/apiKeys.js';
+import { refuseCreatorChangesByKeys } from '../rules/apiKeys.js';
 import { revokeKeysOfDeactivatedCreators } from './apiKeys.js';
 import { announceAccessChanges } from './liveAccess.js';
 import { notifyOfEvents } from './notifications.js';
@@ -11,7 +11,7 @@ import { queueWebhookDeliveries } from './webhookEvents.js';
  * @type {((context: object, events: { orgId, type, recordType, recordId, previousValues, newValues }[]) => Promise<void>)[]}
  */
 const EVENT_CONSUMERS = [
-  refuseAccountChangesByKeys,
+  refuseCreatorChangesByKeys,
   revokeKeysOfDeactivatedCreators,
   announceAccessChanges,
   notifyOfEvents,
