@@ -7,11 +7,12 @@ import { createFixedGeocoder } from '../services/fixedGeocoder.js';
 import { openLedger } from '../simulator/ledger.js';
 
 /** Starts the product's server with the stand-ins, and opens what the seed and the simulator need to call it. */
-export async function startApi({ publicUrl, databaseUrl, port, host, mailbox, clock }) {
+export async function startApi({ publicUrl, databaseUrl, port, host, mailbox, clock, variables }) {
   const config = readConfig({
     LOG_LEVEL: 'warn',
     BASEMAP_FILE: path.join(import.meta.dirname, '../demo/basemap.pmtiles'),
     ...process.env,
+    ...variables,
     DATABASE_URL: databaseUrl,
     PUBLIC_URL: publicUrl,
     SMTP_URL: `smtp://127.0.0.1:${mailbox.port}`,

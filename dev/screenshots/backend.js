@@ -40,6 +40,7 @@ export async function startScreenshotBackend(settings, cleanup) {
     host: '127.0.0.1',
     mailbox,
     clock: createSettableClock(CAPTURE_TIME),
+    variables: { WEBHOOK_ALLOWED_ADDRESSES: '127.0.0.1' },
   });
   cleanup.defer(api.close);
 
