@@ -4,9 +4,10 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { ApiClientContext } from '@redlane/common/api/ApiClientContext';
 import { LocaleProvider } from '@redlane/common/locales/LocaleProvider';
+import { createTranslator } from '@redlane/common/locales/translator';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { ErrorBoundary } from './components/ErrorBoundary';
@@ -26,6 +27,7 @@ export function App({ device, apiUrl }) {
     Inter_700Bold,
   });
   const { language, appearance } = useStore(runtime.settingsStore);
+  const t = useMemo(() => createTranslator(language), [language]);
   const isRestoring = useStore(runtime.sessionStore, (session) => session.isRestoring);
   const timeZone = useStore(runtime.sessionStore, (session) => session.account?.organization?.timeZone);
   const isReady = !isRestoring && (areFontsLoaded || fontError !== null);
@@ -45,7 +47,7 @@ export function App({ device, apiUrl }) {
     <RuntimeContext value={runtime}>
       <ApiClientContext value={runtime.apiClient}>
         <QueryClientProvider client={runtime.queryClient}>
-          <LocaleProvider language={language} timeZone={timeZone ?? device.locale.getTimeZone()}>
+          <LocaleProvider t={t} language={language} timeZone={timeZone ?? device.locale.getTimeZone()}>
             <ThemeProvider appearance={appearance}>
               <SafeAreaProvider>
                 <ErrorBoundary>

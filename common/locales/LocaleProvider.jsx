@@ -1,15 +1,14 @@
 import { createContext, useContext, useMemo } from 'react';
 import { createFormatters } from '../format/formatters';
-import { createTranslator } from './translator';
 
 const LocaleContext = createContext(null);
 
-/** `timeZone` is the organization's. */
-export function LocaleProvider({ language, timeZone, children }) {
-  const locale = useMemo(() => {
-    const t = createTranslator(language);
-    return { t, language, timeZone, ...createFormatters({ t, language, timeZone }) };
-  }, [language, timeZone]);
+/** `t` translates into `language`. `timeZone` is the organization's. */
+export function LocaleProvider({ t, language, timeZone, children }) {
+  const locale = useMemo(
+    () => ({ t, language, timeZone, ...createFormatters({ t, language, timeZone }) }),
+    [t, language, timeZone],
+  );
 
   return <LocaleContext value={locale}>{children}</LocaleContext>;
 }

@@ -34,13 +34,16 @@ function getPollInterval({ state: { data, error } }) {
   return error || data?.status === 'in_progress' ? POSITION_POLL_INTERVAL_MS : IDLE_POLL_INTERVAL_MS;
 }
 
-/** Polls while the page is visible. `data` is null once the link has been refused. */
-export function useTrackedTrip(token) {
-  const client = useApiClient();
-  return useQuery({
+/** `data` is null once the link has been refused. */
+export function buildTrackedTripQuery(client, token) {
+  return {
     queryKey: ['trackedTrip', token],
     queryFn: () =>
       getTrackedTrip(client, token).catch((error) => (error.isNotFound ? null : Promise.reject(error))),
-    refetchInterval: getPollInterval,
-  });
+  };
+}
+
+/** Polls while the page is visible. */
+export function useTrackedTrip(token) {
+  return useQuery({ ...buildTrackedTripQuery(useApiClient(), token), refetchInterval: getPollInterval });
 }

@@ -1,5 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { LocaleProvider } from '@redlane/common/locales/LocaleProvider';
+import { createTranslator } from '@redlane/common/locales/translator';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { DateTimePicker } from './DateTimePicker';
@@ -18,7 +19,7 @@ const PICKED_TIME = new Date('2027-06-01T12:30:00Z');
 
 function buildPicker(onConfirm = jest.fn()) {
   return (
-    <LocaleProvider language="en" timeZone="Europe/Paris">
+    <LocaleProvider t={createTranslator('en')} language="en" timeZone="Europe/Paris">
       <DateTimePicker
         title="Start"
         mode="datetime"

@@ -1,6 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { ApiClientContext } from '@redlane/common/api/ApiClientContext';
 import { LocaleProvider } from '@redlane/common/locales/LocaleProvider';
+import { createTranslator } from '@redlane/common/locales/translator';
 import { createQueryClient } from '@redlane/common/queries/queryClient';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
@@ -20,7 +21,7 @@ export async function renderWithMap(element, { map = createMapAdapters().map, ap
       <RuntimeContext value={runtime}>
         <ApiClientContext value={api}>
           <QueryClientProvider client={queryClient}>
-            <LocaleProvider language="en" timeZone="Europe/Paris">
+            <LocaleProvider t={createTranslator('en')} language="en" timeZone="Europe/Paris">
               <NavigationContext value={FOCUSED_NAVIGATION}>{children}</NavigationContext>
             </LocaleProvider>
           </QueryClientProvider>

@@ -15,7 +15,7 @@ import { mantineTheme, resolveCssVariables } from './theme';
 const BROWSER_TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 export function App({ runtime }) {
-  const language = useStore(runtime.settingsStore, (settings) => settings.language);
+  const { language, t } = useStore(runtime.localization.store);
   const timeZone = useStore(runtime.session.store, (session) => session.account?.organization?.timeZone);
 
   useEffect(() => {
@@ -26,7 +26,7 @@ export function App({ runtime }) {
     <RuntimeContext value={runtime}>
       <ApiClientContext value={runtime.apiClient}>
         <QueryClientProvider client={runtime.queryClient}>
-          <LocaleProvider language={language} timeZone={timeZone ?? BROWSER_TIME_ZONE}>
+          <LocaleProvider t={t} language={language} timeZone={timeZone ?? BROWSER_TIME_ZONE}>
             <MantineProvider
               theme={mantineTheme}
               cssVariablesResolver={resolveCssVariables}

@@ -8,8 +8,10 @@ import { createRoot } from 'react-dom/client';
 import { App } from './App';
 import { createRuntime } from './runtime/runtime';
 
+const runtime = await createRuntime();
+
 createRoot(document.getElementById('root')).render(
   <StrictMode>
-    <App runtime={createRuntime()} />
+    <App runtime={runtime} />
   </StrictMode>,
 );

@@ -1,17 +1,11 @@
 import { createApiClient } from '@redlane/common/api/client';
 import { createQueryClient } from '@redlane/common/queries/queryClient';
-import { persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
-import { getBrowserLanguage } from './browserLanguage';
+import { loadLocalization } from './localization';
 import { createSession } from './session';
 
-function createSettingsStore() {
-  const language = getBrowserLanguage();
-  return createStore(persist(() => ({ language }), { name: 'redlane.settings', version: 1 }));
-}
-
 /** Everything that outlives a page. */
-export function createRuntime() {
+export async function createRuntime() {
   const queryClient = createQueryClient();
   const apiClient = createApiClient({
     baseUrl: '/api',
@@ -25,7 +19,7 @@ export function createRuntime() {
     apiClient,
     queryClient,
     session,
-    settingsStore: createSettingsStore(),
+    localization: await loadLocalization(),
     layoutStore: createStore(() => ({ hasPageAction: false })),
   };
 }

@@ -1,13 +1,15 @@
 import { describeError } from '@redlane/common/format/errors';
+import { LocaleProvider, useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useTrackedTrip } from '@redlane/common/queries/tracking';
 import { CloudOff, Link2Off } from 'lucide-react';
 import logoUrl from '../../../assets/logo.svg';
-import { t } from './locale';
 import classes from './TrackingPage.module.css';
 import { LoadingView, TripView } from './TripView';
 import { useSystemTheme } from './useSystemTheme';
 
 function MessageView({ icon: Icon, title, message, onRetry }) {
+  const { t } = useLocale();
+
   return (
     <main className={classes.message}>
       <span className={classes.messageIcon}>
@@ -25,6 +27,8 @@ function MessageView({ icon: Icon, title, message, onRetry }) {
 }
 
 function GoneView() {
+  const { t } = useLocale();
+
   return (
     <MessageView
       icon={Link2Off}
@@ -35,10 +39,17 @@ function GoneView() {
 }
 
 function TripQueryView({ token, isDark }) {
+  const { t, language } = useLocale();
   const { data: trip, error, refetch } = useTrackedTrip(token);
 
   if (trip === null) return <GoneView />;
-  if (trip) return <TripView trip={trip} error={error} isDark={isDark} />;
+  if (trip) {
+    return (
+      <LocaleProvider t={t} language={language} timeZone={trip.timeZone}>
+        <TripView trip={trip} error={error} isDark={isDark} />
+      </LocaleProvider>
+    );
+  }
   if (!error) return <LoadingView />;
   return (
     <MessageView
@@ -50,8 +61,9 @@ function TripQueryView({ token, isDark }) {
   );
 }
 
-/** The passenger's page. Only its map, which loads on demand, may import @mantine/core or LocaleProvider. */
+/** The passenger's page. Only its map, which loads on demand, may import @mantine/core. */
 export function TrackingPage({ token }) {
+  const { t } = useLocale();
   const { isDark } = useSystemTheme();
 
   return (

@@ -1,12 +1,11 @@
 import { MantineProvider } from '@mantine/core';
-import { LocaleProvider, useLocale } from '@redlane/common/locales/LocaleProvider';
+import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { getTripGeometry } from '@redlane/common/map/tripGeometry';
 import { memo, useMemo } from 'react';
 import { MapCanvas } from '../components/map/MapCanvas';
 import { TripLayer } from '../components/map/TripLayer';
 import { useBasemap } from '../components/map/useBasemap';
 import { VehicleMarker } from '../components/map/VehicleMarker';
-import { language } from './locale';
 
 const MAP_PADDING = { top: 16, right: 76, bottom: 40, left: 32 };
 
@@ -40,7 +39,7 @@ function TripCanvas({ trip, isStale, coverage }) {
   );
 }
 
-/** The console's map parts, inside the providers that they read. It frames the vehicle and its next stop. */
+/** The console's map parts, inside the provider that they read. It frames the vehicle and its next stop. */
 export const TripMap = memo(function TripMap({ trip, isStale, isDark }) {
   const basemapQuery = useBasemap();
   if (!basemapQuery.isFetched) return null;
@@ -51,9 +50,7 @@ export const TripMap = memo(function TripMap({ trip, isStale, isDark }) {
       withCssVariables={false}
       withGlobalClasses={false}
     >
-      <LocaleProvider language={language} timeZone={trip.timeZone}>
-        <TripCanvas trip={trip} isStale={isStale} coverage={basemapQuery.data?.bounds} />
-      </LocaleProvider>
+      <TripCanvas trip={trip} isStale={isStale} coverage={basemapQuery.data?.bounds} />
     </MantineProvider>
   );
 });

@@ -1,11 +1,12 @@
 import { formatVehicleName, getInitials } from '@redlane/common/format/names';
+import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { STATUS_TONES } from '@redlane/common/theme';
 import badgeClasses from '../components/Badge.module.css';
 import stopClasses from '../components/RouteStops.module.css';
-import { t } from './locale';
 import classes from './TripSheet.module.css';
 
 function StatusSummary({ status, description: { headline, figure, detail, message, position } }) {
+  const { t } = useLocale();
   const tone = STATUS_TONES[status];
 
   return (
@@ -32,6 +33,8 @@ function StatusSummary({ status, description: { headline, figure, detail, messag
 }
 
 function Steps({ steps }) {
+  const { t } = useLocale();
+
   return (
     <ol aria-label={t('tripProgress.label')} className={classes.steps}>
       {steps.map(({ name, isCurrent, fractionDone }) => (
@@ -70,7 +73,8 @@ function Stop({ kind, address, note }) {
   );
 }
 
-function Stops({ trip, locale: { formatTime, formatDateTime } }) {
+function Stops({ trip }) {
+  const { t, formatTime, formatDateTime } = useLocale();
   const { pickupAddress, destAddress, startAt, pickupReachedAt, completedAt } = trip;
   const pickupNote = pickupReachedAt
     ? t('trackingPage.pickupReached', { time: formatTime(pickupReachedAt) })
@@ -88,15 +92,16 @@ function Stops({ trip, locale: { formatTime, formatDateTime } }) {
 }
 
 /** `description` comes from describeTrip. */
-export function TripSheet({ trip, description, locale }) {
-  const offset = locale.formatInstant(trip.startAt, 'O');
+export function TripSheet({ trip, description }) {
+  const { t, formatInstant } = useLocale();
+  const offset = formatInstant(trip.startAt, 'O');
 
   return (
     <>
       <StatusSummary status={trip.status} description={description} />
       {description.steps.length > 0 && <Steps steps={description.steps} />}
       {trip.vehicle && <DriverRow driverFirstName={trip.driverFirstName} vehicle={trip.vehicle} />}
-      <Stops trip={trip} locale={locale} />
+      <Stops trip={trip} />
       <p className={classes.footnote}>
         {t('trackingPage.timeZone', { offset })} {t('trackingPage.expiry')}
       </p>

@@ -1,10 +1,10 @@
 import { describeError } from '@redlane/common/format/errors';
 import { useNow } from '@redlane/common/hooks/useNow';
+import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { CloudOff, MapPinOff } from 'lucide-react';
-import { lazy, Suspense, useMemo } from 'react';
+import { lazy, Suspense } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { describeTrip } from './describeTrip';
-import { createLocale, t } from './locale';
 import classes from './TrackingPage.module.css';
 import { TripSheet } from './TripSheet';
 
@@ -13,6 +13,8 @@ const TripMap = lazy(async () => ({ default: (await import('./TripMap')).TripMap
 const SKELETON_HEIGHTS = [64, 24, 64, 96];
 
 function MapUnavailable() {
+  const { t } = useLocale();
+
   return (
     <div className={classes.mapUnavailable}>
       <MapPinOff size={24} aria-hidden />
@@ -23,6 +25,8 @@ function MapUnavailable() {
 }
 
 export function LoadingView() {
+  const { t } = useLocale();
+
   return (
     <main className={classes.trip}>
       <div className={classes.map} />
@@ -38,7 +42,8 @@ export function LoadingView() {
 
 /** `error` is that of the last poll, after which `trip` is the last known state. */
 export function TripView({ trip, error, isDark }) {
-  const locale = useMemo(() => createLocale(trip.timeZone), [trip.timeZone]);
+  const locale = useLocale();
+  const { t } = locale;
   const description = describeTrip(locale, trip, useNow(1000));
   const isStale = description.position?.state === 'stale';
 
@@ -54,7 +59,7 @@ export function TripView({ trip, error, isDark }) {
       )}
       <main className={classes.trip}>
         <div tabIndex={0} className={classes.sheet}>
-          <TripSheet trip={trip} description={description} locale={locale} />
+          <TripSheet trip={trip} description={description} />
         </div>
         <div className={classes.map}>
           <ErrorBoundary fallback={<MapUnavailable />}>

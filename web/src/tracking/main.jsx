@@ -2,13 +2,17 @@ import '@fontsource-variable/inter/index.css';
 import './global.css';
 import { ApiClientContext } from '@redlane/common/api/ApiClientContext';
 import { createApiClient } from '@redlane/common/api/client';
+import { LocaleProvider } from '@redlane/common/locales/LocaleProvider';
 import { createQueryClient } from '@redlane/common/queries/queryClient';
+import { buildTrackedTripQuery } from '@redlane/common/queries/tracking';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
-import { language } from './locale';
+import { getBrowserLanguage } from '../runtime/browserLanguage';
+import { loadTrackingPageTranslator } from '../runtime/translators';
 import { TrackingPage } from './TrackingPage';
 
+const language = getBrowserLanguage();
 document.documentElement.lang = language;
 // Opening another link in the same tab changes only the fragment.
 window.addEventListener('hashchange', () => window.location.reload());
@@ -16,11 +20,19 @@ window.addEventListener('hashchange', () => window.location.reload());
 // A messaging app may take the punctuation after a link for a part of it.
 const token = /^#([\w-]+)/.exec(window.location.hash)?.[1];
 
+const apiClient = createApiClient({ baseUrl: '/api', getToken: () => null });
+const queryClient = createQueryClient();
+// The trip loads while the texts do.
+if (token) queryClient.prefetchQuery(buildTrackedTripQuery(apiClient, token));
+const t = await loadTrackingPageTranslator(language);
+
 createRoot(document.getElementById('root')).render(
   <StrictMode>
-    <ApiClientContext value={createApiClient({ baseUrl: '/api', getToken: () => null })}>
-      <QueryClientProvider client={createQueryClient()}>
-        <TrackingPage token={token} />
+    <ApiClientContext value={apiClient}>
+      <QueryClientProvider client={queryClient}>
+        <LocaleProvider t={t} language={language} timeZone="UTC">
+          <TrackingPage token={token} />
+        </LocaleProvider>
       </QueryClientProvider>
     </ApiClientContext>
   </StrictMode>,

@@ -21,19 +21,24 @@ function SegmentedSetting({ label, description, ...controlProps }) {
   );
 }
 
-/** This browser's language changes at once. The account's, which the mails use, follows. */
+/** This browser's language changes first. The account's, which the mails use, follows. */
 function LanguageSetting() {
   const { t, language } = useLocale();
   const { user } = useAccount();
-  const { session, settingsStore } = useRuntime();
+  const { session, localization } = useRuntime();
   const { showError } = useToast();
   const updateMutation = useUpdateAccount();
   const [isSaving, setIsSaving] = useState(false);
 
   async function selectLanguage(selectedLanguage) {
-    settingsStore.setState({ language: selectedLanguage });
     setIsSaving(true);
-    await updateMutation.mutateAsync({ language: selectedLanguage }).then(session.refreshAccount, showError);
+    try {
+      await localization.selectLanguage(selectedLanguage);
+      await updateMutation.mutateAsync({ language: selectedLanguage });
+      await session.refreshAccount();
+    } catch (error) {
+      showError(error);
+    }
     setIsSaving(false);
   }
 

@@ -1,0 +1,6 @@
+import general from '../general.json';
+import map from '../map.json';
+import mapControls from './mapControls.json';
+import trackingPage from './trackingPage.json';
+
+export const FRENCH_TRACKING_PAGE_BUNDLES = [general, map, mapControls, trackingPage];
