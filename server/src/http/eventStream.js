@@ -12,15 +12,17 @@ export async function startEventStream(request, response) {
   const session = await createSession(request, response, {
     keepAlive: null,
     retry: null,
+    serializer: (json) => json,
     // The socket closes with the stream, so that no idle connection delays a shutdown.
     headers: { Connection: 'close' },
   });
 
   const isOpen = () => !response.writableEnded && !response.destroyed;
 
-  function sendEvent(eventName, data) {
+  /** Takes JSON text, so that many streams can share one serialization. */
+  function sendEvent(eventName, json = '{}') {
     if (response.writableLength > MAX_UNREAD_BYTES) response.destroy();
-    if (isOpen() && session.isConnected) session.push(data, eventName);
+    if (isOpen() && session.isConnected) session.push(json, eventName);
   }
 
   function endStream() {

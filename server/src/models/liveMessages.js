@@ -7,7 +7,7 @@ export const LIVE_CHANNEL = 'live_updates';
  *
  * @param {({ kind: 'record', orgId, type, recordId, states: object[] }
  *   | { kind: 'positions', orgId, reservationIds: string[] }
- *   | { kind: 'accessCheck', orgId })[]} messages
+ *   | { kind: 'accessCheck' | 'bulkChange', orgId })[]} messages
  */
 export async function sendLiveMessages(db, messages) {
   const payloads = messages.map((message) => JSON.stringify(message));

@@ -41,25 +41,39 @@ export function pickScopeFields({ clientId, requesterId, driverId, authorId, res
   return { clientId, requesterId, driverId, authorId, reservationId };
 }
 
-/** One statement answers for every subscriber, with one boolean each. */
-function buildAccessColumn(subscribers, buildScope) {
-  const conditions = subscribers.map((subscriber) => sql`(${buildScope(subscriber)}) IS TRUE`);
-  return sql`ARRAY[${join(conditions)}] AS access_by_subscriber`;
+/**
+ * Returns `{ scope, subscribers }` for each distinct scope, so that the cost of an event does not grow with the count of
+ * dispatchers. A record type without a scope is visible to nobody.
+ */
+export function groupSubscribersByScope(subscribers, recordType) {
+  if (!RECORD_SCOPES[recordType]) return [];
+  const groupsByKey = new Map();
+  for (const subscriber of subscribers) {
+    const scope = sql`(${RECORD_SCOPES[recordType].buildScope(subscriber)}) IS TRUE`;
+    const key = JSON.stringify([scope.strings, scope.values]);
+    if (!groupsByKey.has(key)) groupsByKey.set(key, { scope, subscribers: [] });
+    groupsByKey.get(key).subscribers.push(subscriber);
+  }
+  return [...groupsByKey.values()];
+}
+
+/** One statement answers for every group, with one boolean each. */
+function buildAccessColumn(groups) {
+  return sql`ARRAY[${join(groups.map(({ scope }) => scope))}] AS access_by_group`;
 }
 
 /**
  * Tests the scopes on the states that the messages carry, in place of the stored rows: whoever could read a record
- * before it was reassigned or deleted hears of that too. Returns one row for each state. A record type without a scope
- * is visible to nobody.
+ * before it was reassigned or deleted hears of that too. Returns one row for each state.
  */
-export function findRecordAccess(db, recordType, messages, subscribers) {
-  if (!RECORD_SCOPES[recordType]) return [];
-  const { table, buildScope } = RECORD_SCOPES[recordType];
+export function findRecordAccess(db, recordType, messages, groups) {
+  if (groups.length === 0) return [];
+  const { table } = RECORD_SCOPES[recordType];
   const states = messages.flatMap(({ orgId, recordId, states: recordStates }, messageIndex) =>
     recordStates.map((state) => ({ messageIndex, id: recordId, orgId, ...state })),
   );
   return db.queryRows(sql`
-    SELECT message_index, ${buildAccessColumn(subscribers, buildScope)}
+    SELECT message_index, ${buildAccessColumn(groups)}
     FROM (
       SELECT * FROM json_to_recordset(${JSON.stringify(states)}) AS states (
         "messageIndex" integer, id uuid, "orgId" uuid, "clientId" uuid, "requesterId" uuid, "driverId" uuid,
@@ -67,13 +81,13 @@ export function findRecordAccess(db, recordType, messages, subscribers) {
     ) AS ${raw(table)} (message_index, id, org_id, client_id, requester_id, driver_id, author_id, reservation_id)`);
 }
 
-/** The last position of each trip, and whether each subscriber may read its reservation. */
-export function findTripPositions(db, reservationIds, subscribers) {
+/** The last position of each trip, and whether each group may read its reservation. */
+export function findTripPositions(db, reservationIds, groups) {
   return db.queryRows(sql`
     SELECT
       reservations.id AS reservation_id, reservations.vehicle_id, reservations.pickup_reached_at,
       trip_positions.lat, trip_positions.lng, trip_positions.speed_kmh, trip_positions.heading_degrees,
-      trip_positions.recorded_at, ${buildAccessColumn(subscribers, buildReservationScope)}
+      trip_positions.recorded_at, ${buildAccessColumn(groups)}
     FROM reservations JOIN trip_positions ON trip_positions.reservation_id = reservations.id
     WHERE reservations.id = ANY(${reservationIds})`);
 }

@@ -42,6 +42,7 @@ export const LIMITS = {
   maxTrackPoints: 1000,
   maxTrackingLinks: 20,
   streamHeartbeatSeconds: 15,
+  maxStreamedChanges: 1000,
 
   maxXlsxExportRows: 20_000,
   maxXlsxExportBytes: 30_000_000,

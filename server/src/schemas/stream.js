@@ -28,7 +28,7 @@ export const streamEventSchema = z
     createEventSchema(
       'ready',
       z.object({}),
-      'First. Nothing earlier is replayed: fetch the current state now',
+      'First, and in place of the events of a write with over maxStreamedChanges of x-limits: fetch the current state now',
     ),
     createEventSchema('heartbeat', z.object({}), 'Every streamHeartbeatSeconds of x-limits'),
     createEventSchema(

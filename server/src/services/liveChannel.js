@@ -31,7 +31,7 @@ export function createLiveChannel(dependencies) {
   }
 
   function sendHeartbeat() {
-    for (const { stream } of subscribers) stream.sendEvent('heartbeat', {});
+    for (const { stream } of subscribers) stream.sendEvent('heartbeat');
     // A session can also end without any message, by expiry.
     enqueueMessage({ kind: 'accessCheck' });
   }

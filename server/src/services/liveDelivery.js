@@ -1,10 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
+import PQueue from 'p-queue';
 import { ApiError } from '../errors/ApiError.js';
-import { findRecordAccess, findTripPositions } from '../models/liveScopes.js';
+import { findRecordAccess, findTripPositions, groupSubscribersByScope } from '../models/liveScopes.js';
 import { hasPrivilege } from '../rules/privileges.js';
 import { authenticateTokenHash } from './sessions.js';
 
 // A subscriber is `{ actor, organization, stream }`, with the actor as it was when the stream opened.
+
+const CONCURRENT_ACCESS_CHECK_COUNT = 8;
 
 const getRecordType = ({ type }) => type.split('.')[0];
 
@@ -20,44 +23,61 @@ async function hasSameAccess(context, { actor }) {
   }
 }
 
-/** One subscriber at a time, so that many streams never take the whole pool. */
+/** A few subscribers at a time: their lookups share a statement, and many streams never take the whole pool. */
 async function endOutdatedStreams(context, subscribers) {
-  for (const subscriber of subscribers) {
+  const checks = subscribers.map((subscriber) => async () => {
     if (!(await hasSameAccess(context, subscriber))) subscriber.stream.end();
-  }
+  });
+  await new PQueue({ concurrency: CONCURRENT_ACCESS_CHECK_COUNT }).addAll(checks);
+}
+
+function broadcastEvent(subscribers, eventName, data) {
+  const json = JSON.stringify(data);
+  for (const { stream } of subscribers) stream.sendEvent(eventName, json);
 }
 
 async function deliverRecords({ db }, messages, subscribers) {
   for (const [recordType, typeMessages] of Map.groupBy(messages, getRecordType)) {
-    const rows = await findRecordAccess(db, recordType, typeMessages, subscribers);
+    const groups = groupSubscribersByScope(subscribers, recordType);
+    const rows = await findRecordAccess(db, recordType, typeMessages, groups);
     for (const [messageIndex, stateRows] of Map.groupBy(rows, (row) => row.messageIndex)) {
       const { type, recordId } = typeMessages[messageIndex];
-      subscribers
-        .filter((_, index) => stateRows.some((row) => row.accessBySubscriber[index]))
-        .forEach(({ stream }) => stream.sendEvent('record.updated', { type, id: recordId }));
+      const readerGroups = groups.filter((_, index) => stateRows.some((row) => row.accessByGroup[index]));
+      const readers = readerGroups.flatMap((group) => group.subscribers);
+      broadcastEvent(readers, 'record.updated', { type, id: recordId });
     }
   }
 }
 
+function listVisiblePositions(rows, groupIndex, canTrackFleet) {
+  return rows
+    .filter((row) => canTrackFleet || row.accessByGroup[groupIndex])
+    .map(({ accessByGroup, ...position }) =>
+      accessByGroup[groupIndex] ? position : { ...position, reservationId: null, pickupReachedAt: null },
+    );
+}
+
 async function deliverPositions({ db }, messages, subscribers) {
   const reservationIds = messages.flatMap((message) => message.reservationIds);
-  const rows = await findTripPositions(db, reservationIds, subscribers);
+  const groups = groupSubscribersByScope(subscribers, 'reservation');
+  const rows = await findTripPositions(db, reservationIds, groups);
 
-  subscribers.forEach(({ actor, stream }, index) => {
-    const canTrackFleet = hasPrivilege(actor, 'fleet.track');
-    const items = rows
-      .filter((row) => canTrackFleet || row.accessBySubscriber[index])
-      .map(({ accessBySubscriber, ...position }) =>
-        accessBySubscriber[index] ? position : { ...position, reservationId: null, pickupReachedAt: null },
-      );
-    if (items.length > 0) stream.sendEvent('positions.updated', { items });
-  });
+  for (const [groupIndex, group] of groups.entries()) {
+    const readersByPrivilege = Map.groupBy(group.subscribers, ({ actor }) =>
+      hasPrivilege(actor, 'fleet.track'),
+    );
+    for (const [canTrackFleet, readers] of readersByPrivilege) {
+      const items = listVisiblePositions(rows, groupIndex, canTrackFleet);
+      if (items.length > 0) broadcastEvent(readers, 'positions.updated', { items });
+    }
+  }
 }
 
 /** Sends one organization's messages to those who may read them. A stream that has lost access ends first. */
 export async function deliverMessages(context, messages, subscribers) {
   const messagesByKind = Object.groupBy(messages, (message) => message.kind);
   if (messagesByKind.accessCheck) await endOutdatedStreams(context, subscribers);
+  if (messagesByKind.bulkChange) broadcastEvent(subscribers, 'ready', {});
   if (messagesByKind.record) await deliverRecords(context, messagesByKind.record, subscribers);
   if (messagesByKind.positions) await deliverPositions(context, messagesByKind.positions, subscribers);
 }

@@ -59,7 +59,7 @@ export async function startLiveHub(dependencies, onStop) {
     });
     // The caller's access may have changed between the request's authorization and now.
     channel.enqueueMessage({ kind: 'accessCheck' });
-    stream.sendEvent('ready', {});
+    stream.sendEvent('ready');
   }
 
   return { addSubscriber, stop: stopHub };

@@ -2,6 +2,7 @@ import PQueue from 'p-queue';
 import { createDatabase } from '../database/database.js';
 import { sendLiveMessages } from '../models/liveMessages.js';
 import { pickScopeFields } from '../models/liveScopes.js';
+import { LIMITS } from '../schemas/limits.js';
 
 const COALESCING_DELAY_MS = 100;
 // An id takes 39 bytes of a notification's 8,000.
@@ -18,6 +19,12 @@ function buildPositionMessages(orgId, reservationIds) {
 function buildRecordMessage({ orgId, type, recordId, previousValues, newValues }) {
   const states = [previousValues, newValues].filter(Boolean).map(pickScopeFields);
   return { kind: 'record', orgId, type, recordId, states };
+}
+
+/** One event for each row of a large import would overflow every stream, so its readers fetch everything again. */
+function buildTransactionMessages(events) {
+  if (events.length > LIMITS.maxStreamedChanges) return [{ kind: 'bulkChange', orgId: events[0].orgId }];
+  return events.map(buildRecordMessage);
 }
 
 /**
@@ -56,7 +63,7 @@ export function createLivePublisher({ pool, logger }) {
   }
 
   function publishEvents(events) {
-    for (const event of events) pendingRecordMessages.push(buildRecordMessage(event));
+    pendingRecordMessages.push(...buildTransactionMessages(events));
     scheduleFlush();
   }
 

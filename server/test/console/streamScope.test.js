@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createContext } from '../../src/context.js';
+import { LIMITS } from '../../src/schemas/limits.js';
 import { recordEvent } from '../../src/services/events.js';
 import { runWriteTransaction } from '../../src/services/transactions.js';
 import { requireSuccess } from '../support/apiClient.js';
@@ -8,7 +9,7 @@ import { createReport } from '../support/reportFixtures.js';
 import { bookReservation, createAssignedReservation, postAction } from '../support/reservationFixtures.js';
 import { createTestOrganization } from '../support/testOrganization.js';
 import { createStartedTrip, getTimeAt } from '../trips/tripFixtures.js';
-import { captureEvents } from './streamClient.js';
+import { captureEvents, openStream, serveTestApp } from './streamClient.js';
 
 const listTypes = (events) => events.map(({ type }) => type);
 
@@ -106,6 +107,24 @@ describe('record.updated', () => {
     expect(eventsByUser.map(listTypes)).toEqual([['savedAddress.created'], []]);
   });
 
+  it('gives way to one ready event when a write changes more records than the limit', async () => {
+    const fixture = await createTestOrganization();
+    const rows = Array.from(
+      { length: LIMITS.maxStreamedChanges + 1 },
+      (_, index) => `AB ${index},Ford,Transit,2024,Diesel,9,0`,
+    );
+    const content = Buffer.from(['Plate,Make,Model,Year,Fuel,Seats,Mileage', ...rows].join('\n'));
+    const stream = await openStream(await serveTestApp(fixture), fixture.dispatcher);
+
+    await requireSuccess(fixture.administrator.post('/imports/vehicles', content));
+    const vehicle = await fixture.createVehicle();
+
+    expect([await stream.readEvent(), await stream.readEvent()]).toEqual([
+      { event: 'ready', data: {} },
+      { event: 'record.updated', data: { type: 'vehicle.created', id: vehicle.id } },
+    ]);
+  });
+
   it('is not sent for a change that is rolled back', async () => {
     const fixture = await createTestOrganization();
     const context = { ...createContext(fixture.dependencies), organization: fixture.organization };
@@ -155,6 +174,16 @@ describe('positions.updated', () => {
     const [events] = await captureEvents(fixture, [tracker], () => trip.sendPings([15, 48.86]));
 
     expect(events).toMatchObject([{ items: [{ lat: 48.86, reservationId: null, pickupReachedAt: null }] }]);
+  });
+
+  it('goes to every stream of a user', async () => {
+    const { trip, dispatcher, technician, ...fixture } = await createStartedTrip();
+
+    const eventsByStream = await captureEvents(fixture, [dispatcher, technician, dispatcher], () =>
+      trip.sendPings([15, 48.85]),
+    );
+
+    expect(eventsByStream.map((events) => events.length)).toEqual([1, 0, 1]);
   });
 
   it('is not sent for a rejected ping', async () => {
