@@ -74,6 +74,20 @@ function TableRow({ record, columns, url, isSelected }) {
   );
 }
 
+export function TableHead({ columns }) {
+  return (
+    <thead>
+      <tr>
+        {columns.map(({ header, headerControl, sortDirection, width, align }) => (
+          <th key={header} scope="col" aria-sort={sortDirection} style={{ width, textAlign: align }}>
+            {headerControl ?? header}
+          </th>
+        ))}
+      </tr>
+    </thead>
+  );
+}
+
 /**
  * The table and its pager. `query` needs only `data` when that holds every record.
  * A change of `resetKey` returns to the first page, and leaves the focus where it is.
@@ -93,15 +107,7 @@ export function PagedTable({ label, query, columns, getRecordUrl, selectedId, re
     <>
       <div ref={scrollerRef} role="region" aria-label={label} tabIndex={0} className={classes.scroller}>
         <table className={classes.table}>
-          <thead>
-            <tr>
-              {columns.map(({ header, headerControl, sortDirection, width, align }) => (
-                <th key={header} scope="col" aria-sort={sortDirection} style={{ width, textAlign: align }}>
-                  {headerControl ?? header}
-                </th>
-              ))}
-            </tr>
-          </thead>
+          <TableHead columns={columns} />
           <tbody>
             {records.map((record) => (
               <TableRow

@@ -1,3 +1,4 @@
+import { TableHead } from '../../components/DataTable';
 import classes from './imports.module.css';
 
 /** A table that scrolls under its header. Each column is `{ header, width? }`; the children are its rows. */
@@ -5,15 +6,7 @@ export function ImportTable({ label, columns, children }) {
   return (
     <div role="region" aria-label={label} tabIndex={0} className={classes.scroller}>
       <table className={classes.table}>
-        <thead>
-          <tr>
-            {columns.map(({ header, width }) => (
-              <th key={header} scope="col" style={{ width }}>
-                {header}
-              </th>
-            ))}
-          </tr>
-        </thead>
+        <TableHead columns={columns} />
         <tbody>{children}</tbody>
       </table>
     </div>

@@ -91,7 +91,7 @@ export function ReviewStep({ flow }) {
     <>
       <CountTiles result={result} tense="planned" />
       <DateOrderChoice flow={flow} />
-      <RowViews key={result.errorCount} resource={resource} result={result} />
+      <RowViews key={settings.dateOrder} resource={resource} result={result} />
       {result.uninvitedCount > 0 && (
         <Checkbox
           color="green"

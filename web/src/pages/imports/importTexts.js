@@ -46,6 +46,8 @@ export function describeFileError(locale, error) {
 
 /** What is wrong with a row's value, and how to correct it. */
 export function describeRowError(locale, { field, code, details }) {
+  if (code === 'invalid_number' && field === 'mileageKm')
+    return locale.t('import.rowErrors.invalid_number.mileageMessage');
   const formatLimit = (limit) => (field === 'year' ? limit : locale.formatNumber(limit));
   return locale.t(`import.rowErrors.${code}.message`, {
     firstRow: details.firstRow,

@@ -2,12 +2,12 @@ import { Anchor, Group } from '@mantine/core';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useUsers } from '@redlane/common/queries/users';
 import { Link } from 'react-router';
-import { StatusBadge } from '../../components/Badge';
 import { StackedCell } from '../../components/DataTable';
 import { DetailSection } from '../../components/DetailPanel';
 import { QueryState, SkeletonRows } from '../../components/QueryState';
 import { UserAvatar } from '../../components/UserAvatar';
 import { useAccount } from '../../hooks/useAccount';
+import { UserStatusBadge } from './UserStatusBadge';
 
 const MEMBER_LIMIT = 5;
 
@@ -17,7 +17,7 @@ function MemberRow({ user }) {
       <Group gap="md" wrap="nowrap">
         <UserAvatar name={user.displayName} />
         <StackedCell primary={user.displayName} secondary={user.email} />
-        {user.status !== 'active' && <StatusBadge status={user.status} />}
+        {user.status !== 'active' && <UserStatusBadge user={user} />}
       </Group>
     </Anchor>
   );

@@ -2,7 +2,6 @@ import { Button } from '@mantine/core';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useUpdateUser, useUser } from '@redlane/common/queries/users';
 import { useState } from 'react';
-import { StatusBadge } from '../../components/Badge';
 import { DetailPanel } from '../../components/DetailPanel';
 import { QueryState } from '../../components/QueryState';
 import { useAccount } from '../../hooks/useAccount';
@@ -12,6 +11,7 @@ import { useAffectedTrips } from '../fleet/useAffectedTrips';
 import { ActivationButton } from './ActivationButton';
 import { UserDetails } from './UserDetails';
 import { UserFormModal } from './UserFormModal';
+import { UserStatusBadge } from './UserStatusBadge';
 
 function canDrive({ active, isDriver }) {
   return active && isDriver;
@@ -63,7 +63,7 @@ export function UserPanel({ userId, onClose }) {
   return (
     <DetailPanel
       title={user?.displayName}
-      badge={user && <StatusBadge status={user.status} />}
+      badge={user && <UserStatusBadge user={user} />}
       footer={user?.canEdit && <UserActions user={user} />}
       onClose={onClose}
     >

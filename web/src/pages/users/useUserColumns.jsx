@@ -2,10 +2,10 @@ import { Group, Text } from '@mantine/core';
 import { useMediaQuery } from '@mantine/hooks';
 import { joinDetails } from '@redlane/common/format/names';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { StatusBadge } from '../../components/Badge';
 import { StackedCell } from '../../components/DataTable';
 import { UserAvatar } from '../../components/UserAvatar';
 import { useAccount } from '../../hooks/useAccount';
+import { UserStatusBadge } from './UserStatusBadge';
 
 export function useUserColumns({ isPanelOpen }) {
   const isWideWindow = useMediaQuery('(width >= 1100px)', true, { getInitialValueInEffect: false });
@@ -38,6 +38,6 @@ export function useUserColumns({ isPanelOpen }) {
     },
     isWideWindow &&
       !isPanelOpen && { header: t('user.phone'), renderCell: ({ phone }) => <Text truncate>{phone}</Text> },
-    { header: t('user.status'), width: 120, renderCell: ({ status }) => <StatusBadge status={status} /> },
+    { header: t('user.status'), width: 120, renderCell: (user) => <UserStatusBadge user={user} /> },
   ];
 }
