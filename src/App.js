@@ -17,8 +17,8 @@ import { RootNavigator } from './navigation/RootNavigator';
 import { createRuntime } from './runtime/runtime';
 import { ThemeProvider } from './theme/ThemeProvider';
 
-/** `device` holds the adapters that src/device/index.js lists. */
-export function App({ device, apiUrl }) {
+/** `device` holds the adapters that src/device/index.js lists. The optional `navigationRef` is React Navigation's. */
+export function App({ device, apiUrl, navigationRef }) {
   const [runtime] = useState(() => createRuntime({ device, apiUrl }));
   const [areFontsLoaded, fontError] = useFonts({
     Inter_400Regular,
@@ -51,7 +51,7 @@ export function App({ device, apiUrl }) {
             <ThemeProvider appearance={appearance}>
               <SafeAreaProvider>
                 <ErrorBoundary>
-                  <RootNavigator />
+                  <RootNavigator navigationRef={navigationRef} />
                 </ErrorBoundary>
                 <ToastHost />
               </SafeAreaProvider>

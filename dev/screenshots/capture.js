@@ -9,7 +9,7 @@ const LOCALES_BY_LANGUAGE = { en: 'en-GB', fr: 'fr-FR' };
 // The browser logs each failed request by itself, also one that a scene causes on purpose.
 const FAILED_REQUEST_PATTERN = /^Failed to load resource/;
 
-function collectProblems(context, { isFailureExpected }) {
+export function collectProblems(context, { isFailureExpected }) {
   const problems = [];
   context.on('weberror', (webError) => problems.push(webError.error().message));
   context.on('console', (message) => {

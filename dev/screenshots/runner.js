@@ -6,6 +6,7 @@ import { startScreenshotBackend } from './backend.js';
 import { captureScene } from './capture.js';
 import { CONSOLE_APP } from './console/app.js';
 import { addLongNames } from './longNames.js';
+import { PHONE_APP } from './phone/app.js';
 import { selectCaptures } from './selection.js';
 
 /**
@@ -13,15 +14,17 @@ import { selectCaptures } from './selection.js';
  * - `name`, on the command line and as the directory of its files;
  * - `scenes`, which capture.js describes;
  * - `start(backend)`, which resolves to `{ baseUrl, stop? }`;
- * - `prepareContext(context, { token, variant })`, which signs a browser context in. `token` may be null.
+ * - `prepareContext(context, { token, variant })`, which signs a browser context in. `token` may be null;
+ * - or, in its place, a `captureScene` of its own, which then describes the scenes.
  */
-const APPS = [CONSOLE_APP];
+const APPS = [CONSOLE_APP, PHONE_APP];
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
 const WORKER_COUNT = 2;
 
 /** Resolves to the number of captures that failed. */
 async function runCaptures(environment, captures) {
+  const captureAppScene = environment.app.captureScene ?? captureScene;
   const captureIterator = captures.values();
   let failureCount = 0;
 
@@ -29,7 +32,7 @@ async function runCaptures(environment, captures) {
     for (const { scene, variant } of captureIterator) {
       if (environment.signal.aborted) return;
       const fileName = `${environment.app.name}/${scene.name}.${variant.name}.png`;
-      const problems = await captureScene(environment, scene, variant, path.join(OUTPUT_DIRECTORY, fileName));
+      const problems = await captureAppScene(environment, scene, variant, path.join(OUTPUT_DIRECTORY, fileName));
       if (problems.length === 0) {
         console.log(fileName);
       } else {

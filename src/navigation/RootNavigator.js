@@ -39,7 +39,7 @@ function renderScreenLayout({ options, children }) {
 }
 
 /** `renderScreens` gets `{ t, getFormOptions, getMapOptions }`. */
-function AppStack({ renderScreens, children }) {
+function AppStack({ navigationRef, renderScreens, children }) {
   const { t } = useLocale();
   const theme = useTheme();
   const { defaultOptions, ...optionBuilders } = createScreenOptions(t, theme);
@@ -48,6 +48,7 @@ function AppStack({ renderScreens, children }) {
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, primary, background: page, card, text, border } }}
     >
       <Stack.Navigator screenOptions={defaultOptions} screenLayout={renderScreenLayout}>
@@ -59,7 +60,7 @@ function AppStack({ renderScreens, children }) {
 }
 
 /** A screen exists only while the user holds its privilege, so losing one also closes its screens. */
-function SignedInStack() {
+function SignedInStack({ navigationRef }) {
   const account = useAccount();
 
   function renderMemberScreens(stackContext) {
@@ -80,7 +81,7 @@ function SignedInStack() {
   }
 
   return (
-    <AppStack renderScreens={account.organization ? renderMemberScreens : renderSetupScreens}>
+    <AppStack navigationRef={navigationRef} renderScreens={account.organization ? renderMemberScreens : renderSetupScreens}>
       {account.organization && <TripMonitor />}
       {account.organization && <ReminderMonitor />}
       {account.organization && <AccessLossMonitor />}
@@ -88,14 +89,14 @@ function SignedInStack() {
   );
 }
 
-export function RootNavigator() {
+export function RootNavigator({ navigationRef }) {
   const { account, sync } = useStore(useRuntime().sessionStore);
   const signedInState = useMemo(() => ({ account, sync }), [account, sync]);
-  if (!account) return <AppStack renderScreens={renderSignedOutScreens} />;
+  if (!account) return <AppStack navigationRef={navigationRef} renderScreens={renderSignedOutScreens} />;
 
   return (
     <SignedInContext value={signedInState}>
-      <SignedInStack />
+      <SignedInStack navigationRef={navigationRef} />
     </SignedInContext>
   );
 }

@@ -1,0 +1,49 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { startPreview } from '../../environment/expoProcesses.js';
+import { startHttpServices } from '../../services/httpServices.js';
+import { ACCOUNT_SCENES } from './accountScenes.js';
+import { ADMINISTRATION_SCENES } from './administrationScenes.js';
+import { capturePhoneScene } from './capture.js';
+import { assertEveryScreenHasScene } from './coverage.js';
+import { FLEET_SCENES } from './fleetScenes.js';
+import { HOME_SCENES } from './homeScenes.js';
+import { REPORT_SCENES } from './reportScenes.js';
+import { RESERVATION_SCENES } from './reservationScenes.js';
+import { FILLED_VARIANTS } from './variants.js';
+
+const SCENES = [
+  ...ACCOUNT_SCENES,
+  ...HOME_SCENES,
+  ...RESERVATION_SCENES,
+  ...FLEET_SCENES,
+  ...REPORT_SCENES,
+  ...ADMINISTRATION_SCENES,
+].map((scene) => ({ name: scene.screen, variants: FILLED_VARIANTS, ...scene }));
+
+/** Expo cannot be asked to choose a port itself. */
+async function findFreePort() {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address();
+  await once(server.close(), 'close');
+  return port;
+}
+
+async function servePreview({ origin, mailbox }) {
+  assertEveryScreenHasScene(SCENES);
+  const services = await startHttpServices(0, mailbox);
+  const port = await findFreePort();
+  const stopPreview = await startPreview({
+    ports: { preview: port },
+    urls: { api: `${origin}/api`, services: `http://127.0.0.1:${services.port}` },
+  });
+  return { baseUrl: `http://localhost:${port}`, stop: () => Promise.all([stopPreview(), services.close()]) };
+}
+
+export const PHONE_APP = {
+  name: 'phone',
+  scenes: SCENES,
+  start: servePreview,
+  captureScene: capturePhoneScene,
+};
