@@ -32,7 +32,12 @@ async function runCaptures(environment, captures) {
     for (const { scene, variant } of captureIterator) {
       if (environment.signal.aborted) return;
       const fileName = `${environment.app.name}/${scene.name}.${variant.name}.png`;
-      const problems = await captureAppScene(environment, scene, variant, path.join(OUTPUT_DIRECTORY, fileName));
+      const problems = await captureAppScene(
+        environment,
+        scene,
+        variant,
+        path.join(OUTPUT_DIRECTORY, fileName),
+      );
       if (problems.length === 0) {
         console.log(fileName);
       } else {

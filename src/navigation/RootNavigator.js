@@ -81,7 +81,10 @@ function SignedInStack({ navigationRef }) {
   }
 
   return (
-    <AppStack navigationRef={navigationRef} renderScreens={account.organization ? renderMemberScreens : renderSetupScreens}>
+    <AppStack
+      navigationRef={navigationRef}
+      renderScreens={account.organization ? renderMemberScreens : renderSetupScreens}
+    >
       {account.organization && <TripMonitor />}
       {account.organization && <ReminderMonitor />}
       {account.organization && <AccessLossMonitor />}

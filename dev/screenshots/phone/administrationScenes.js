@@ -6,10 +6,18 @@ const isDispatcherProfile = ({ name }) => name === 'Dispatcher';
 
 export const ADMINISTRATION_SCENES = [
   { screen: 'UserList', variants: LIST_VARIANTS },
-  { screen: 'UserDetail', getParams: createIdGetter('userId', '/users', isDriver), variants: RECORD_VARIANTS },
+  {
+    screen: 'UserDetail',
+    getParams: createIdGetter('userId', '/users', isDriver),
+    variants: RECORD_VARIANTS,
+  },
   { screen: 'UserDetail', name: 'InvitedUser', getParams: createIdGetter('userId', '/users?status=invited') },
   { screen: 'UserForm', variants: FORM_VARIANTS },
-  { screen: 'UserForm', name: 'ProfilePicker', interact: ({ t, tapControl }) => tapControl(t('user.profile')) },
+  {
+    screen: 'UserForm',
+    name: 'ProfilePicker',
+    interact: ({ t, tapControl }) => tapControl(t('user.profile')),
+  },
   { screen: 'ProfileList', variants: RECORD_VARIANTS },
   {
     screen: 'ProfileForm',
@@ -17,7 +25,15 @@ export const ADMINISTRATION_SCENES = [
     variants: buildVariants('loading', 'error'),
   },
   { screen: 'ClientList', variants: LIST_VARIANTS },
-  { screen: 'ClientForm', getParams: createIdGetter('clientId', '/clients'), variants: buildVariants('loading', 'error') },
+  {
+    screen: 'ClientForm',
+    getParams: createIdGetter('clientId', '/clients'),
+    variants: buildVariants('loading', 'error'),
+  },
   { screen: 'Activity', variants: LIST_VARIANTS },
-  { screen: 'Activity', name: 'ActivityFilters', interact: ({ t, tapControl }) => tapControl(t('filters.title')) },
+  {
+    screen: 'Activity',
+    name: 'ActivityFilters',
+    interact: ({ t, tapControl }) => tapControl(t('filters.title')),
+  },
 ];

@@ -7,7 +7,10 @@ import { buildStoredItems } from './storedItems.js';
 // A page load costs several times more than a launch of the app, so each worker's page serves the next capture.
 const idlePreviews = [];
 
-function selectLogin({ login = DEMO_LOGINS.administrator, emptyLogin = EMPTY_ORGANIZATION_LOGIN }, { state }) {
+function selectLogin(
+  { login = DEMO_LOGINS.administrator, emptyLogin = EMPTY_ORGANIZATION_LOGIN },
+  { state },
+) {
   return state === 'empty' ? emptyLogin : login;
 }
 
@@ -45,7 +48,8 @@ async function openScene(preview, { sessions }, scene, variant) {
   if (variant.state === 'filled' && !scene.interact) await preview.fitContent();
 
   const screenName = await preview.getScreenName();
-  if (screenName !== scene.screen) throw new Error(`Expected the screen ${scene.screen}, found ${screenName}`);
+  if (screenName !== scene.screen)
+    throw new Error(`Expected the screen ${scene.screen}, found ${screenName}`);
 }
 
 /**

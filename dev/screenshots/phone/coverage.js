@@ -12,7 +12,9 @@ function listRegisteredScreens() {
 }
 
 export function assertEveryScreenHasScene(scenes) {
-  const missingNames = listRegisteredScreens().filter((name) => !scenes.some(({ screen }) => screen === name));
+  const missingNames = listRegisteredScreens().filter(
+    (name) => !scenes.some(({ screen }) => screen === name),
+  );
   if (missingNames.length > 0) {
     throw new SetupError(`Expected a scene in dev/screenshots/phone/ for: ${missingNames.join(', ')}.`);
   }

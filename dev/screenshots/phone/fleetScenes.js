@@ -14,7 +14,11 @@ async function getAffectedTripParams({ api }) {
 export const FLEET_SCENES = [
   { screen: 'LiveMap', variants: LIST_VARIANTS },
   { screen: 'LiveMap', name: 'LiveMapVehicle', getParams: getVehicleParams },
-  { screen: 'LiveMap', name: 'LiveMapList', interact: ({ t, tapControl }) => tapControl(t('liveMap.showList')) },
+  {
+    screen: 'LiveMap',
+    name: 'LiveMapList',
+    interact: ({ t, tapControl }) => tapControl(t('liveMap.showList')),
+  },
   { screen: 'VehicleList', variants: LIST_VARIANTS },
   { screen: 'VehicleDetail', getParams: getVehicleParams, variants: RECORD_VARIANTS },
   {

@@ -16,7 +16,13 @@ async function getRunningTripParams({ api, page }) {
 
 export const HOME_SCENES = [
   { screen: 'Home', name: 'DispatcherHome', login: dispatcher, variants: LIST_VARIANTS },
-  { screen: 'Home', name: 'DriverHome', login: driver, emptyLogin: DRIVER_WITHOUT_TRIPS, variants: LIST_VARIANTS },
+  {
+    screen: 'Home',
+    name: 'DriverHome',
+    login: driver,
+    emptyLogin: DRIVER_WITHOUT_TRIPS,
+    variants: LIST_VARIANTS,
+  },
   { screen: 'Home', name: 'RequesterHome', login: requester, variants: RECORD_VARIANTS },
   { screen: 'Home', name: 'TechnicianHome', login: technician },
   { screen: 'Home', name: 'SupervisorHome', login: supervisor },
@@ -25,5 +31,10 @@ export const HOME_SCENES = [
   { screen: 'Notifications', variants: LIST_VARIANTS },
   { screen: 'MyTrips', login: driver, emptyLogin: DRIVER_WITHOUT_TRIPS, variants: LIST_VARIANTS },
   { screen: 'ActiveTrip', login: DRIVER_ON_TRIP, getParams: getRunningTripParams, variants: RECORD_VARIANTS },
-  { screen: 'ActiveTrip', name: 'EndedTrip', login: driver, getParams: createTripIdGetter('completed', 'desc') },
+  {
+    screen: 'ActiveTrip',
+    name: 'EndedTrip',
+    login: driver,
+    getParams: createTripIdGetter('completed', 'desc'),
+  },
 ];

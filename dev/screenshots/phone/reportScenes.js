@@ -14,15 +14,34 @@ const getPhotoReportParams = createIdGetter('reportId', '/reports', hasPhotos);
 /** An entry of src/sync/reports/reportEntry.js. */
 function buildEntry(fields) {
   const emptyFields = { baseVersion: 0, draft: null, edits: [], photos: [], serverReport: null };
-  return { id: randomUUID(), ...emptyFields, hasConflict: false, refusal: null, updatedAt: SAVED_AT_MS, ...fields };
+  return {
+    id: randomUUID(),
+    ...emptyFields,
+    hasConflict: false,
+    refusal: null,
+    updatedAt: SAVED_AT_MS,
+    ...fields,
+  };
 }
 
 /** A conflict and a draft. The phone sends neither, so the server's reports stay as they are. */
 async function getUnsentEntries({ api }) {
   const report = await api.get(`/reports/${(await findRecord(api, '/reports', wasEdited)).id}`);
-  const buildRevision = (values) => ({ values: { ...report, ...values }, reservation: report.reservation, savedAt: SAVED_AT_MS });
-  const edit = buildRevision({ body: `${report.body} Follow-up visit needed.`, signatureName: 'Raúl Prieto' });
-  const draft = buildRevision({ title: 'Cooling pump seal replaced', startedAt: CAPTURE_TIME, endedAt: null, photoIds: [] });
+  const buildRevision = (values) => ({
+    values: { ...report, ...values },
+    reservation: report.reservation,
+    savedAt: SAVED_AT_MS,
+  });
+  const edit = buildRevision({
+    body: `${report.body} Follow-up visit needed.`,
+    signatureName: 'Raúl Prieto',
+  });
+  const draft = buildRevision({
+    title: 'Cooling pump seal replaced',
+    startedAt: CAPTURE_TIME,
+    endedAt: null,
+    photoIds: [],
+  });
 
   return [
     buildEntry({
@@ -53,7 +72,11 @@ export const REPORT_SCENES = [
     getReportEntries: getUnsentEntries,
     interact: saveReportOffline,
   },
-  { screen: 'ReportList', name: 'ReportFilters', interact: ({ t, tapControl }) => tapControl(t('filters.title')) },
+  {
+    screen: 'ReportList',
+    name: 'ReportFilters',
+    interact: ({ t, tapControl }) => tapControl(t('filters.title')),
+  },
   { screen: 'ReportDetail', getParams: getPhotoReportParams, variants: RECORD_VARIANTS },
   {
     screen: 'ReportDetail',
@@ -69,5 +92,10 @@ export const REPORT_SCENES = [
     getParams: createIdGetter('reportId', '/reports', wasEdited),
     getReportEntries: getUnsentEntries,
   },
-  { screen: 'Sync', login: technician, getReportEntries: getUnsentEntries, variants: buildVariants('empty', 'offline') },
+  {
+    screen: 'Sync',
+    login: technician,
+    getReportEntries: getUnsentEntries,
+    variants: buildVariants('empty', 'offline'),
+  },
 ];

@@ -13,7 +13,10 @@ const FRENCH_VARIANT = {
 /** The filled screen and `states` in English, and the filled screen in French. */
 export function buildVariants(...states) {
   const englishOptions = { language: 'en', viewport: VIEWPORT, colorScheme: 'light' };
-  return [...['filled', ...states].map((state) => ({ name: state, state, ...englishOptions })), FRENCH_VARIANT];
+  return [
+    ...['filled', ...states].map((state) => ({ name: state, state, ...englishOptions })),
+    FRENCH_VARIANT,
+  ];
 }
 
 export const FILLED_VARIANTS = buildVariants();
