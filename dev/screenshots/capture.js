@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { DEMO_LOGINS } from '../organization/users.js';
 import { CAPTURE_TIME, EMPTY_ORGANIZATION_LOGIN } from './backend.js';
+import { setBrowserTime } from './browserClock.js';
 import { failDataRequests, holdDataRequests, isDataUrl, trackRequests } from './network.js';
 import { createTextLookup } from './texts.js';
 
@@ -33,14 +34,16 @@ async function openScene({ app, backend }, page, scene, variant) {
   async function waitUntilLoaded() {
     await waitForIdleNetwork();
     if (state === 'loading') return;
-    await expect(page.getByRole('progressbar')).toHaveCount(0, { timeout: ACTION_TIMEOUT_MS });
+    await expect(page.getByRole('progressbar').or(page.locator('[aria-busy=true]'))).toHaveCount(0, {
+      timeout: ACTION_TIMEOUT_MS,
+    });
     await waitForIdleNetwork();
   }
 
   const api = sessions.getClient(login ?? DEMO_LOGINS.administrator);
   const tools = { api, backend, variant, t: createTextLookup(variant.language), waitUntilLoaded };
 
-  await context.clock.setSystemTime(CAPTURE_TIME);
+  await setBrowserTime(context, CAPTURE_TIME);
   await app.prepareContext(context, { token: login && (await sessions.getToken(login)), variant });
   if (state === 'loading') await holdDataRequests(context);
   if (state === 'error') await failDataRequests(context);

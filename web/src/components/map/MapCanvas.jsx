@@ -45,6 +45,7 @@ export function MapCanvas({ coverage, label, hasScrollZoom = false, onClick, onF
   const theme = useMapTheme();
   const { showBoundary } = useErrorBoundary();
   const [map, setMap] = useState(null);
+  const [isLoaded, setIsLoaded] = useState(false);
   const [initialBounds] = useState(() => getBoundsAround(view.points) ?? coverage ?? WORLD_BOUNDS);
   const mapStyle = useMemo(() => buildStyle(theme, Boolean(coverage)), [theme, coverage]);
   const { resumeFollowing, stopFollowing } = useMapCamera(map, { ...view, coverage });
@@ -61,27 +62,31 @@ export function MapCanvas({ coverage, label, hasScrollZoom = false, onClick, onF
 
   return (
     <>
-      <Map
-        ref={setMap}
-        mapLib={maplibre}
-        mapStyle={mapStyle}
-        style={CANVAS_STYLE}
-        initialViewState={{ bounds: convertToBoundsArray(initialBounds) }}
-        locale={{ 'Map.Title': label ?? t('consoleMap.label') }}
-        maxZoom={MAX_ZOOM}
-        maxPitch={0}
-        // A fade would draw the whole map for 300 ms after each ping that extends a track.
-        fadeDuration={0}
-        scrollZoom={hasScrollZoom}
-        dragRotate={false}
-        renderWorldCopies={false}
-        attributionControl={false}
-        onMoveStart={({ originalEvent }) => originalEvent && stopFollowing()}
-        onClick={handleClick}
-        onError={handleError}
-      >
-        {children}
-      </Map>
+      <div aria-busy={!isLoaded}>
+        {' '}
+        <Map
+          ref={setMap}
+          mapLib={maplibre}
+          mapStyle={mapStyle}
+          style={CANVAS_STYLE}
+          initialViewState={{ bounds: convertToBoundsArray(initialBounds) }}
+          locale={{ 'Map.Title': label ?? t('consoleMap.label') }}
+          maxZoom={MAX_ZOOM}
+          maxPitch={0}
+          // A fade would draw the whole map for 300 ms after each ping that extends a track.
+          fadeDuration={0}
+          scrollZoom={hasScrollZoom}
+          dragRotate={false}
+          renderWorldCopies={false}
+          attributionControl={false}
+          onMoveStart={({ originalEvent }) => originalEvent && stopFollowing()}
+          onClick={handleClick}
+          onLoad={() => setIsLoaded(true)}
+          onError={handleError}
+        >
+          {children}
+        </Map>
+      </div>
       {map && <MapControls map={map} onZoom={stopFollowing} onFit={onFit ?? resumeFollowing} />}
       {coverage && (
         <a
