@@ -95,6 +95,7 @@ export const STATUS_TONES = {
   maintenance: 'warning',
   retired: 'neutral',
   invited: 'warning',
+  not_invited: 'neutral',
   active: 'success',
   deactivated: 'neutral',
   local: 'neutral',

@@ -68,6 +68,20 @@ describe('inviting a user', () => {
     );
   });
 
+  it('sends the first invite of a user who was imported without one', async () => {
+    const { administrator } = await createTestOrganization();
+    await administrator.api.post(
+      '/imports/users',
+      `Name,E-mail,Profile\nAna Lopes,${createEmail()},Requester`,
+    );
+    await openUserDetail(administrator, 'Ana Lopes');
+    await screen.findByText('Not invited yet');
+
+    await tapControl('Send invite');
+
+    expect(await screen.findByText('Invite not accepted yet')).toBeOnTheScreen();
+  });
+
   it('shares the same code twice', async () => {
     const { administrator } = await createTestOrganization();
     const { device } = await openFilledInvite(administrator);

@@ -59,14 +59,14 @@ export function InviteCard({ user }) {
     <Card>
       <ListRow
         leading={<IconTile icon={MailQuestion} tone="warning" />}
-        title={t('invite.pendingTitle')}
-        subtitle={t('invite.pendingMessage')}
+        title={t(user.isInviteDeferred ? 'invite.deferredTitle' : 'invite.pendingTitle')}
+        subtitle={t(user.isInviteDeferred ? 'invite.deferredMessage' : 'invite.pendingMessage')}
       />
       {renewMutation.data && <InviteCode invite={renewMutation.data} />}
       <CardActions>
         <CardAction
           icon={Send}
-          label={t('invite.resend')}
+          label={t(user.isInviteDeferred ? 'userForm.submitInvite' : 'invite.resend')}
           isBusy={busyAction === 'resend'}
           isDisabled={isDisabled}
           onPress={() => runAction('resend', resendInvite)}

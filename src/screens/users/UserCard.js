@@ -1,3 +1,4 @@
+import { getUserBadgeStatus } from '@redlane/common/format/users';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { spacing } from '@redlane/common/theme';
 import { memo } from 'react';
@@ -22,7 +23,7 @@ export const UserCard = memo(function UserCard({ user, isSelf, onPress }) {
               {user.displayName}
               {isSelf && <Text color="textTertiary"> · {t('user.you')}</Text>}
             </Text>
-            <StatusBadge status={user.status} />
+            <StatusBadge status={getUserBadgeStatus(user)} />
           </Row>
           <Text variant="small" color="textTertiary" numberOfLines={1}>
             {user.email}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { getUserBadgeStatus } from '@redlane/common/format/users';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useUser } from '@redlane/common/queries/users';
 import { STATUS_TONES } from '@redlane/common/theme';
@@ -59,8 +60,8 @@ function DetailsCard({ user }) {
       <CardSection>
         <DetailRow
           label={t('user.status')}
-          value={t(`status.${user.status}`)}
-          tone={STATUS_TONES[user.status]}
+          value={t(`status.${getUserBadgeStatus(user)}`)}
+          tone={STATUS_TONES[getUserBadgeStatus(user)]}
         />
         <DetailRow label={t('user.phone')} value={user.phone ?? t('userDetail.noPhone')} />
         <DetailRow label={t('user.profile')} value={user.profileName} />
