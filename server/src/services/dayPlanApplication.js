@@ -5,7 +5,7 @@ import { areChangesValid } from '../rules/dayPlan/changes.js';
 import { convertToUnassignedCause } from '../rules/dayPlan/unservedCauses.js';
 import { loadDay } from './dayPlanInputs.js';
 import { findVisibleDayPlan, presentDayPlan } from './dayPlans.js';
-import { recordEvent } from './events.js';
+import { recordEvents } from './events.js';
 
 async function assertDayUnchanged(context, dayPlan) {
   const { day, fingerprint } = await loadDay(context, dayPlan.date);
@@ -29,10 +29,14 @@ async function storeChanges(context, preview) {
   await updateAssignments(context, listUpdates(preview));
   const updatedReservations = await findReservationsByIds(context, reservationIds);
 
-  for (const [index, newValues] of updatedReservations.entries()) {
-    const eventType = newValues.status === 'assigned' ? 'reservation.assigned' : 'reservation.unassigned';
-    await recordEvent(context, eventType, { previousValues: previousReservations[index], newValues });
-  }
+  await recordEvents(
+    context,
+    updatedReservations.map((newValues, index) => ({
+      type: newValues.status === 'assigned' ? 'reservation.assigned' : 'reservation.unassigned',
+      previousValues: previousReservations[index],
+      newValues,
+    })),
+  );
 }
 
 /** Needs the schedule lock. A repeat changes nothing and returns the plan as it was applied. */
