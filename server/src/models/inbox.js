@@ -50,10 +50,12 @@ export function findNotification(context, notificationId) {
   );
 }
 
+/** ORDER BY makes PostgreSQL stop at `maxCount`, where a bitmap scan would first collect every unread row. */
 export async function countUnreadNotifications(context, maxCount) {
   const { count } = await context.db.queryRow(sql`
     SELECT count(*) FROM (
-      SELECT FROM notifications WHERE ${buildNotificationScope(context)} AND read_at IS NULL LIMIT ${maxCount}
+      SELECT FROM notifications WHERE ${buildNotificationScope(context)} AND read_at IS NULL
+      ORDER BY sequence_number DESC LIMIT ${maxCount}
     ) AS unread_notifications`);
   return count;
 }

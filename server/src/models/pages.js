@@ -7,12 +7,11 @@ export function buildPageLimit(limit) {
 }
 
 /**
- * Whether to prepare the statement of a page. Each shape holds memory in every connection, so only the few that the
- * apps send most often are kept. The best plan for a search depends on its text.
+ * Whether to prepare the statement of a page. Only the whole organization's list, or one day of it, has one best plan.
+ * A plan that suits a frequent type or a busy driver would walk the whole history for a rare one.
  */
-export function isCommonPageQuery({ limit, cursor, order, q, ...filters }) {
-  const filterCount = Object.values(filters).filter((value) => value !== undefined).length;
-  return limit === LIMITS.defaultPageSize && !q && filterCount <= 1;
+export function isCommonPageQuery({ limit, cursor, order, date, ...filters }) {
+  return limit === LIMITS.defaultPageSize && Object.values(filters).every((value) => value === undefined);
 }
 
 /**

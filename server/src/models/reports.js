@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { join } from 'sql-template-tag';
 import { getDayBounds } from '../rules/calendar.js';
 import { hasAnyPrivilege } from '../rules/privileges.js';
 import { REPORT_READ_ALL_PRIVILEGES } from '../rules/reports.js';
@@ -51,17 +51,24 @@ export function buildReportScope({ actor, organization }) {
   ]);
 }
 
-// Each alternative tests one indexed column of reports, so that PostgreSQL can combine the indexes.
-function buildSearchCondition(organizationId, searchText) {
+/**
+ * Each alternative tests one indexed column of reports, so that PostgreSQL can combine the indexes. The authors and the
+ * reservation are resolved first: from their ids the planner can tell a rare match from a frequent one.
+ */
+async function findSearchCondition({ db, organization }, searchText) {
   const reservationNumber = RESERVATION_NUMBER_PATTERN.exec(searchText)?.[1] ?? null;
-  return sql`
-    reports.search_text LIKE normalize_search_text(${buildContainsPattern(searchText)})
-    OR reports.author_id = ANY (ARRAY(
-      SELECT id FROM users WHERE org_id = ${organizationId} AND ${buildTextMatch(sql`display_name`, searchText)}
-    ))
-    OR reports.reservation_id = (
-      SELECT id FROM reservations WHERE org_id = ${organizationId} AND number = ${reservationNumber}
-    )`;
+  const { authorIds, reservationId } = await db.queryRow(sql`
+    SELECT
+      ARRAY(
+        SELECT id FROM users WHERE org_id = ${organization.id} AND ${buildTextMatch(sql`display_name`, searchText)}
+      ) AS author_ids,
+      (SELECT id FROM reservations WHERE org_id = ${organization.id} AND number = ${reservationNumber}) AS reservation_id`);
+  const conditions = [
+    sql`reports.search_text LIKE normalize_search_text(${buildContainsPattern(searchText)})`,
+    authorIds.length > 0 && sql`reports.author_id = ANY(${authorIds})`,
+    reservationId && sql`reports.reservation_id = ${reservationId}`,
+  ];
+  return join(conditions.filter(Boolean), ' OR ');
 }
 
 function buildDateCondition(date, timeZone) {
@@ -73,7 +80,7 @@ export async function findReportPage(context, query) {
   const { q, type, authorId, reservationId, date, approved, cursor, limit } = query;
   const conditions = joinConditions([
     buildReportScope(context),
-    q && buildSearchCondition(context.organization.id, q),
+    q && (await findSearchCondition(context, q)),
     type && sql`reports.type = ${type}`,
     authorId && sql`reports.author_id = ${authorId}`,
     reservationId && sql`reports.reservation_id = ${reservationId}`,
@@ -86,7 +93,7 @@ export async function findReportPage(context, query) {
     sql`
       SELECT ${REPORT_COLUMNS} FROM reports WHERE ${conditions}
       ORDER BY reports.started_at DESC, reports.id DESC LIMIT ${buildPageLimit(limit)}`,
-    { prepare: isCommonPageQuery(query) },
+    { prepare: isCommonPageQuery(query) && hasAnyPrivilege(context.actor, REPORT_READ_ALL_PRIVILEGES) },
   );
   return buildPage(rows, limit, (report) => [report.startedAt, report.id]);
 }

@@ -1,8 +1,9 @@
 import sql, { join } from 'sql-template-tag';
 import { getDayBounds, getMonthBounds } from '../rules/calendar.js';
+import { canViewAllReservations } from '../rules/reservationTransitions.js';
 import { buildPage, buildPageLimit, isCommonPageQuery } from './pages.js';
 import { buildMatchesSelect, listAlertRules, listAttentionRules } from './reservationAlerts.js';
-import { buildReservationScope, buildReservationSelect } from './reservations.js';
+import { buildReservationScope, buildReservationSelect, listReservationScopeParts } from './reservations.js';
 import { findSearchCondition } from './reservationSearch.js';
 import { buildEndsAfterCondition, buildOverlapCondition } from './reservationWindows.js';
 import { joinConditions } from './sqlFragments.js';
@@ -21,7 +22,6 @@ function listColumnConditions(context, filters) {
   const { status, date, fromDate, toDate, clientId, driverId, vehicleId, requesterId, seriesId } = filters;
   const { timeZone } = context.organization;
   return [
-    buildReservationScope(context),
     // IN with one value is an equality, which keeps the order of the status index.
     status && sql`reservations.status IN (${join([...new Set(status)])})`,
     date && buildOverlapCondition(getDayBounds(date, timeZone)),
@@ -48,8 +48,9 @@ function buildAnyMatchCondition(context, scope, rules, isMatchExpected) {
 export async function findFilterCondition(
   context,
   { q, alert, hasAlerts, needsAttention, ...columnFilters },
+  callerScope = buildReservationScope(context),
 ) {
-  const scope = joinConditions(listColumnConditions(context, columnFilters));
+  const scope = joinConditions([callerScope, ...listColumnConditions(context, columnFilters)]);
   return joinConditions([
     scope,
     q && (await findSearchCondition(context, q)),
@@ -60,26 +61,35 @@ export async function findFilterCondition(
   ]);
 }
 
-/** The joins and the alerts are computed only for the rows within `rowLimit`. */
+/** Merges the rows of disjoint `conditions`. The joins and the alerts are computed only for those within `rowLimit`. */
 function buildSortedSelect(
   context,
-  { condition, sortOrder, rowLimit, buildSelect = buildReservationSelect },
+  { conditions, sortOrder, rowLimit, buildSelect = buildReservationSelect },
 ) {
-  const source = sql`(SELECT * FROM reservations WHERE ${condition} ORDER BY ${sortOrder.columns} LIMIT ${rowLimit})`;
+  const pageClauses = sql`ORDER BY ${sortOrder.columns} LIMIT ${rowLimit}`;
+  const selects = conditions.map(
+    (condition) => sql`(SELECT * FROM reservations WHERE ${condition} ${pageClauses})`,
+  );
+  const source = sql`(SELECT * FROM (${join(selects, ' UNION ALL ')}) AS reservations ${pageClauses})`;
   return sql`${buildSelect(context, source)} ORDER BY ${sortOrder.columns}`;
 }
 
 /** `buildSelect` replaces buildReservationSelect, for a caller that needs other columns. */
 export async function findReservationPage(context, query, buildSelect) {
+  const { db, actor } = context;
   const { order = 'asc', cursor, limit, ...filters } = query;
   const sortOrder = SORT_ORDERS[order];
-  const condition = joinConditions([
-    await findFilterCondition(context, filters),
-    cursor && sql`(reservations.start_at, reservations.id) ${sortOrder.cursorOperator} (${join(cursor)})`,
-  ]);
-  const rows = await context.db.queryRows(
-    buildSortedSelect(context, { condition, sortOrder, rowLimit: buildPageLimit(limit), buildSelect }),
-    { prepare: isCommonPageQuery(query) },
+  const cursorCondition =
+    cursor && sql`(reservations.start_at, reservations.id) ${sortOrder.cursorOperator} (${join(cursor)})`;
+  const conditions = [];
+  for (const scopePart of listReservationScopeParts(context)) {
+    conditions.push(
+      joinConditions([await findFilterCondition(context, filters, scopePart), cursorCondition]),
+    );
+  }
+  const rows = await db.queryRows(
+    buildSortedSelect(context, { conditions, sortOrder, rowLimit: buildPageLimit(limit), buildSelect }),
+    { prepare: isCommonPageQuery(query) && canViewAllReservations(actor) && !actor.clientId },
   );
   return buildPage(rows, limit, (reservation) => [reservation.startAt, reservation.id]);
 }
@@ -97,6 +107,6 @@ export async function findAffectedReservations(context, { vehicleId, driverId })
   const alert = vehicleId ? 'vehicle_unavailable' : 'driver_unavailable';
   const condition = await findFilterCondition(context, { vehicleId, driverId, alert });
   return context.db.queryRows(
-    buildSortedSelect(context, { condition, sortOrder: SORT_ORDERS.asc, rowLimit: sql`ALL` }),
+    buildSortedSelect(context, { conditions: [condition], sortOrder: SORT_ORDERS.asc, rowLimit: sql`ALL` }),
   );
 }

@@ -6,14 +6,31 @@ import { TRIP_POSITION_COLUMNS, TRIP_POSITION_JOIN } from './tripPositions.js';
 
 const FIRST_RESERVATION_NUMBER = 1001;
 
-/** The rows of `reservations` that the caller may read. */
-export function buildReservationScope({ actor, organization }) {
+function buildScopeCondition({ actor, organization }, participantCondition) {
   return joinConditions([
     sql`reservations.org_id = ${organization.id}`,
     actor.clientId && sql`reservations.client_id = ${actor.clientId}`,
-    !canViewAllReservations(actor) &&
-      sql`reservations.requester_id = ${actor.userId} OR reservations.driver_id = ${actor.userId}`,
+    !canViewAllReservations(actor) && participantCondition,
   ]);
+}
+
+/** The rows of `reservations` that the caller may read. */
+export function buildReservationScope(context) {
+  const { userId } = context.actor;
+  return buildScopeCondition(
+    context,
+    sql`reservations.requester_id = ${userId} OR reservations.driver_id = ${userId}`,
+  );
+}
+
+/** The same rows as disjoint conditions without OR, so that an index returns the rows of each in start order. */
+export function listReservationScopeParts(context) {
+  if (canViewAllReservations(context.actor)) return [buildReservationScope(context)];
+  const { userId } = context.actor;
+  return [
+    sql`reservations.requester_id = ${userId}`,
+    sql`reservations.driver_id = ${userId} AND reservations.requester_id <> ${userId}`,
+  ].map((participantCondition) => buildScopeCondition(context, participantCondition));
 }
 
 function buildContactColumn(userId) {
