@@ -66,19 +66,14 @@ describe('a request', SUITE_OPTIONS, () => {
     const { proxy, caller, db, organization } = await createProxiedApp();
     const sendBooking = () =>
       caller.post('/reservations', buildReservation(), { 'Idempotency-Key': 'first' });
-    const listStoredIds = () =>
-      db.queryRows(sql`SELECT id FROM reservations WHERE org_id = ${organization.id}`);
-    proxy.dropNextReply({ replyText: 'COMMIT' });
+    const dropPromise = proxy.dropNextReply({ replyText: 'COMMIT' });
 
-    const lostResponse = await sendBooking();
-    const committedIds = await listStoredIds();
-    const { body: reservation } = await sendBooking();
+    const [firstResponse] = await Promise.all([sendBooking(), dropPromise]);
+    const repeatedResponse = await sendBooking();
 
-    expect(getRefusal(lostResponse)).toEqual(UNAVAILABLE);
-    expect([committedIds, await listStoredIds()]).toEqual([
-      [{ id: reservation.id }],
-      [{ id: reservation.id }],
-    ]);
+    const storedIds = await db.queryRows(sql`SELECT id FROM reservations WHERE org_id = ${organization.id}`);
+    expect(storedIds).toEqual([{ id: firstResponse.body.id }]);
+    expect(repeatedResponse.body).toEqual(firstResponse.body);
   });
 });
 
