@@ -1,6 +1,8 @@
 // One change often makes several events, such as a creation and its assignment.
 const COALESCING_DELAY_MS = 50;
 const MIN_REFETCH_INTERVAL_MS = 1000;
+const MAX_VEHICLES_WITHOUT_JITTER = 1000;
+const JITTER_MS_PER_VEHICLE = 3;
 
 /**
  * For each record type, the first elements of the query keys that its events affect.
@@ -42,6 +44,15 @@ function waitForDelay(delayMs) {
   return new Promise((resolve) => setTimeout(resolve, delayMs));
 }
 
+/** A large fleet changes every second and is costly to read, so its consoles must not all refetch at each change. */
+function getJitterMs(queryClient) {
+  const vehicleCount =
+    queryClient.getQueryData(['dashboard'])?.fleetCounts?.total ??
+    queryClient.getQueryData(['vehiclePositions'])?.items?.length ??
+    0;
+  return Math.random() * Math.max(vehicleCount - MAX_VEHICLES_WITHOUT_JITTER, 0) * JITTER_MS_PER_VEHICLE;
+}
+
 function createTargets() {
   return { isEverything: false, names: new Set(), ownNames: new Set(), recordIds: new Set() };
 }
@@ -70,6 +81,7 @@ export function createQueryInvalidator(queryClient) {
     isRunning = true;
     await waitForDelay(COALESCING_DELAY_MS);
     while (pendingTargets) {
+      await waitForDelay(getJitterMs(queryClient));
       const targets = pendingTargets;
       pendingTargets = null;
       await Promise.all([invalidateTargets(targets), waitForDelay(MIN_REFETCH_INTERVAL_MS)]);
