@@ -6,15 +6,16 @@ const MS_PER_MINUTE = 60_000;
  * The empty drive from the end of one trip to the pickup of the next. Times are Dates or epoch milliseconds.
  *
  * @param {{ destLat: number | null, destLng: number | null, endAt: Date | number }} previousTrip With null
- *   coordinates, the position is unknown and the leg has no length.
+ *   coordinates, the position is unknown: the leg takes no time and measures `trip.fallbackApproachKm`, or 0.
  * @returns {{ emptyKm: number, travelMinutes: number, isReachable: boolean }}
  */
 export function getLeg(previousTrip, trip, averageSpeedKmh) {
   const to = { lat: trip.pickupLat, lng: trip.pickupLng };
-  const from = previousTrip.destLat === null ? to : { lat: previousTrip.destLat, lng: previousTrip.destLng };
+  const isOriginUnknown = previousTrip.destLat === null;
+  const from = isOriginUnknown ? to : { lat: previousTrip.destLat, lng: previousTrip.destLng };
   const { distanceKm, durationMinutes } = estimateTravel(from, to, averageSpeedKmh);
   return {
-    emptyKm: distanceKm,
+    emptyKm: isOriginUnknown ? (trip.fallbackApproachKm ?? 0) : distanceKm,
     travelMinutes: durationMinutes,
     isReachable: durationMinutes * MS_PER_MINUTE <= trip.startAt - previousTrip.endAt,
   };

@@ -149,3 +149,24 @@ describe('vehicles', () => {
     expect(listCauses(await createSolvedPlan(fleet))).toEqual([expectedCause]);
   });
 });
+
+describe('a vehicle without a position', () => {
+  it('takes no trip from a located vehicle', async () => {
+    const fleet = await createFleet([5]);
+    await fleet.createVehicle({ position: null });
+    await bookTrip(fleet.requester, ['10:00', '11:00']);
+
+    expect((await createSolvedPlan(fleet)).changes).toEqual([]);
+  });
+
+  it('counts the median approach of the located vehicles', async () => {
+    const fleet = await createFleet([1, 5, 20]);
+    const vehicle = await fleet.createVehicle({ position: null, seats: 20 });
+    const trip = await bookTrip(fleet.requester, ['10:00', '11:00'], { passengers: 19 });
+
+    const dayPlan = await createSolvedPlan(fleet);
+
+    expect(getAssignment(dayPlan, trip).vehicleId).toBe(vehicle.id);
+    expect(dayPlan.proposedMetrics.emptyKm).toBeCloseTo(5 * 1.3, 1);
+  });
+});

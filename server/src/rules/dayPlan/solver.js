@@ -1,6 +1,7 @@
 import { getCurrentAssignments } from './day.js';
 import { listInvalidTripIds } from './evaluation.js';
 import { exchangeSegments } from './exchange.js';
+import { addFallbackApproaches } from './fallbackApproach.js';
 import { getApproachKm, insertRemainingTrips } from './insertion.js';
 import { matchVehicleRoutes } from './matching.js';
 import { buildPreview } from './preview.js';
@@ -20,9 +21,10 @@ function removeInvalidTrips(day, schedule) {
  * Plans a day and returns its preview. The current plan and the nearest-vehicle plan are among the candidates,
  * so the result is never worse than either.
  *
- * @param {import('./day.js').Day} day
+ * @param {import('./day.js').Day} inputDay
  */
-export function solveDay(day) {
+export function solveDay(inputDay) {
+  const day = addFallbackApproaches(inputDay);
   const currentSchedule = buildSchedule(day, getCurrentAssignments(day.trips));
   const validSchedule = removeInvalidTrips(day, currentSchedule);
   const bestSchedule = selectBestSchedule(day, [
