@@ -5,7 +5,7 @@ export const ENGLISH_TEXTS = {
     greeting: `Hello ${recipientName},`,
     introduction: `${inviterName} invited you to Redlane, where ${organizationName} books and follows its trips. Choose a password to get started.`,
     action: 'Accept the invite',
-    codeInstruction: 'On your phone? Open Redlane, choose to accept an invite and type this code:',
+    codeInstruction: 'On your phone? Open Redlane, tap “Enter invite code” and type this code:',
     validity: 'The link and the code work once, for 7 days.',
     footer: 'If you weren’t expecting this invite, you can ignore it.',
   }),

@@ -6,7 +6,7 @@ export const FRENCH_TEXTS = {
     introduction: `${inviterName} vous invite sur Redlane, où ${organizationName} réserve et suit ses trajets. Choisissez un mot de passe pour commencer.`,
     action: 'Accepter l’invitation',
     codeInstruction:
-      'Sur votre téléphone\u00a0? Ouvrez Redlane, choisissez d’accepter une invitation et saisissez ce code\u00a0:',
+      'Sur votre téléphone\u00a0? Ouvrez Redlane, touchez «\u00a0Saisir mon code\u00a0» et saisissez ce code\u00a0:',
     validity: 'Le lien et le code sont à usage unique et valables 7 jours.',
     footer: 'Si vous n’attendiez pas cette invitation, vous pouvez l’ignorer.',
   }),
