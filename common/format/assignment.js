@@ -16,6 +16,11 @@ export function describeWarning({ t, getDate }, candidate, warning) {
   return dayCount === 0 ? t(`warnings.${warning}_today`) : t(`warnings.${warning}`, { count: dayCount });
 }
 
+/** Why `vehicle` is the suggestion. It lacks a position only when every free vehicle does, and mileage then decides. */
+export function describeVehicleSuggestion({ t }, { distanceKm }) {
+  return t(distanceKm === null ? 'assignmentSheet.suggestedWithoutPosition' : 'assignmentSheet.suggested');
+}
+
 /** The time, with its day when that is not the day on which `reservation` starts. */
 function formatTimeNear({ getDate, formatDay, formatTime }, instant, reservation) {
   const date = getDate(instant);

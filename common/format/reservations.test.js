@@ -1,5 +1,10 @@
 import { createTranslator } from '../locales/translator';
-import { describeDriverSchedule, describeUnavailableReason, describeWarning } from './assignment';
+import {
+  describeDriverSchedule,
+  describeUnavailableReason,
+  describeVehicleSuggestion,
+  describeWarning,
+} from './assignment';
 import { addDaysToDate } from './calendar';
 import { createFormatters } from './formatters';
 import { describeProblems } from './reservations';
@@ -105,5 +110,14 @@ describe('the wording of candidates', () => {
     ['2040-06-02T06:00:00Z', '2 h booked that day'],
   ])("mentions a driver's next trip at %s only when it is on the same day", (freeUntil, expectedText) => {
     expect(describeDriverSchedule(locale, { bookedMinutes: 120, freeUntil }, RESERVATION)).toBe(expectedText);
+  });
+});
+
+describe('describeVehicleSuggestion', () => {
+  it.each([
+    [0, 'Suggested · nearest with enough seats'],
+    [null, 'Suggested · lowest mileage with enough seats'],
+  ])('gives the reason for a distance of %s km', (distanceKm, expectedText) => {
+    expect(describeVehicleSuggestion(locale, { distanceKm })).toBe(expectedText);
   });
 });

@@ -1,3 +1,4 @@
+import { describeVehicleSuggestion } from '@redlane/common/format/assignment';
 import { formatVehicleName, joinDetails } from '@redlane/common/format/names';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { radii, spacing } from '@redlane/common/theme';
@@ -31,12 +32,13 @@ function Distance({ distanceKm }) {
 
 /** An available vehicle. The children go inside its card, below the vehicle. */
 export function VehicleOption({ vehicle, isSuggested, isAssigned, isSelected, onPress, children }) {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const styles = useStyles();
   const { colors } = useTheme();
   const tag = joinDetails(
     isAssigned && t('assignmentSheet.current'),
-    isSuggested && t('assignmentSheet.suggested'),
+    isSuggested && describeVehicleSuggestion(locale, vehicle),
   );
 
   return (

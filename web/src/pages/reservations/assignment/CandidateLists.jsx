@@ -1,5 +1,9 @@
 import { Group, Text, Title } from '@mantine/core';
-import { describeDriverSchedule, describeUnavailableReason } from '@redlane/common/format/assignment';
+import {
+  describeDriverSchedule,
+  describeUnavailableReason,
+  describeVehicleSuggestion,
+} from '@redlane/common/format/assignment';
 import { formatVehicleName, joinDetails } from '@redlane/common/format/names';
 import { isCandidateAvailable } from '@redlane/common/forms/assignmentSelection';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
@@ -111,7 +115,7 @@ function VehicleList({ reservation, candidates, assignment, emptyMessage }) {
           key={vehicle.id}
           name="vehicle"
           candidate={vehicle}
-          suggestion={vehicle.id === suggestedId && locale.t('assignmentSheet.suggested')}
+          suggestion={vehicle.id === suggestedId && describeVehicleSuggestion(locale, vehicle)}
           isAssigned={vehicle.id === reservation.vehicleId}
           isSelected={vehicle.id === assignment.vehicle?.id}
           onSelect={assignment.chooseVehicle}
