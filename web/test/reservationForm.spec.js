@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { createDispatchOrganization, listReservations } from '../../test/support/dispatchOrganization.js';
 import { createReservation, DESTINATION, PICKUP } from '../../test/support/reservations.js';
 import { expectNoSeriousAxeFindings, openConsole, test } from './support/fixtures.js';
-import { chooseOption, getPanel, openFilledForm } from './support/reservations.js';
+import { chooseOption, fillDateTime, getPanel, openFilledForm } from './support/reservations.js';
 
 async function typeAndChoose(page, text) {
   await page.keyboard.type(text);
@@ -39,7 +39,7 @@ test("a booking for a client's user takes their client and the organization's ti
   const form = await openFilledForm(page);
   await chooseOption(page, 'Booked for', 'Clara');
   await expect(form.getByRole('combobox', { name: 'Client' })).toHaveValue('Nortec');
-  await form.getByLabel('Start').fill('2099-06-01T00:30');
+  await fillDateTime(form, 'Start', '01/06/2099', '00:30');
   await expectNoSeriousAxeFindings(page);
   await form.getByRole('button', { name: 'Create reservation' }).click();
 
@@ -54,8 +54,8 @@ test('an end before the start is refused under its field', async ({ page }) => {
   await openConsole(page, dispatcher, '/reservations');
 
   const form = await openFilledForm(page);
-  await form.getByLabel('Start').fill('2099-06-01T10:00');
-  await form.getByLabel('End', { exact: true }).fill('2099-06-01T09:00');
+  await fillDateTime(form, 'Start', '01/06/2099', '10:00');
+  await fillDateTime(form, 'End', '01/06/2099', '09:00');
   await form.getByRole('button', { name: 'Create reservation' }).click();
 
   await expect(form.getByLabel('End', { exact: true })).toHaveAccessibleDescription(
@@ -71,9 +71,37 @@ test('a start that is erased and typed again keeps the duration', async ({ page 
   await getPanel(page).getByRole('button', { name: 'Edit' }).click();
   const form = page.getByRole('dialog');
 
-  for (const text of ['', '0002-06-01T10:00', '2099-06-01T10:00']) await form.getByLabel('Start').fill(text);
+  for (const text of ['', '01/06/0002']) await form.getByLabel('Start', { exact: true }).fill(text);
+  await fillDateTime(form, 'Start', '01/06/2099', '10:00');
 
-  await expect(form.getByLabel('End', { exact: true })).toHaveValue('2099-06-01T11:00');
+  await expect(form.getByLabel('End', { exact: true })).toHaveValue('01/06/2099');
+  await expect(form.getByLabel('End, hours')).toHaveValue('11');
+  await expect(form.getByLabel('End, minutes')).toHaveValue('00');
+});
+
+test('a start that is not a date is refused, and the previous one is not booked', async ({ page }) => {
+  const { dispatcher } = await createDispatchOrganization();
+  await openConsole(page, dispatcher, '/reservations');
+  const startInput = (await openFilledForm(page)).getByLabel('Start', { exact: true });
+
+  await startInput.fill('31/02/2099');
+  await startInput.press('Enter');
+
+  await expect(startInput).toHaveAttribute('aria-invalid', 'true');
+  expect(await listReservations(dispatcher)).toEqual([]);
+});
+
+test('Escape closes a calendar and leaves its form open', async ({ page }) => {
+  const { dispatcher } = await createDispatchOrganization();
+  await openConsole(page, dispatcher, '/addresses');
+  await page.getByRole('button', { name: 'New reservation' }).click();
+  await page.getByLabel('Start', { exact: true }).click();
+  await expect(page.getByRole('button', { name: 'Next month' })).toBeVisible();
+
+  await page.keyboard.press('Escape');
+
+  await expect(page.getByRole('button', { name: 'Next month' })).toBeHidden();
+  await expect(page.getByRole('dialog')).toBeVisible();
 });
 
 test('"No vehicle free" comes with its cause', async ({ page }) => {

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { createDispatchOrganization, listReservations } from '../../test/support/dispatchOrganization.js';
 import { buildJanuaryWindow, createReservation, createSeries } from '../../test/support/reservations.js';
 import { expectNoSeriousAxeFindings, openConsole, test } from './support/fixtures.js';
-import { getPanel, openFilledForm } from './support/reservations.js';
+import { fillDateTime, getPanel, openFilledForm } from './support/reservations.js';
 
 /** Opens Wednesday of a Monday-to-Friday series, and returns the dispatcher. */
 async function openWednesday(page) {
@@ -21,9 +21,9 @@ test('a new series names the date without a vehicle, and opens its trip', async 
   await openConsole(page, dispatcher, '/reservations');
 
   const dialog = await openFilledForm(page);
-  await dialog.getByLabel('Start').fill('2040-01-02T09:00');
+  await fillDateTime(dialog, 'Start', '02/01/2040', '09:00');
   await dialog.getByRole('switch', { name: 'Repeat' }).press('Space');
-  await dialog.getByLabel('Until').fill('2040-01-06');
+  await dialog.getByLabel('Until').fill('06/01/2040');
   await dialog.getByRole('checkbox', { name: 'Friday' }).press('Space');
   await expectNoSeriousAxeFindings(page);
   await dialog.getByRole('button', { name: 'Book 4 trips' }).click();

@@ -60,11 +60,11 @@ test('a custom period is checked, then kept in the URL', async ({ page }) => {
   await expect(page.getByText('No reservations in this period')).toBeVisible();
 
   await page.getByRole('button', { name: 'Period: Last 30 days' }).click();
-  await page.getByLabel('Last day').fill('2040-01-07');
+  await page.getByLabel('Last day').fill('07/01/2040');
   await page.getByRole('button', { name: 'Show this period' }).click();
   await expect(page.getByText('Choose 5 years at most')).toBeVisible();
   await expectNoSeriousAxeFindings(page);
-  await page.getByLabel('First day').fill('2040-01-01');
+  await page.getByLabel('First day').fill('01/01/2040');
   await page.getByRole('button', { name: 'Show this period' }).click();
 
   await expect(page).toHaveURL(JANUARY_URL);

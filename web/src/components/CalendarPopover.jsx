@@ -1,8 +1,8 @@
-import { Button, Popover, Stack } from '@mantine/core';
+import { Button, Divider, Group, Popover, Stack } from '@mantine/core';
 import { CalendarDays, Check, ChevronDown } from 'lucide-react';
 
-/** A toolbar button that shows `text` and opens a filter's choices. Other props go to the button. */
-export function CalendarPopover({ text, width, isOpen, onOpenChange, children, ...props }) {
+/** A toolbar button that shows `text` and opens a filter's choices, with `aside` beside them. Other props go to the button. */
+export function CalendarPopover({ text, aside, isOpen, onOpenChange, children, ...props }) {
   return (
     <Popover
       opened={isOpen}
@@ -24,8 +24,14 @@ export function CalendarPopover({ text, width, isOpen, onOpenChange, children, .
           {text}
         </Button>
       </Popover.Target>
-      <Popover.Dropdown p="xs" w={width}>
-        <Stack gap={0}>{children}</Stack>
+      <Popover.Dropdown p="sm">
+        <Group gap="sm" align="stretch" wrap="nowrap">
+          <Stack gap={0} w={184}>
+            {children}
+          </Stack>
+          <Divider orientation="vertical" />
+          {aside}
+        </Group>
       </Popover.Dropdown>
     </Popover>
   );

@@ -1,10 +1,10 @@
-import { TextInput } from '@mantine/core';
 import { addDaysToDate } from '@redlane/common/format/calendar';
 import { formatMonth } from '@redlane/common/format/months';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useState } from 'react';
-import { MonthSelect } from './MonthSelect';
 import { CalendarPopover, OptionButton } from './CalendarPopover';
+import { Calendar } from './form/dateInputs';
+import { MonthSelect } from './MonthSelect';
 
 const SHORTCUT_DAY_OFFSETS = [0, 1, -1];
 const FUTURE_MONTH_COUNT = 3;
@@ -21,7 +21,7 @@ export function DateFilter({ value, onChange, month, onMonthChange }) {
   const describeDate = (date) => (date ? formatRelativeDay(date) : t('reservationList.anyDate'));
   const isSelected = (date) => !month && date === value;
 
-  function selectShortcut(date) {
+  function selectDate(date) {
     onChange(date);
     setIsOpen(false);
   }
@@ -29,29 +29,19 @@ export function DateFilter({ value, onChange, month, onMonthChange }) {
   return (
     <CalendarPopover
       text={month ? formatMonth(locale, month) : describeDate(value)}
-      width={208}
+      aside={<Calendar value={value} onChange={selectDate} />}
       isOpen={isOpen}
       onOpenChange={setIsOpen}
     >
       {shortcutDates.map((date) => (
-        <OptionButton key={date ?? 'any'} isSelected={isSelected(date)} onClick={() => selectShortcut(date)}>
+        <OptionButton key={date ?? 'any'} isSelected={isSelected(date)} onClick={() => selectDate(date)}>
           {describeDate(date)}
         </OptionButton>
       ))}
-      <TextInput
-        type="date"
-        m="sm"
-        min="2000-01-01"
-        max="2199-12-31"
-        label={t('reservationTable.otherDate')}
-        defaultValue={value ?? ''}
-        onChange={({ target }) => target.value && target.validity.valid && onChange(target.value)}
-        onKeyDown={({ key }) => key === 'Enter' && setIsOpen(false)}
-      />
       {onMonthChange && (
         <MonthSelect
-          mx="sm"
-          mb="sm"
+          m="sm"
+          mt="auto"
           label={t('monthFilter.label')}
           emptyLabel={t('monthFilter.none')}
           futureMonthCount={FUTURE_MONTH_COUNT}

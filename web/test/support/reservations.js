@@ -20,3 +20,11 @@ export async function openFilledForm(page) {
 export function getPanel(page) {
   return page.getByRole('complementary');
 }
+
+/** Types `date` (DD/MM/YYYY) and `time` (HH:mm) in the date and time field that has this label. */
+export async function fillDateTime(form, label, date, time) {
+  const [hours, minutes] = time.split(':');
+  await form.getByLabel(label, { exact: true }).fill(date);
+  await form.getByLabel(`${label}, hours`).fill(hours);
+  await form.getByLabel(`${label}, minutes`).fill(minutes);
+}

@@ -1,16 +1,5 @@
-import {
-  Group,
-  Input,
-  NumberInput,
-  SegmentedControl,
-  Select,
-  Switch,
-  Textarea,
-  TextInput,
-} from '@mantine/core';
-import { parseLocalDateTime } from '@redlane/common/format/calendar';
+import { Group, Input, NumberInput, SegmentedControl, Select, Switch, Textarea } from '@mantine/core';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useState } from 'react';
 import { useInputProps } from './textFields';
 
 export { PasswordField, TextField, useInputProps } from './textFields';
@@ -68,45 +57,4 @@ export function SegmentedField({ name, options, ...props }) {
 export function SwitchField({ name, ...props }) {
   const { value, ...inputProps } = useInputProps(name, props);
   return <Switch checked={value} {...inputProps} />;
-}
-
-/** The value is a calendar date (YYYY-MM-DD) or null. */
-export function DateField({ name, ...props }) {
-  const { value, onChange, ...inputProps } = useInputProps(name, props);
-  return (
-    <TextInput
-      type="date"
-      max="2199-12-31"
-      {...inputProps}
-      value={value ?? ''}
-      onChange={({ target }) => onChange(target.value || null)}
-    />
-  );
-}
-
-/** The value is an ISO time or null. It is shown and typed in the organization's time zone. */
-export function DateTimeField({ name, onValueChange, ...props }) {
-  const { timeZone, formatInstant } = useLocale();
-  const { value, onChange, ...inputProps } = useInputProps(name, props);
-  // A year is typed through 0002, 0020 and 0202, which must stay in the input without becoming the value.
-  const [incompleteText, setIncompleteText] = useState('');
-
-  function changeTime({ target }) {
-    const isComplete = target.value !== '' && target.validity.valid;
-    const isoTime = isComplete ? parseLocalDateTime(target.value, timeZone).toISOString() : null;
-    setIncompleteText(isComplete ? '' : target.value);
-    onChange(isoTime);
-    onValueChange?.(isoTime);
-  }
-
-  return (
-    <TextInput
-      type="datetime-local"
-      min="2000-01-01T00:00"
-      max="2199-12-31T23:59"
-      {...inputProps}
-      value={value ? formatInstant(value, "yyyy-MM-dd'T'HH:mm") : incompleteText}
-      onChange={changeTime}
-    />
-  );
 }

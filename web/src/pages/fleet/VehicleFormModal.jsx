@@ -10,14 +10,8 @@ import {
   getVehicleFormValues,
 } from '@redlane/common/schemas/vehicles';
 import { AddressField } from '../../components/form/AddressField';
-import {
-  CountField,
-  DateField,
-  FieldRow,
-  SegmentedField,
-  SelectField,
-  TextField,
-} from '../../components/form/fields';
+import { DateField } from '../../components/form/dateFields';
+import { CountField, FieldRow, SegmentedField, SelectField, TextField } from '../../components/form/fields';
 import { FormModal } from '../../components/form/FormModal';
 import { useToast } from '../../hooks/useToast';
 

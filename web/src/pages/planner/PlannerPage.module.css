@@ -19,7 +19,6 @@
 }
 
 .dateNavigation {
-  position: relative;
   display: flex;
   height: 36px;
   border: 1px solid var(--color-input-border);
@@ -31,14 +30,6 @@
     min-height: 0;
     border: 0;
   }
-}
-
-/* It only anchors the browser's calendar under the date button. */
-.datePicker {
-  position: absolute;
-  inset: 0;
-  opacity: 0;
-  pointer-events: none;
 }
 
 .viewControl {

@@ -1,8 +1,9 @@
-import { ActionIcon, Button, Group, Input, SegmentedControl } from '@mantine/core';
+import { ActionIcon, Button, Group, Popover, SegmentedControl } from '@mantine/core';
 import { addDaysToDate } from '@redlane/common/format/calendar';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { ChevronLeft, ChevronRight, Sparkles } from 'lucide-react';
-import { useRef } from 'react';
+import { useState } from 'react';
+import { Calendar } from '../../components/form/dateInputs';
 import { Toolbar } from '../../components/Page';
 import { SearchInput } from '../../components/SearchInput';
 import classes from './PlannerPage.module.css';
@@ -10,7 +11,12 @@ import { VIEWS } from './timeline/timelineRows';
 
 function DateNavigation({ date, onChange }) {
   const { t, formatDay } = useLocale();
-  const inputRef = useRef(null);
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectDate(newDate) {
+    onChange(newDate);
+    setIsOpen(false);
+  }
 
   function renderStepButton(Icon, labelKey, dayCount) {
     return (
@@ -28,18 +34,16 @@ function DateNavigation({ date, onChange }) {
   return (
     <div className={classes.dateNavigation}>
       {renderStepButton(ChevronLeft, 'planner.previousDay', -1)}
-      <Button variant="default" px="sm" miw={112} onClick={() => inputRef.current.showPicker()}>
-        {formatDay(date)}
-      </Button>
-      <Input
-        ref={inputRef}
-        type="date"
-        tabIndex={-1}
-        aria-hidden
-        className={classes.datePicker}
-        value={date}
-        onChange={({ target }) => onChange(target.value)}
-      />
+      <Popover opened={isOpen} onChange={setIsOpen} position="bottom-start" shadow="md" trapFocus returnFocus>
+        <Popover.Target>
+          <Button variant="default" px="sm" miw={112} onClick={() => setIsOpen(!isOpen)}>
+            {formatDay(date)}
+          </Button>
+        </Popover.Target>
+        <Popover.Dropdown p="sm">
+          <Calendar value={date} onChange={selectDate} />
+        </Popover.Dropdown>
+      </Popover>
       {renderStepButton(ChevronRight, 'planner.nextDay', 1)}
     </div>
   );

@@ -4,13 +4,8 @@ import { getReportFieldLabel } from '@redlane/common/format/reportDifferences';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useLinkableReservations } from '@redlane/common/queries/reports';
 import { useWatch } from 'react-hook-form';
-import {
-  DateTimeField,
-  FieldRow,
-  MultilineField,
-  SegmentedField,
-  TextField,
-} from '../../components/form/fields';
+import { DateTimeField } from '../../components/form/dateFields';
+import { FieldRow, MultilineField, SegmentedField, TextField } from '../../components/form/fields';
 import { RecordField, RecordSelect } from '../../components/form/RecordSelect';
 
 function ReservationField({ reservation, onChange }) {

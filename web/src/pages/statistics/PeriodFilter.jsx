@@ -1,9 +1,9 @@
-import { Button, Divider, Stack, TextInput } from '@mantine/core';
+import { Button, Stack } from '@mantine/core';
 import { getPeriodErrorCode, PRESET_NAMES } from '@redlane/common/format/periods';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useState } from 'react';
 import { CalendarPopover, OptionButton } from '../../components/CalendarPopover';
-import { MAX_DATE, MIN_DATE } from './useStatisticsFilters';
+import { DateInput } from '../../components/form/dateInputs';
 
 function CustomPeriodForm({ initialPeriod, onSubmit }) {
   const { t } = useLocale();
@@ -12,20 +12,17 @@ function CustomPeriodForm({ initialPeriod, onSubmit }) {
 
   function submitPeriod(event) {
     event.preventDefault();
-    const newErrorCode = getPeriodErrorCode(period);
+    const newErrorCode = period.fromDate && period.toDate ? getPeriodErrorCode(period) : 'period_incomplete';
     setErrorCode(newErrorCode);
     if (!newErrorCode) onSubmit(period);
   }
 
   const getInputProps = (name) => ({
-    type: 'date',
-    required: true,
-    withAsterisk: false,
-    min: MIN_DATE,
-    max: MAX_DATE,
+    // In a portal, a click on the calendar would close the filter around it.
+    popoverProps: { position: 'right-start', withinPortal: false },
     label: t(`statistics.period.${name}`),
     value: period[name],
-    onChange: ({ target }) => setPeriod({ ...period, [name]: target.value }),
+    onChange: (date) => setPeriod({ ...period, [name]: date }),
   });
 
   return (
@@ -34,10 +31,11 @@ function CustomPeriodForm({ initialPeriod, onSubmit }) {
       aria-label={t('statistics.period.custom')}
       gap="sm"
       p="sm"
+      w={208}
       onSubmit={submitPeriod}
     >
-      <TextInput {...getInputProps('fromDate')} />
-      <TextInput {...getInputProps('toDate')} error={errorCode && t(`fieldErrors.${errorCode}`)} />
+      <DateInput {...getInputProps('fromDate')} />
+      <DateInput {...getInputProps('toDate')} error={errorCode && t(`fieldErrors.${errorCode}`)} />
       <Button type="submit" variant="default" mt="xs">
         {t('statistics.period.apply')}
       </Button>
@@ -59,7 +57,12 @@ export function PeriodFilter({ filters: { presetName, period, selectPreset, sele
   return (
     <CalendarPopover
       text={label}
-      width={232}
+      aside={
+        <CustomPeriodForm
+          initialPeriod={period}
+          onSubmit={(newPeriod) => selectAndClose(selectCustomPeriod, newPeriod)}
+        />
+      }
       isOpen={isOpen}
       onOpenChange={setIsOpen}
       aria-label={t('statistics.period.label', { period: label })}
@@ -73,11 +76,6 @@ export function PeriodFilter({ filters: { presetName, period, selectPreset, sele
           {t(`statistics.period.${name}`)}
         </OptionButton>
       ))}
-      <Divider my="xs" />
-      <CustomPeriodForm
-        initialPeriod={period}
-        onSubmit={(newPeriod) => selectAndClose(selectCustomPeriod, newPeriod)}
-      />
     </CalendarPopover>
   );
 }

@@ -1,3 +1,4 @@
+import { supportedDateSchema } from '@redlane/common/format/numericDates';
 import {
   getPeriodErrorCode,
   PRESET_NAMES,
@@ -10,13 +11,10 @@ import { z } from 'zod';
 import { useAccount } from '../../hooks/useAccount';
 import { useUrlFilters } from '../../hooks/useUrlFilters';
 
-export const MIN_DATE = '2000-01-01';
-export const MAX_DATE = '2199-12-31';
 const DEFAULT_PRESET_NAME = 'last30Days';
 
-const dateSchema = z.iso.date().refine((date) => date >= MIN_DATE && date <= MAX_DATE);
 const customPeriodSchema = z
-  .object({ fromDate: dateSchema, toDate: dateSchema })
+  .object({ fromDate: supportedDateSchema, toDate: supportedDateSchema })
   .refine((period) => !getPeriodErrorCode(period))
   .catch(null);
 const presetNameSchema = z.enum(PRESET_NAMES).catch(DEFAULT_PRESET_NAME);

@@ -6,7 +6,8 @@ import { ArrowUpDown } from 'lucide-react';
 import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { AddressField } from '../../../components/form/AddressField';
-import { DateTimeField, FieldRow } from '../../../components/form/fields';
+import { DateTimeField } from '../../../components/form/dateFields';
+import { FieldRow } from '../../../components/form/fields';
 
 export function RouteFields() {
   const { t } = useLocale();

@@ -2,7 +2,8 @@ import { Chip, Group, Input, Stack, Text } from '@mantine/core';
 import { describeOccurrences, listWeekdayOptions } from '@redlane/common/format/series';
 import { toggleWeekday } from '@redlane/common/forms/recurrence';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { DateField, SwitchField, useInputProps } from '../../../components/form/fields';
+import { DateField } from '../../../components/form/dateFields';
+import { SwitchField, useInputProps } from '../../../components/form/fields';
 import classes from './RepeatFields.module.css';
 
 function WeekdaysField() {
