@@ -1,8 +1,14 @@
 import { createTheme } from '@mantine/core';
 import { darkTheme, lightTheme } from '@redlane/common/theme';
+import { ChevronDown } from 'lucide-react';
+import { createElement } from 'react';
 import { buildTokenVariables } from './cssVariables';
 
 const FONT_FAMILY = "'Inter Variable', sans-serif";
+const SELECT_PROPS = {
+  rightSection: createElement(ChevronDown, { size: 14 }),
+  rightSectionPointerEvents: 'none',
+};
 
 /** Mantine wants ten shades, and uses shade 6 for a filled control and shade 7 for its hover. */
 function buildShades(color, hoverColor) {
@@ -41,6 +47,8 @@ export const mantineTheme = createTheme({
     Text: { defaultProps: { size: 'sm' } },
     Anchor: { defaultProps: { size: 'sm', fw: 600 } },
     Modal: { defaultProps: { centered: true, radius: 12, padding: 'xl' } },
+    Select: { defaultProps: SELECT_PROPS },
+    NativeSelect: { defaultProps: SELECT_PROPS },
     Switch: { defaultProps: { color: 'green' } },
     InputWrapper: { defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] } },
   },

@@ -19,6 +19,16 @@ function Pager({ query, firstIndex, rowCount, onPageChange }) {
     if (isLoaded) onPageChange(firstIndex + PAGE_SIZE);
   }
 
+  if (query.data.length <= PAGE_SIZE && !query.hasNextPage) {
+    return (
+      <div className={classes.pager}>
+        <Text c="var(--color-text-secondary)" aria-live="polite">
+          {t('table.rowCount', { count: rowCount })}
+        </Text>
+      </div>
+    );
+  }
+
   return (
     <div className={classes.pager}>
       <Text c="var(--color-text-secondary)" flex={1} aria-live="polite">
@@ -158,14 +168,19 @@ export function DataTable({ filters, chips, emptyState, columns, ...tableProps }
   );
 }
 
+/** A text that its column cuts off can be read by pointing at it. */
+function getTooltip(content) {
+  return typeof content === 'string' ? content : undefined;
+}
+
 /** A cell's main text with a second line under it. */
 export function StackedCell({ primary, secondary }) {
   return (
     <div className={classes.stackedCell}>
-      <Text component="div" fw={600} truncate>
+      <Text component="div" fw={600} truncate title={getTooltip(primary)}>
         {primary}
       </Text>
-      <Text component="div" size="xs" c="var(--color-text-secondary)" truncate>
+      <Text component="div" size="xs" c="var(--color-text-secondary)" truncate title={getTooltip(secondary)}>
         {secondary}
       </Text>
     </div>

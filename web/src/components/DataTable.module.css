@@ -75,6 +75,7 @@
   display: flex;
   align-items: center;
   gap: 8px;
+  min-height: 47px;
   margin-top: -1px;
   padding: 8px 16px;
   border-top: 1px solid var(--color-border);

@@ -14,6 +14,11 @@
   gap: 8px;
 }
 
+/* A select filter reads like the buttons beside it. */
+.toolbar input[aria-haspopup='listbox'] {
+  font-weight: 600;
+}
+
 .actions {
   display: flex;
   gap: 8px;

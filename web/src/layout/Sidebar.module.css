@@ -110,10 +110,38 @@
   background: var(--sidebar-deep-fill);
 }
 
+/* Every section still fits the window of a small laptop. */
+@media (height < 900px) {
+  .brand {
+    margin-bottom: 0;
+  }
+
+  .group {
+    margin-top: 4px;
+  }
+
+  .groupLabel {
+    padding-block: 4px;
+  }
+
+  /* The logo, the group labels and the organization take 232 px, and the 15 links share the rest. */
+  .link {
+    height: clamp(28px, (100dvh - 232px) / 15, 40px);
+  }
+
+  .footer {
+    padding-top: 4px;
+  }
+}
+
 /* On a tablet the sidebar is a rail of icons, whose links keep their name through `title`. */
 @media (width < 1100px) {
   .sidebar {
     width: 68px;
+  }
+
+  .group {
+    margin-top: 16px;
   }
 
   .label,

@@ -2,7 +2,7 @@ import { Combobox, Loader, Text, TextInput, useCombobox } from '@mantine/core';
 import { LIMITS } from '@redlane/common/api/generated/constants';
 import { describeError } from '@redlane/common/format/errors';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { Check } from 'lucide-react';
+import { Check, ChevronDown } from 'lucide-react';
 import { useEffect, useState } from 'react';
 import { Notice } from '../Notice';
 import classes from './SearchCombobox.module.css';
@@ -114,7 +114,7 @@ export function SearchCombobox({
         <TextInput
           classNames={{ input: classes.input }}
           maxLength={LIMITS.maxNotesLength}
-          rightSection={<Combobox.Chevron size="sm" />}
+          rightSection={<ChevronDown size={14} />}
           rightSectionPointerEvents="none"
           {...props}
           {...(isTyping && isLoading && { rightSection: <Loader size={14} color="gray" /> })}

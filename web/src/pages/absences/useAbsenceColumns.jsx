@@ -1,11 +1,12 @@
-import { ActionIcon, Button, Group, Text, VisuallyHidden } from '@mantine/core';
+import { Button, Group, Text } from '@mantine/core';
 import { LIMITS } from '@redlane/common/api/generated/constants';
 import { describeAbsencePeriod } from '@redlane/common/format/absences';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useDeleteAbsence } from '@redlane/common/queries/absences';
 import { useReservations } from '@redlane/common/queries/reservations';
-import { Shuffle, Trash } from 'lucide-react';
+import { Shuffle, Trash2 } from 'lucide-react';
 import { Badge } from '../../components/Badge';
+import { RowAction } from '../../components/RowAction';
 import { UserAvatar } from '../../components/UserAvatar';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useToast } from '../../hooks/useToast';
@@ -54,17 +55,12 @@ function DeleteButton({ absence }) {
   }
 
   return (
-    <ActionIcon
-      size="lg"
-      variant="subtle"
-      color="var(--color-text-secondary)"
-      aria-label={t('absences.delete', { name })}
-      title={t('actions.delete')}
+    <RowAction
+      icon={Trash2}
+      label={t('absences.delete', { name })}
       loading={deleteMutation.isPending}
       onClick={deleteAfterConfirmation}
-    >
-      <Trash size={16} />
-    </ActionIcon>
+    />
   );
 }
 
@@ -114,8 +110,8 @@ export function useAbsenceColumns({ openAffectedTrips }) {
     { header: t('absenceTable.period'), renderCell: (absence) => <PeriodCell absence={absence} /> },
     { header: t('affectedTrips.title'), width: 188, renderCell: renderAffectedTrips },
     {
-      header: <VisuallyHidden>{t('actions.delete')}</VisuallyHidden>,
-      width: 60,
+      header: t('table.actions'),
+      width: 72,
       renderCell: (absence) => <DeleteButton absence={absence} />,
     },
   ];

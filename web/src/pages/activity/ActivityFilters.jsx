@@ -15,6 +15,7 @@ export function ActivityFilters({ filters, onChange }) {
 
   return (
     <>
+      <DateFilter value={filters.date} onChange={(date) => onChange({ date })} />
       <PersonSelect
         w={200}
         aria-label={t('activity.filters.actor')}
@@ -32,7 +33,6 @@ export function ActivityFilters({ filters, onChange }) {
         value={filters.recordType ?? ALL_RECORD_TYPES}
         onChange={(value) => onChange({ recordType: value === ALL_RECORD_TYPES ? null : value })}
       />
-      <DateFilter value={filters.date} onChange={(date) => onChange({ date })} />
     </>
   );
 }

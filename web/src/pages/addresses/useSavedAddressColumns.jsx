@@ -1,20 +1,13 @@
-import { ActionIcon, Group, Text } from '@mantine/core';
+import { Group, Text } from '@mantine/core';
 import { formatCoordinates } from '@redlane/common/format/coordinates';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useDeleteSavedAddress } from '@redlane/common/queries/addresses';
 import { Pencil, Star, Trash2 } from 'lucide-react';
 import { IconTile } from '../../components/Badge';
+import { RowAction } from '../../components/RowAction';
 import { useAccount } from '../../hooks/useAccount';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useToast } from '../../hooks/useToast';
-
-function RowAction({ icon: Icon, label, ...props }) {
-  return (
-    <ActionIcon variant="default" size={32} aria-label={label} title={label} {...props}>
-      <Icon size={16} />
-    </ActionIcon>
-  );
-}
 
 function RowActions({ savedAddress: { id, name }, onEdit }) {
   const { t } = useLocale();
@@ -79,10 +72,14 @@ export function useSavedAddressColumns(onEdit) {
     organization.mode === 'b2b' && {
       header: t('savedAddresses.client'),
       width: '20%',
-      renderCell: ({ clientName }) => clientName ?? <Text c="dimmed">{t('savedAddresses.noClient')}</Text>,
+      renderCell: ({ clientName }) => (
+        <Text lineClamp={2} c={clientName ? undefined : 'dimmed'}>
+          {clientName ?? t('savedAddresses.noClient')}
+        </Text>
+      ),
     },
     {
-      header: t('savedAddressTable.actions'),
+      header: t('table.actions'),
       width: 96,
       renderCell: (savedAddress) => (
         <RowActions savedAddress={savedAddress} onEdit={() => onEdit(savedAddress)} />

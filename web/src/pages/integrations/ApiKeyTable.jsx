@@ -73,7 +73,7 @@ function useApiKeyColumns(isRevoked) {
         lastUsedAt ? formatAge(lastUsedAt, now) : <Text c="dimmed">{t('apiKeys.neverUsed')}</Text>,
     },
     {
-      header: t(isRevoked ? 'apiKeys.revokedAt' : 'integrations.actions'),
+      header: t(isRevoked ? 'apiKeys.revokedAt' : 'table.actions'),
       width: 120,
       renderCell: (apiKey) => (isRevoked ? formatDay(apiKey.revokedAt) : <RevokeButton apiKey={apiKey} />),
     },

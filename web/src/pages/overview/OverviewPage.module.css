@@ -1,4 +1,6 @@
 .overview {
+  --empty-state-icon-size: 40px;
+
   container-type: inline-size;
   display: flex;
   flex: 1 0 auto;

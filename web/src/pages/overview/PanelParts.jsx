@@ -49,7 +49,7 @@ export function PanelMessage({ icon, tone, title, message }) {
       <Text mt="xs" size="md" fw={600}>
         {title}
       </Text>
-      <Text c="dimmed" maw={280}>
+      <Text c="dimmed" maw={280} textWrap="balance">
         {message}
       </Text>
     </Stack>

@@ -1,6 +1,6 @@
 import { NativeSelect, Skeleton } from '@mantine/core';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { ChartColumn, ChevronDown } from 'lucide-react';
+import { ChartColumn } from 'lucide-react';
 import { lazy, Suspense, useMemo } from 'react';
 import { Panel } from '../../components/Panel';
 import { QueryState } from '../../components/QueryState';
@@ -46,7 +46,6 @@ export function TripsPanel({ query, dashboard, dayCount, onDayCountChange }) {
       variant="unstyled"
       size="xs"
       mr={-8}
-      rightSection={<ChevronDown size={14} />}
       styles={PERIOD_STYLES}
       aria-label={t('overview.period')}
       data={DAY_COUNTS.map((value) => ({ value, label: t('overview.lastDays', { count: Number(value) }) }))}

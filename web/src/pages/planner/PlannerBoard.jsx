@@ -1,9 +1,12 @@
+import { Button } from '@mantine/core';
 import { useCallbackRef } from '@mantine/hooks';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { CarFront, Users } from 'lucide-react';
 import { useMemo, useState } from 'react';
+import { Link } from 'react-router';
 import { EmptyState, NoMatchState } from '../../components/EmptyState';
 import { Panel } from '../../components/Panel';
+import { useAccount } from '../../hooks/useAccount';
 import { DragArea } from './moves/DragArea';
 import { MoveStatus } from './moves/MoveStatus';
 import { useKeyboardMove } from './moves/useKeyboardMove';
@@ -17,6 +20,10 @@ import { MS_PER_MINUTE } from './timeline/timeScale';
 import { Tray } from './Tray';
 
 const MORNING_OFFSET_MS = 8 * 60 * MS_PER_MINUTE;
+const EMPTY_STATES_BY_VIEW = {
+  vehicles: { icon: CarFront, privilege: 'fleet.manage', path: '/fleet', labelKey: 'fleet.add' },
+  drivers: { icon: Users, privilege: 'users.manage', path: '/users', labelKey: 'users.invite' },
+};
 
 /** Now on the current day; otherwise the first start of the day, or the morning. */
 function getInitialMs(day, trips) {
@@ -28,14 +35,22 @@ function getInitialMs(day, trips) {
 
 function NoRowsState({ view, isFiltered, onClearSearch }) {
   const { t } = useLocale();
+  const { hasPrivilege } = useAccount();
+  const { icon, privilege, path, labelKey } = EMPTY_STATES_BY_VIEW[view];
   if (isFiltered) return <NoMatchState onClearFilters={onClearSearch} />;
 
   return (
     <EmptyState
-      icon={view === 'vehicles' ? CarFront : Users}
+      icon={icon}
       title={t(`planner.emptyTitle.${view}`)}
       message={t(`planner.emptyMessage.${view}`)}
-    />
+    >
+      {hasPrivilege(privilege) && (
+        <Button component={Link} to={path} variant="default">
+          {t(labelKey)}
+        </Button>
+      )}
+    </EmptyState>
   );
 }
 
@@ -102,7 +117,7 @@ export function PlannerBoard({
           ) : (
             <NoRowsState view={view} isFiltered={allRows.length > 0} onClearSearch={onClearSearch} />
           )}
-          <Legend hasPlan={isLocked} />
+          {rows.length > 0 && <Legend hasPlan={isLocked} />}
         </Panel>
         <Tray
           trips={unassignedTrips}

@@ -10,7 +10,7 @@ import { DateFilter } from '../../components/DateFilter';
 function AuthorFilter({ value, onChange }) {
   const { t } = useLocale();
   const { user, hasPrivilege } = useAccount();
-  const inputProps = { w: 160, 'aria-label': t('reportList.filters.author'), value, onChange };
+  const inputProps = { w: 168, 'aria-label': t('reportList.filters.author'), value, onChange };
   const canListPeople = hasPrivilege('reservations.assign', 'reservations.viewAll', 'activity.view');
 
   if (!hasPrivilege('reports.viewAll', 'reports.review')) return null;
@@ -34,8 +34,8 @@ export function ReportFilters({ filters, setFilters }) {
         value={filters.q}
         onChange={(q) => setFilters({ q })}
       />
-      <AuthorFilter value={filters.authorId} onChange={(authorId) => setFilters({ authorId })} />
       <DateFilter value={filters.date} onChange={(date) => setFilters({ date })} />
+      <AuthorFilter value={filters.authorId} onChange={(authorId) => setFilters({ authorId })} />
     </>
   );
 }

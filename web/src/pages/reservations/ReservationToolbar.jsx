@@ -11,8 +11,6 @@ import { useAccount } from '../../hooks/useAccount';
 import { DateFilter } from '../../components/DateFilter';
 import { ReservationExports } from './ReservationExports';
 
-const SELECT_STYLES = { input: { fontWeight: 600 } };
-
 /** A filter that only a link sets. */
 function RemovableFilter({ label, onRemove }) {
   const { t } = useLocale();
@@ -96,7 +94,6 @@ export function ReservationToolbar({ listFilters }) {
       {canChooseClient(account) && (
         <ClientSelect
           w={152}
-          styles={SELECT_STYLES}
           aria-label={t('reservation.fields.clientId')}
           emptyLabel={t('reservationTable.allClients')}
           value={filters.clientId}
@@ -106,7 +103,6 @@ export function ReservationToolbar({ listFilters }) {
       {canChooseDriver && (
         <PersonSelect
           w={184}
-          styles={SELECT_STYLES}
           filters={{ isDriver: true }}
           aria-label={t('reservation.fields.driverId')}
           emptyLabel={t('reservationTable.allDrivers')}

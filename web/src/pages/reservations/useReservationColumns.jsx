@@ -62,7 +62,7 @@ function StatusCell({ status, problem }) {
       {problem && (
         <Group gap="xs" maw="100%" wrap="nowrap" c={`var(--tone-${problem.tone}-text)`}>
           <TriangleAlert size={12} style={{ flex: 'none' }} aria-hidden />
-          <Text size="xs" fw={500} truncate title={joinDetails(problem.title, problem.detail)}>
+          <Text size="xs" fw={500} lineClamp={2} lh={1.15} title={joinDetails(problem.title, problem.detail)}>
             {problem.title}
           </Text>
         </Group>

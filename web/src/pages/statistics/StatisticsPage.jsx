@@ -9,6 +9,7 @@ import { ClientSelect } from '../../components/form/RecordSelect';
 import { Notice } from '../../components/Notice';
 import { Page, Toolbar } from '../../components/Page';
 import { Panel } from '../../components/Panel';
+import { QueryErrorState } from '../../components/QueryError';
 import { QueryState } from '../../components/QueryState';
 import { useAccount } from '../../hooks/useAccount';
 import { ChartPanels } from './ChartPanels';
@@ -21,7 +22,6 @@ import { useFigureFormatters } from './useFigureFormatters';
 import { useStatisticsFilters } from './useStatisticsFilters';
 
 const CHART_COUNT = 5;
-const SELECT_STYLES = { input: { fontWeight: 600 } };
 
 function StatisticsToolbar({ filters, isCompared }) {
   const { t } = useLocale();
@@ -34,7 +34,6 @@ function StatisticsToolbar({ filters, isCompared }) {
       {canChooseClient(account) && (
         <ClientSelect
           w={184}
-          styles={SELECT_STYLES}
           aria-label={t('reservation.fields.clientId')}
           emptyLabel={t('reservationTable.allClients')}
           value={filters.clientId}
@@ -132,19 +131,25 @@ export function StatisticsPage() {
         {!hasPrivilege('reservations.viewAll', 'reservations.assign') && (
           <Notice role="note" tone="info" icon={Info} message={t('statistics.ownScope')} />
         )}
-        <QueryState query={query} skeleton={<StatisticsSkeleton query={query} />}>
-          {() =>
-            hasReservations ? (
-              <StatisticsContent
-                query={query}
-                previousStatistics={isCompared ? previousQuery.data : null}
-                filters={filters}
-              />
-            ) : (
-              <NoReservations filters={filters} />
-            )
-          }
-        </QueryState>
+        {query.error && !query.data ? (
+          <Panel className={classes.emptyPanel}>
+            <QueryErrorState query={query} />
+          </Panel>
+        ) : (
+          <QueryState query={query} skeleton={<StatisticsSkeleton query={query} />}>
+            {() =>
+              hasReservations ? (
+                <StatisticsContent
+                  query={query}
+                  previousStatistics={isCompared ? previousQuery.data : null}
+                  filters={filters}
+                />
+              ) : (
+                <NoReservations filters={filters} />
+              )
+            }
+          </QueryState>
+        )}
       </div>
     </Page>
   );

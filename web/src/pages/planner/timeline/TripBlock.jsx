@@ -6,7 +6,7 @@ import { useTripHandle } from '../moves/useTripHandle';
 import classes from './blocks.module.css';
 import { getOffset, getSpanStyle, MS_PER_MINUTE } from './timeScale';
 
-const MIN_WIDTHS = { prefixedNumber: 46, number: 32 };
+const MIN_WIDTHS = { clientName: 120, prefixedNumber: 46, number: 32 };
 const PLAN_VARIANTS = ['proposed', 'moved', 'released'];
 
 function describeLeg({ t, formatDuration, formatKilometers }, { isReachable, travelMinutes, emptyKm }) {
@@ -16,11 +16,11 @@ function describeLeg({ t, formatDuration, formatKilometers }, { isReachable, tra
   });
 }
 
-function describeCaption({ t }, { trip, variant, partnerName }, view) {
+function describeCaption({ t }, { trip, variant, partnerName }, view, width) {
   if (PLAN_VARIANTS.includes(variant)) return t(`planner.${variant}`);
   return joinDetails(
     view === 'vehicles' && partnerName ? getFirstName(partnerName) : partnerName,
-    trip.clientName,
+    width >= MIN_WIDTHS.clientName && trip.clientName,
   );
 }
 
@@ -32,6 +32,7 @@ function describeBlock(locale, { trip, variant, leg, partnerName }, caption) {
     !PLAN_VARIANTS.includes(variant) && locale.t(`status.${variant}`),
     locale.formatTimeRange(trip.startAt, trip.endAt),
     !caption.includes(partnerName) && partnerName,
+    !caption.includes(trip.clientName) && trip.clientName,
     `${trip.pickupAddress} → ${trip.destAddress}`,
     leg && describeLeg(locale, leg),
   );
@@ -56,7 +57,7 @@ export const TripBlock = memo(function TripBlock({ day, block, view }) {
   const handleProps = useTripHandle(trip, `${variant} ${trip.id}`);
   const style = getSpanStyle(day, startMs, endMs);
   const isUnreachable = leg?.isReachable === false;
-  const caption = describeCaption(locale, block, view);
+  const caption = describeCaption(locale, block, view, style.width);
   const description = describeBlock(locale, block, caption);
 
   return (
