@@ -37,6 +37,11 @@ export function omitSharedLocality(addresses) {
   return isShared ? [firstParts, secondParts].map((parts) => parts.slice(0, -1).join(', ')) : addresses;
 }
 
+/** Teatro Solís → Hospital Pasteur */
+export function formatRoute({ pickupAddress, destAddress }) {
+  return omitSharedLocality([pickupAddress, destAddress]).join(' → ');
+}
+
 /** Who made an event's change: "Ana", "Ana, through the key Payroll", or the app's name for an automatic one. */
 export function formatActorName(t, { actorName, apiKeyName }) {
   if (apiKeyName) return t('activity.throughKey', { name: actorName, keyName: apiKeyName });

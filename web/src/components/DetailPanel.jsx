@@ -1,17 +1,18 @@
-import { CloseButton, Title } from '@mantine/core';
+import { Button, CloseButton, Group, Title } from '@mantine/core';
 import { useHotkeys } from '@mantine/hooks';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useState } from 'react';
 import classes from './DetailPanel.module.css';
 
 const OVERLAY_SELECTOR = '[role=dialog], [role=menu]';
+const MAX_LARGE_TITLE_LENGTH = 30;
 
 function focusElement(element) {
   element?.focus();
 }
 
 /** The open record, beside its list. It takes the focus, and Escape closes it unless a dialog is above it. */
-export function DetailPanel({ title, badge, footer, onClose, children }) {
+export function DetailPanel({ title, badge, menu, footer, onClose, children }) {
   const { t } = useLocale();
   const [openerElement] = useState(() => document.activeElement);
 
@@ -37,12 +38,15 @@ export function DetailPanel({ title, badge, footer, onClose, children }) {
     >
       <div className={classes.header}>
         {title && (
-          <Title order={2} size="h1" lineClamp={2}>
+          <Title order={2} size={title.length > MAX_LARGE_TITLE_LENGTH ? 'h2' : 'h1'}>
             {title}
           </Title>
         )}
         {badge}
-        <CloseButton ml="auto" aria-label={t('actions.close')} onClick={closePanel} />
+        <Group gap="xs" ml="auto" wrap="nowrap">
+          {menu}
+          <CloseButton aria-label={t('actions.close')} onClick={closePanel} />
+        </Group>
       </div>
       <div tabIndex={0} className={classes.body}>
         {children}
@@ -50,6 +54,11 @@ export function DetailPanel({ title, badge, footer, onClose, children }) {
       {footer && <div className={classes.footer}>{footer}</div>}
     </aside>
   );
+}
+
+/** The footer's action that ends or removes the record. It stands apart, on the left. */
+export function DestructiveButton(props) {
+  return <Button variant="subtle" px="sm" ml={-8} mr="auto" {...props} />;
 }
 
 /** A part of the panel, under a line. */

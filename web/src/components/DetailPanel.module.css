@@ -40,7 +40,7 @@
 
 .list {
   display: grid;
-  grid-template-columns: 112px 1fr;
+  grid-template-columns: minmax(88px, auto) minmax(58%, 1fr);
   gap: 8px;
   margin: 0;
 }

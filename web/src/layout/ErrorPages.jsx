@@ -4,14 +4,23 @@ import { MapPinOff, Wrench } from 'lucide-react';
 import { Link } from 'react-router';
 import { EmptyState } from '../components/EmptyState';
 
+/** Leads to the user's first section. */
+export function BackButton() {
+  const { t } = useLocale();
+
+  return (
+    <Button component={Link} to="/" variant="default">
+      {t('actions.goBack')}
+    </Button>
+  );
+}
+
 export function NotFoundPage() {
   const { t } = useLocale();
 
   return (
     <EmptyState icon={MapPinOff} title={t('console.notFoundTitle')} message={t('console.notFoundMessage')}>
-      <Button component={Link} to="/" variant="default">
-        {t('actions.goBack')}
-      </Button>
+      <BackButton />{' '}
     </EmptyState>
   );
 }

@@ -6,6 +6,7 @@ import { EmptyState } from '../components/EmptyState';
 import { SkeletonRows } from '../components/QueryState';
 import { useAccount } from '../hooks/useAccount';
 import { listAllowedSections } from '../sections';
+import { BackButton } from './ErrorPages';
 
 export function SectionGate({ section }) {
   const { t } = useLocale();
@@ -19,5 +20,9 @@ export function SectionGate({ section }) {
     );
   }
   if (section.path === '/') return <Navigate to={listAllowedSections(account)[0].path} replace />;
-  return <EmptyState icon={Lock} title={t('console.noAccessTitle')} message={t('console.noAccessMessage')} />;
+  return (
+    <EmptyState icon={Lock} title={t('console.noAccessTitle')} message={t('console.noAccessMessage')}>
+      <BackButton />
+    </EmptyState>
+  );
 }

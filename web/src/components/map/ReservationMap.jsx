@@ -8,6 +8,8 @@ import { TripProgress } from './TripProgress';
 import { useTripGeometry } from './useTripGeometry';
 import { VehicleMarker } from './VehicleMarker';
 
+const PILL_PADDING = { top: 40 };
+
 /** A reservation's stops and track, and during the trip its vehicle and progress. */
 export function ReservationMap({ reservation, height = 200 }) {
   const { t, formatAge } = useLocale();
@@ -23,6 +25,7 @@ export function ReservationMap({ reservation, height = 200 }) {
         height={height}
         points={[pickup, destination, ...track]}
         recenterKey={[pickup.lat, pickup.lng, destination.lat, destination.lng].join()}
+        padding={isOnTrip ? PILL_PADDING : undefined}
         overlay={isOnTrip && <PositionPill position={positionStatus} />}
         fallbackMessage={t('map.unavailableForTrip')}
       >

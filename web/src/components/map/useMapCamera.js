@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 
 const ANIMATION_DURATION_MS = 500;
 // The zoom buttons are on the right, and the map's credit and the markers' tags at the bottom.
-const DEFAULT_PADDING = { top: 4, right: 32, bottom: 16, left: 8 };
+const DEFAULT_PADDING = { top: 4, right: 56, bottom: 16, left: 8 };
 
 export function convertToBoundsArray({ west, south, east, north }) {
   return [west, south, east, north];

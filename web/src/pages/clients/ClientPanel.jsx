@@ -1,7 +1,6 @@
-import { Anchor, Button } from '@mantine/core';
+import { Button, Group } from '@mantine/core';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useClient, useUpdateClient } from '@redlane/common/queries/clients';
-import { ReceiptText } from 'lucide-react';
 import { useState } from 'react';
 import { Link } from 'react-router';
 import { StatusBadge } from '../../components/Badge';
@@ -25,7 +24,7 @@ function StatementButton({ client }) {
 
   return (
     <>
-      <Button variant="default" leftSection={<ReceiptText size={16} />} onClick={() => setIsOpen(true)}>
+      <Button variant="default" px="md" onClick={() => setIsOpen(true)}>
         {t('statement.title')}
       </Button>
       {isOpen && (
@@ -53,13 +52,17 @@ function ClientDetails({ client }) {
           </DetailRow>
           <DetailRow label={t('sections.users')}>{client.userCount}</DetailRow>
         </DetailList>
-        {canViewReservations && (
-          <Anchor component={Link} to={`/reservations?clientId=${client.id}`}>
-            {t('consoleClients.viewReservations')}
-          </Anchor>
-        )}
-        {canViewReservations && <StatementButton client={client} />}
       </DetailSection>
+      {canViewReservations && (
+        <DetailSection title={t('sections.reservations')}>
+          <Group gap="sm">
+            <Button component={Link} to={`/reservations?clientId=${client.id}`} variant="default" px="md">
+              {t('consoleClients.viewReservations')}
+            </Button>
+            <StatementButton client={client} />
+          </Group>
+        </DetailSection>
+      )}
       <MembersSection filters={{ clientId: client.id }} />
     </>
   );

@@ -5,7 +5,7 @@ import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useVehicle } from '@redlane/common/queries/vehicles';
 import { useState } from 'react';
 import { StatusBadge } from '../../components/Badge';
-import { DetailPanel } from '../../components/DetailPanel';
+import { DestructiveButton, DetailPanel } from '../../components/DetailPanel';
 import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { useAccount } from '../../hooks/useAccount';
@@ -26,22 +26,20 @@ function VehicleActions({ vehicle, openAffectedTrips, onEdit }) {
     openAffectedTrips,
   });
 
+  function renderStatusButton(status) {
+    const buttonProps = {
+      loading: pendingStatus === status,
+      onClick: () => changeStatus(status),
+      children: t(`vehicleDetail.statusActions.${status}`),
+    };
+    if (status === 'retired') return <DestructiveButton key={status} {...buttonProps} />;
+    return <Button key={status} variant="default" px="md" {...buttonProps} />;
+  }
+
   return (
     <>
-      {nextStatuses.toReversed().map((status) => (
-        <Button
-          key={status}
-          variant="default"
-          px="md"
-          flex="auto"
-          c={status === 'retired' ? 'var(--color-primary-text)' : undefined}
-          loading={pendingStatus === status}
-          onClick={() => changeStatus(status)}
-        >
-          {t(`vehicleDetail.statusActions.${status}`)}
-        </Button>
-      ))}
-      <Button variant="default" px="md" flex="auto" onClick={onEdit}>
+      {nextStatuses.toReversed().map(renderStatusButton)}
+      <Button variant="default" px="md" onClick={onEdit}>
         {t('actions.edit')}
       </Button>
     </>

@@ -5,7 +5,7 @@ import { useDeleteProfile, useProfile } from '@redlane/common/queries/profiles';
 import { Check, Lock } from 'lucide-react';
 import { useState } from 'react';
 import { Badge } from '../../components/Badge';
-import { DetailPanel, DetailSection } from '../../components/DetailPanel';
+import { DestructiveButton, DetailPanel, DetailSection } from '../../components/DetailPanel';
 import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { useConfirmation } from '../../hooks/useConfirmation';
@@ -77,9 +77,9 @@ function DeleteProfileButton({ profile: { id, name }, onDeleted }) {
   }
 
   return (
-    <Button variant="subtle" mr="auto" loading={deleteMutation.isPending} onClick={confirmDeletion}>
+    <DestructiveButton loading={deleteMutation.isPending} onClick={confirmDeletion}>
       {t('profileForm.delete')}
-    </Button>
+    </DestructiveButton>
   );
 }
 

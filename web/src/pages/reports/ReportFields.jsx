@@ -1,5 +1,5 @@
 import { REPORT_TYPE_VALUES } from '@redlane/common/api/generated/constants';
-import { formatReservationNumber, joinDetails } from '@redlane/common/format/names';
+import { formatReservationNumber, formatRoute, joinDetails } from '@redlane/common/format/names';
 import { getReportFieldLabel } from '@redlane/common/format/reportDifferences';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useLinkableReservations } from '@redlane/common/queries/reports';
@@ -14,7 +14,7 @@ function ReservationField({ reservation, onChange }) {
   function describeReservation({ number, startAt, vehicle, pickupAddress, destAddress }) {
     return {
       label: joinDetails(formatReservationNumber({ number }), formatDateTime(startAt), vehicle?.plate),
-      description: `${pickupAddress} → ${destAddress}`,
+      description: formatRoute({ pickupAddress, destAddress }),
     };
   }
 

@@ -30,7 +30,7 @@ function ReservationCell({ reservation }) {
 }
 
 export function useReportColumns({ hasPanel }) {
-  const { t, formatDateTime } = useLocale();
+  const { t, getDate, formatRelativeDay, formatTime } = useLocale();
   const isWide = useIsWideTable(hasPanel);
 
   return [
@@ -47,8 +47,10 @@ export function useReportColumns({ hasPanel }) {
     },
     {
       header: t('report.startedAt'),
-      width: isWide ? 176 : 136,
-      renderCell: ({ startedAt }) => formatDateTime(startedAt),
+      width: 152,
+      renderCell: ({ startedAt }) => (
+        <StackedCell primary={formatRelativeDay(getDate(startedAt))} secondary={formatTime(startedAt)} />
+      ),
     },
     {
       header: t('reportList.filters.approval'),

@@ -1,4 +1,4 @@
-import { formatReservationNumber, joinDetails } from '@redlane/common/format/names';
+import { formatReservationNumber, formatRoute, joinDetails } from '@redlane/common/format/names';
 import { describeWindow } from '@redlane/common/format/reservations';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { Link } from 'react-router';
@@ -9,7 +9,7 @@ import classes from './ReservationRow.module.css';
 /** A link to a reservation, for a panel or a dialog. `trailing` replaces the status badge. */
 export function ReservationRow({ reservation, trailing }) {
   const locale = useLocale();
-  const route = `${reservation.pickupAddress} → ${reservation.destAddress}`;
+  const route = formatRoute(reservation);
 
   return (
     <Link to={`/reservations/${reservation.id}`} className={classes.row}>

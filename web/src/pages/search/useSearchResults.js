@@ -1,5 +1,10 @@
 import { LIMITS } from '@redlane/common/api/generated/constants';
-import { formatReservationNumber, formatVehicleName, joinDetails } from '@redlane/common/format/names';
+import {
+  formatReservationNumber,
+  formatRoute,
+  formatVehicleName,
+  joinDetails,
+} from '@redlane/common/format/names';
 import { describeWindow } from '@redlane/common/format/reservations';
 import { searchItems } from '@redlane/common/format/searchText';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
@@ -17,7 +22,7 @@ function buildReservationResult(locale, reservation) {
     url: `/reservations/${reservation.id}`,
     icon: CalendarDays,
     label: joinDetails(formatReservationNumber(reservation), describeWindow(locale, reservation)),
-    description: `${reservation.pickupAddress} → ${reservation.destAddress}`,
+    description: formatRoute(reservation),
     status: reservation.status,
   };
 }

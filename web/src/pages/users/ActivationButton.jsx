@@ -1,5 +1,5 @@
-import { Button } from '@mantine/core';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import { DestructiveButton } from '../../components/DetailPanel';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useToast } from '../../hooks/useToast';
 
@@ -27,13 +27,12 @@ export function ActivationButton({ name, isActive, consequence, mutation, onSave
   }
 
   return (
-    <Button
-      variant={isActive ? 'subtle' : 'default'}
-      mr="auto"
+    <DestructiveButton
+      {...(!isActive && { variant: 'default', px: 'md', ml: 0 })}
       loading={mutation.isPending}
       onClick={toggleActivation}
     >
       {t(isActive ? 'userDetail.deactivate' : 'userDetail.reactivate')}
-    </Button>
+    </DestructiveButton>
   );
 }

@@ -1,4 +1,4 @@
-import { Anchor } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { Lock, UserX } from 'lucide-react';
 import { Link } from 'react-router';
@@ -9,10 +9,14 @@ import { InviteSection } from './InviteSection';
 
 function UserFacts({ user }) {
   const { t, formatDate, getDate } = useLocale();
+  const [mailboxName, domainName] = user.email.split('@');
 
   return (
     <DetailList>
-      <DetailRow label={t('user.email')}>{user.email}</DetailRow>
+      <DetailRow label={t('user.email')}>
+        {mailboxName}
+        <wbr />@{domainName}
+      </DetailRow>
       <DetailRow label={t('user.phone')}>{user.phone ?? t('userDetail.noPhone')}</DetailRow>
       <DetailRow label={t('user.profile')}>{user.profileName}</DetailRow>
       {user.clientName && <DetailRow label={t('user.client')}>{user.clientName}</DetailRow>}
@@ -39,9 +43,9 @@ export function UserDetails({ user }) {
       {user.canEdit && user.status === 'invited' && <InviteSection key={inviteKey} user={user} />}
       {canViewActivity && user.status !== 'invited' && (
         <DetailSection>
-          <Anchor component={Link} to={`/activity?actorId=${user.id}`}>
+          <Button variant="default" px="md" mr="auto" component={Link} to={`/activity?actorId=${user.id}`}>
             {t('consoleUsers.viewActivity')}
-          </Anchor>
+          </Button>
         </DetailSection>
       )}
     </>

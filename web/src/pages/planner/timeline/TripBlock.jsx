@@ -1,4 +1,9 @@
-import { formatReservationNumber, getFirstName, joinDetails } from '@redlane/common/format/names';
+import {
+  formatReservationNumber,
+  formatRoute,
+  getFirstName,
+  joinDetails,
+} from '@redlane/common/format/names';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { Check, TriangleAlert } from 'lucide-react';
 import { memo } from 'react';
@@ -33,7 +38,7 @@ function describeBlock(locale, { trip, variant, leg, partnerName }, caption) {
     locale.formatTimeRange(trip.startAt, trip.endAt),
     !caption.includes(partnerName) && partnerName,
     !caption.includes(trip.clientName) && trip.clientName,
-    `${trip.pickupAddress} → ${trip.destAddress}`,
+    formatRoute(trip),
     leg && describeLeg(locale, leg),
   );
 }

@@ -1,5 +1,5 @@
 import { Modal, Text } from '@mantine/core';
-import { formatReservationNumber, joinDetails } from '@redlane/common/format/names';
+import { formatReservationNumber, formatRoute, joinDetails } from '@redlane/common/format/names';
 import { describeWindow } from '@redlane/common/format/reservations';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useCandidates } from '@redlane/common/queries/assignment';
@@ -37,7 +37,7 @@ function AssignmentContent({ reservation, onClose }) {
         {joinDetails(
           describeWindow(locale, reservation),
           t('reservation.passengerCount', { count: reservation.passengers }),
-          `${reservation.pickupAddress} → ${reservation.destAddress}`,
+          formatRoute(reservation),
         )}
       </Text>
       <QueryState query={candidatesQuery}>

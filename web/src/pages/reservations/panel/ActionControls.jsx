@@ -1,6 +1,7 @@
 import { ActionIcon, Button, Group, Menu } from '@mantine/core';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { Ellipsis } from 'lucide-react';
+import { DestructiveButton } from '../../../components/DetailPanel';
 
 // `actions` come from useReservationActions.
 
@@ -9,11 +10,7 @@ export function ActionButtons({ actions, onCancel }) {
 
   return (
     <>
-      {onCancel && (
-        <Button variant="subtle" c="var(--color-primary-text)" px="sm" ml={-8} mr="auto" onClick={onCancel}>
-          {t('reservationActions.cancel')}
-        </Button>
-      )}
+      {onCancel && <DestructiveButton onClick={onCancel}>{t('reservationActions.cancel')}</DestructiveButton>}
       <Group gap="sm" wrap="nowrap">
         {actions.toReversed().map(({ name, icon: Icon, color, isBusy, run }) => (
           <Button
@@ -42,7 +39,6 @@ export function ActionMenu({ actions }) {
         <ActionIcon
           variant="subtle"
           color="var(--color-text-secondary)"
-          mx={-6}
           aria-label={t('reservationDetail.moreActions')}
         >
           <Ellipsis size={18} />

@@ -29,12 +29,6 @@ export function ReservationPanel({ reservationId, onClose }) {
   });
   const canCancel = reservation?.allowedActions.includes('cancel');
 
-  const badge = reservation && (
-    <>
-      <StatusBadge status={reservation.status} />
-      {menuActions.length > 0 && <ActionMenu actions={menuActions} />}
-    </>
-  );
   const footer = (canCancel || buttonActions.length > 0) && (
     <ActionButtons actions={buttonActions} onCancel={canCancel && (() => setIsCancelling(true))} />
   );
@@ -42,7 +36,8 @@ export function ReservationPanel({ reservationId, onClose }) {
   return (
     <DetailPanel
       title={reservation && describeReservationTitle(locale, reservation)}
-      badge={badge}
+      badge={reservation && <StatusBadge status={reservation.status} />}
+      menu={reservation && menuActions.length > 0 && <ActionMenu actions={menuActions} />}
       footer={footer}
       onClose={onClose}
     >
