@@ -35,3 +35,12 @@ body {
 .mantine-Modal-content {
   scroll-padding-block: 80px;
 }
+
+/* Mantine derives these from the spacing scale, whose smallest steps are finer here. */
+.mantine-Menu-dropdown :is(.mantine-Menu-item, .mantine-Menu-label) {
+  padding: 8px 12px;
+}
+
+.mantine-Menu-dropdown .mantine-Menu-itemSection[data-position='left'] {
+  margin-inline-end: 10px;
+}

@@ -30,7 +30,17 @@ async function fillSeriesForm(page, tools) {
   await pressButtons('reservationActions.create')(page, tools);
   await chooseAddress(page, t('reservation.fields.pickupAddress'), 'Tres Cruces');
   await chooseAddress(page, t('reservation.fields.destAddress'), 'Carrasco');
-  await page.getByRole('dialog').getByText(t('series.repeat'), { exact: true }).click();
+  await page.getByRole('switch', { name: t('series.repeat') }).check();
+}
+
+async function openCalendar(page, tools) {
+  await pressButtons('reservationActions.create')(page, tools);
+  await page.getByLabel(tools.t('reservation.fields.startAt'), { exact: true }).click();
+}
+
+async function openPeriodFilter(page, { t }) {
+  await page.getByRole('button', { name: t('statistics.period.last30Days') }).click();
+  await page.getByLabel(t('statistics.period.fromDate')).click();
 }
 
 async function submitEmptyVehicleForm(page, tools) {
@@ -48,11 +58,6 @@ async function reviewImportRows(page, tools) {
   await uploadImportFile(page, tools);
   await tools.waitUntilLoaded();
   await pressButtons('import.review')(page, tools);
-}
-
-async function optimizeDay(page, tools) {
-  await pressButtons('dayPlan.start')(page, tools);
-  await page.getByRole('progressbar').first().waitFor({ state: 'detached' });
 }
 
 async function searchEverywhere(page, { waitUntilLoaded }) {
@@ -76,6 +81,8 @@ function openFirstPhoto(page) {
 const DISPATCH_SCENES = [
   { name: 'reservationForm', path: '/reservations', interact: pressButtons('reservationActions.create') },
   { name: 'seriesForm', path: '/reservations', interact: fillSeriesForm },
+  { name: 'calendar', path: '/reservations', interact: openCalendar },
+  { name: 'periodFilter', path: '/statistics', interact: openPeriodFilter },
   { name: 'dateFilter', path: '/reservations', interact: pressButtons('reservationList.anyDate') },
   { name: 'exportMenu', path: '/reservations', interact: pressButtons('export.action') },
   {
@@ -87,7 +94,7 @@ const DISPATCH_SCENES = [
     getPath: recordPaths.getAssignedTripPath,
     interact: pressButtons('reservationActions.cancel'),
   },
-  { name: 'dayPlan', path: '/planner', interact: optimizeDay },
+  { name: 'dayPlan', path: '/planner', interact: pressButtons('dayPlan.start') },
   { name: 'absenceForm', path: '/absences', interact: pressButtons('absences.add') },
   { name: 'search', path: '/reservations', interact: searchEverywhere },
   { name: 'inbox', path: '/reservations', login: DEMO_LOGINS.dispatcher, interact: openInbox },

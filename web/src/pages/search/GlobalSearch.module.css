@@ -49,6 +49,11 @@ kbd.shortcut {
   }
 }
 
+/* The scroll area would otherwise grow to the longest line, and push the badges out of view. */
+.results [role='listbox'] {
+  contain: inline-size;
+}
+
 .results .action {
   display: flex;
   gap: 12px;
