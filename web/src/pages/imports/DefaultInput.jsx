@@ -8,6 +8,7 @@ import {
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useClients } from '@redlane/common/queries/clients';
 import { useProfiles } from '@redlane/common/queries/profiles';
+import { DateInput } from '../../components/form/dateInputs';
 import { RecordSelect } from '../../components/form/RecordSelect';
 import { DATE_FIELDS, formatFieldValue } from './importTexts';
 
@@ -65,10 +66,12 @@ export function DefaultInput({ field, value, onChange, ...props }) {
       />
     );
   }
+  if (DATE_FIELDS.includes(field)) {
+    return <DateInput {...props} value={value || null} onChange={(date) => onChange(date ?? '')} />;
+  }
   return (
     <TextInput
       {...props}
-      type={DATE_FIELDS.includes(field) ? 'date' : 'text'}
       placeholder={noDefaultLabel}
       maxLength={LIMITS.maxNameLength}
       value={value}
