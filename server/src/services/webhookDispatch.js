@@ -14,7 +14,8 @@ import { sendWebhookRequest } from './webhookRequests.js';
 import { editWebhook } from './webhooks.js';
 
 const BATCH_SIZE = 10;
-const LEASE_DURATION_SECONDS = 60;
+// Longer than a request's timeout, and over by the time that another process takes the job of a killed one.
+const LEASE_DURATION_SECONDS = 25;
 const GONE_STATUS = 410;
 
 async function sendDueDeliveries(context, webhook) {
