@@ -1,5 +1,6 @@
 export default async function stopServer() {
-  const { database, server } = globalThis.testServer;
+  const { database, mailbox, server } = globalThis.testServer;
   await server.stop('SIGKILL');
+  await mailbox.close();
   await database.drop();
 }
