@@ -2,9 +2,22 @@ import { formatReservationNumber, formatVehicleName, joinDetails } from './names
 import { describeProblems } from './reservations';
 import { describeVehicleWarnings } from './vehicles';
 
-// `locale` comes from useLocale. A row of "Needs attention" is `{ code, tone, title, detail }`.
+// `locale` comes from useLocale. A row of "Needs attention" is `{ code, icon, tone, title, detail }`.
 
 const DRIVER_CAUSES = ['drivers_booked', 'drivers_absent', 'no_drivers'];
+const ICON_NAMES = {
+  overdue: 'late',
+  not_started: 'late',
+  assignment_due: 'late',
+  vehicle_unavailable: 'vehicle',
+  driver_unavailable: 'driver',
+  no_vehicle_free: 'warning',
+  no_driver_free: 'warning',
+  insurance_expired: 'insurance',
+  insurance_due: 'insurance',
+  service_overdue: 'service',
+  service_due: 'service',
+};
 
 /** "10:30 pickup has no vehicle", with "R-1050 · Starts in 49 min". */
 export function describeReservationAttention(locale, reservation, now) {
@@ -16,6 +29,7 @@ export function describeReservationAttention(locale, reservation, now) {
 
   return {
     code,
+    icon: ICON_NAMES[code],
     tone: problem.tone,
     title: t(`attention.titles.${code}`, {
       time: formatTime(startAt),
@@ -34,6 +48,7 @@ export function describeVehicleAttention(locale, vehicle) {
   const [{ code, tone, title }, otherWarning] = describeVehicleWarnings(locale, vehicle);
   return {
     code,
+    icon: ICON_NAMES[code],
     tone,
     title,
     detail: joinDetails(vehicle.plate, formatVehicleName(vehicle), otherWarning?.title),

@@ -12,7 +12,7 @@ export function useCreateAbsence() {
   return useMutation({ mutationFn: (values) => createAbsence(client, values) });
 }
 
-export function useDeleteAbsence() {
+export function useDeleteAbsence(absenceId) {
   const client = useApiClient();
-  return useMutation({ mutationFn: (absenceId) => deleteAbsence(client, absenceId) });
+  return useMutation({ mutationFn: () => deleteAbsence(client, absenceId) });
 }

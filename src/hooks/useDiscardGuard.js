@@ -24,3 +24,14 @@ export function useDiscardGuard({ form, isSubmittingRef }) {
     if (isSubmittingRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 }
+
+/** Returns the function that closes a guarded form at once, for when its record is gone. */
+export function useCloseWithoutConfirmation({ isSubmittingRef }) {
+  const navigation = useNavigation();
+
+  return function closeForm() {
+    isSubmittingRef.current = true;
+    // The user may have left during the request, and goBack closes whichever screen is on top.
+    if (navigation.isFocused()) navigation.goBack();
+  };
+}

@@ -1,6 +1,6 @@
 import { describeAbsencePeriod } from '@redlane/common/format/absences';
+import { useAbsenceDeletion } from '@redlane/common/hooks/useDeletion';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useDeleteAbsence } from '@redlane/common/queries/absences';
 import { spacing } from '@redlane/common/theme';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
@@ -16,24 +16,13 @@ import { useToast } from '../../hooks/useToast';
 export function AbsenceCard({ absence }) {
   const locale = useLocale();
   const { t, getDate } = locale;
-  const { dialogs } = useDevice();
-  const { showSuccess, showError } = useToast();
-  const deleteMutation = useDeleteAbsence();
-  const { id, driverName: name, fromDate, toDate } = absence;
+  const { deleteRecord, isDeleting } = useAbsenceDeletion(absence, {
+    ...useToast(),
+    requestConfirmation: useDevice().dialogs.requestConfirmation,
+  });
+  const { driverName: name, fromDate, toDate } = absence;
   const period = describeAbsencePeriod(locale, absence);
   const isCurrent = fromDate <= getDate() && getDate() <= toDate;
-
-  async function confirmDeletion() {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: t('absences.deleteTitle'),
-      message: t('absences.deleteMessage', { name, period }),
-      confirmLabel: t('actions.delete'),
-      cancelLabel: t('actions.cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed)
-      await deleteMutation.mutateAsync(id).then(() => showSuccess(t('absences.deleted')), showError);
-  }
 
   return (
     <Card>
@@ -54,8 +43,8 @@ export function AbsenceCard({ absence }) {
           icon={Trash}
           label={t('absences.delete', { name })}
           color="textSecondary"
-          isDisabled={deleteMutation.isPending}
-          onPress={confirmDeletion}
+          isDisabled={isDeleting}
+          onPress={deleteRecord}
         />
       </CardSection>
     </Card>

@@ -1,9 +1,6 @@
-import { useLastDayFollowing } from '@redlane/common/forms/useLastDayFollowing';
-import { useSchemaForm } from '@redlane/common/forms/useSchemaForm';
+import { useAbsenceForm } from '@redlane/common/forms/useAbsenceForm';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useCreateAbsence } from '@redlane/common/queries/absences';
 import { usePeople } from '@redlane/common/queries/users';
-import { createAbsenceFormSchema, getAbsenceFormValues } from '@redlane/common/schemas/absences';
 import Info from 'lucide-react-native/icons/info';
 import { DateField } from '../../components/form/DateField';
 import { FieldRow } from '../../components/form/Field';
@@ -35,19 +32,13 @@ function DriverField() {
 }
 
 export function AbsenceFormScreen({ navigation }) {
-  const { t, getDate } = useLocale();
-  const { showSuccess } = useToast();
-  const openAffectedTrips = useOpenAffectedTrips();
-  const createMutation = useCreateAbsence();
-  const schemaForm = useSchemaForm(createAbsenceFormSchema, getAbsenceFormValues(null, getDate()));
-  useLastDayFollowing(schemaForm.form);
-
-  const submission = useFormSubmit(schemaForm, async (values) => {
-    const { driverId, driverName } = await createMutation.mutateAsync(values);
-    showSuccess(t('absenceForm.added', { name: driverName }));
-    navigation.goBack();
-    await openAffectedTrips({ driverId });
+  const { t } = useLocale();
+  const { schemaForm, saveValues } = useAbsenceForm({
+    ...useToast(),
+    onClose: navigation.goBack,
+    openAffectedTrips: useOpenAffectedTrips(),
   });
+  const submission = useFormSubmit(schemaForm, saveValues);
 
   return (
     <FormScreen submission={submission} submitLabel={t('absences.add')}>

@@ -1,12 +1,13 @@
 import { useSavedAddressForm } from '@redlane/common/forms/useSavedAddressForm';
+import { useSavedAddressDeletion } from '@redlane/common/hooks/useDeletion';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useDeleteSavedAddress } from '@redlane/common/queries/addresses';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAccount } from '../../hooks/useAccount';
+import { useCloseWithoutConfirmation } from '../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useDevice, useIsOffline } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
@@ -15,36 +16,21 @@ import { AddressField } from './AddressField';
 
 function DeleteButton({ savedAddress, onDeleted }) {
   const { t } = useLocale();
-  const { dialogs } = useDevice();
-  const { showSuccess, showError } = useToast();
   const isOffline = useIsOffline();
-  const deleteMutation = useDeleteSavedAddress(savedAddress.id);
-  const { name } = savedAddress;
-
-  function handleDeleted() {
-    showSuccess(t('savedAddresses.deleted', { name }));
-    onDeleted();
-  }
-
-  async function confirmDeletion() {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: t('savedAddresses.deleteTitle', { name }),
-      message: t('savedAddresses.deleteMessage'),
-      confirmLabel: t('actions.delete'),
-      cancelLabel: t('actions.cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) deleteMutation.mutate(undefined, { onSuccess: handleDeleted, onError: showError });
-  }
+  const { deleteRecord, isDeleting } = useSavedAddressDeletion(savedAddress, {
+    ...useToast(),
+    requestConfirmation: useDevice().dialogs.requestConfirmation,
+    onDeleted,
+  });
 
   return (
     <Button
       variant="danger"
       icon={Trash2}
       label={t('savedAddresses.delete')}
-      isBusy={deleteMutation.isPending}
+      isBusy={isDeleting}
       isDisabled={isOffline}
-      onPress={confirmDeletion}
+      onPress={deleteRecord}
     />
   );
 }
@@ -60,12 +46,7 @@ export function SavedAddressFormScreen({ navigation, route }) {
     onClose: navigation.goBack,
   });
   const submission = useFormSubmit(schemaForm, saveValues);
-  const { isSubmittingRef } = submission;
-
-  function leaveWithoutConfirmation() {
-    isSubmittingRef.current = true;
-    navigation.goBack();
-  }
+  const closeForm = useCloseWithoutConfirmation(submission);
 
   return (
     <FormScreen submission={submission} submitLabel={t(savedAddress ? 'actions.save' : 'savedAddresses.add')}>
@@ -84,7 +65,7 @@ export function SavedAddressFormScreen({ navigation, route }) {
           initialLabel={savedAddress?.clientName}
         />
       )}
-      {savedAddress && <DeleteButton savedAddress={savedAddress} onDeleted={leaveWithoutConfirmation} />}
+      {savedAddress && <DeleteButton savedAddress={savedAddress} onDeleted={closeForm} />}
     </FormScreen>
   );
 }

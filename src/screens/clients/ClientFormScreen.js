@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useRecordForm } from '@redlane/common/forms/useRecordForm';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useClient, useCreateClient, useUpdateClient } from '@redlane/common/queries/clients';
 import { createClientFormSchema, getClientFormValues } from '@redlane/common/schemas/clients';
@@ -8,7 +9,6 @@ import { TextField } from '../../components/form/TextField';
 import { QueryState } from '../../components/QueryState';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useRecordForm } from '../../hooks/useRecordForm';
 import { useDevice } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
 

@@ -1,13 +1,6 @@
 import { FUEL_VALUES, LIMITS, VEHICLE_BASE_STATUS_VALUES } from '@redlane/common/api/generated/constants';
-import { useSchemaForm } from '@redlane/common/forms/useSchemaForm';
+import { useVehicleForm } from '@redlane/common/forms/useVehicleForm';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useCreateVehicle, useUpdateVehicle } from '@redlane/common/queries/vehicles';
-import {
-  canChangesAffectTrips,
-  createVehicleFormSchema,
-  getVehicleChanges,
-  getVehicleFormValues,
-} from '@redlane/common/schemas/vehicles';
 import { DateField } from '../../components/form/DateField';
 import { FieldRow } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -21,36 +14,16 @@ import { useToast } from '../../hooks/useToast';
 import { AddressField } from '../addresses/AddressField';
 import { useOpenAffectedTrips } from './useOpenAffectedTrips';
 
-function useVehicleSubmission(navigation, vehicle) {
-  const { t } = useLocale();
-  const { showSuccess } = useToast();
-  const openAffectedTrips = useOpenAffectedTrips();
-  const createMutation = useCreateVehicle();
-  const updateMutation = useUpdateVehicle(vehicle?.id);
-  const schemaForm = useSchemaForm(createVehicleFormSchema, getVehicleFormValues(vehicle));
-
-  async function addVehicle(values) {
-    const { plate } = await createMutation.mutateAsync(values);
-    showSuccess(t('vehicleForm.added', { plate }));
-    navigation.goBack();
-  }
-
-  async function saveChanges(values) {
-    const changes = getVehicleChanges(vehicle, values);
-    const { plate } = await updateMutation.mutateAsync(changes);
-    showSuccess(t('vehicleForm.saved', { plate }));
-    navigation.goBack();
-    if (canChangesAffectTrips(changes)) await openAffectedTrips({ vehicleId: vehicle.id });
-  }
-
-  return useFormSubmit(schemaForm, vehicle ? saveChanges : addVehicle);
-}
-
 /** Edits `route.params.vehicle`, or adds a vehicle without it. */
 export function VehicleFormScreen({ navigation, route }) {
   const vehicle = route.params?.vehicle;
   const { t } = useLocale();
-  const submission = useVehicleSubmission(navigation, vehicle);
+  const { schemaForm, saveValues } = useVehicleForm(vehicle, {
+    ...useToast(),
+    onClose: navigation.goBack,
+    openAffectedTrips: useOpenAffectedTrips(),
+  });
+  const submission = useFormSubmit(schemaForm, saveValues);
 
   return (
     <FormScreen submission={submission} submitLabel={t(vehicle ? 'actions.save' : 'fleet.add')}>

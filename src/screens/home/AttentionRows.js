@@ -11,23 +11,18 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 
 const ICONS = {
-  overdue: Clock,
-  not_started: Clock,
-  assignment_due: Clock,
-  vehicle_unavailable: CarFront,
-  driver_unavailable: UserX,
-  no_vehicle_free: TriangleAlert,
-  no_driver_free: TriangleAlert,
-  insurance_expired: ShieldAlert,
-  insurance_due: ShieldAlert,
-  service_overdue: Wrench,
-  service_due: Wrench,
+  late: Clock,
+  vehicle: CarFront,
+  driver: UserX,
+  warning: TriangleAlert,
+  insurance: ShieldAlert,
+  service: Wrench,
 };
 
-function AttentionRow({ code, tone, title, detail, onPress }) {
+function AttentionRow({ icon, tone, title, detail, onPress }) {
   return (
     <ListRow
-      leading={<IconTile icon={ICONS[code]} tone={tone} />}
+      leading={<IconTile icon={ICONS[icon]} tone={tone} />}
       title={title}
       subtitle={detail}
       onPress={onPress}

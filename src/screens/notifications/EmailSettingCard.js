@@ -1,6 +1,5 @@
+import { useAccountSetting } from '@redlane/common/hooks/useAccountSetting';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useUpdateAccount } from '@redlane/common/queries/account';
-import { useState } from 'react';
 import { Card, CardSection } from '../../components/Card';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useAccount } from '../../hooks/useAccount';
@@ -11,16 +10,11 @@ export function EmailSettingCard() {
   const { t } = useLocale();
   const { user } = useAccount();
   const { session } = useRuntime();
-  const { showError } = useToast();
   const isOffline = useIsOffline();
-  const updateMutation = useUpdateAccount();
-  const [pendingValue, setPendingValue] = useState(null);
-
-  async function saveValue(emailNotifications) {
-    setPendingValue(emailNotifications);
-    await updateMutation.mutateAsync({ emailNotifications }).then(session.refreshAccount, showError);
-    setPendingValue(null);
-  }
+  const { pendingValue, saveValue } = useAccountSetting('emailNotifications', {
+    ...useToast(),
+    refreshAccount: session.refreshAccount,
+  });
 
   return (
     <Card>

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { useProfileForm } from '@redlane/common/forms/useProfileForm';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useCreateProfile, useUpdateProfile } from '@redlane/common/queries/profiles';
-import { createProfileFormSchema, getProfileFormValues } from '@redlane/common/schemas/profiles';
 import Lock from 'lucide-react-native/icons/lock';
 import Users from 'lucide-react-native/icons/users';
 import { useController } from 'react-hook-form';
@@ -10,8 +9,8 @@ import { TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/Notice';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAccount } from '../../hooks/useAccount';
+import { useCloseWithoutConfirmation } from '../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useRecordForm } from '../../hooks/useRecordForm';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
 import { DeleteProfileButton } from './DeleteProfileButton';
@@ -42,24 +41,16 @@ function PrivilegesField({ isReadOnly }) {
 export function ProfileForm({ profile }) {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const { session } = useRuntime();
-  const { showSuccess } = useToast();
+  const { refreshAccount } = useRuntime().session;
   const isOwnProfile = useAccount().user.profileId === profile?.id;
-  const createMutation = useCreateProfile();
-  const updateMutation = useUpdateProfile(profile?.id);
-  const schemaForm = useRecordForm(createProfileFormSchema, getProfileFormValues, profile);
-  const submission = useFormSubmit(schemaForm, async (values) => {
-    const { name } = await (profile ? updateMutation : createMutation).mutateAsync(values);
-    showSuccess(t(profile ? 'profileForm.saved' : 'profileForm.created', { name }));
-    navigation.goBack();
-    if (isOwnProfile) await session.refreshAccount();
+  const { schemaForm, saveValues } = useProfileForm(profile, {
+    ...useToast(),
+    isOwnProfile,
+    refreshAccount,
+    onClose: navigation.goBack,
   });
-  const { isSubmittingRef } = submission;
-
-  function leaveWithoutConfirmation() {
-    isSubmittingRef.current = true;
-    navigation.goBack();
-  }
+  const submission = useFormSubmit(schemaForm, saveValues);
+  const closeForm = useCloseWithoutConfirmation(submission);
 
   return (
     <FormScreen submission={submission} submitLabel={t(profile ? 'actions.save' : 'profileForm.create')}>
@@ -67,9 +58,7 @@ export function ProfileForm({ profile }) {
       <TextField name="name" label={t('profileForm.name')} />
       {profile && <ImpactNotice profile={profile} isOwnProfile={isOwnProfile} />}
       <PrivilegesField isReadOnly={profile?.isAdministrator} />
-      {profile && !profile.isAdministrator && (
-        <DeleteProfileButton profile={profile} onDeleted={leaveWithoutConfirmation} />
-      )}
+      {profile && !profile.isAdministrator && <DeleteProfileButton profile={profile} onDeleted={closeForm} />}
     </FormScreen>
   );
 }

@@ -1,7 +1,5 @@
-import { useSchemaForm } from '@redlane/common/forms/useSchemaForm';
+import { useChangePasswordForm } from '@redlane/common/forms/useChangePasswordForm';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useChangePassword } from '@redlane/common/queries/account';
-import { createChangePasswordFormSchema } from '@redlane/common/schemas/auth';
 import { FormIntroduction } from '../../components/form/FormIntroduction';
 import { FormScreen } from '../../components/form/FormScreen';
 import { NewPasswordField } from '../../components/form/NewPasswordField';
@@ -11,14 +9,8 @@ import { useToast } from '../../hooks/useToast';
 
 export function ChangePasswordScreen({ navigation }) {
   const { t } = useLocale();
-  const { showSuccess } = useToast();
-  const passwordMutation = useChangePassword();
-  const schemaForm = useSchemaForm(createChangePasswordFormSchema, { currentPassword: '', newPassword: '' });
-  const submission = useFormSubmit(schemaForm, async (values) => {
-    await passwordMutation.mutateAsync(values);
-    showSuccess(t('settings.passwordChanged'));
-    navigation.goBack();
-  });
+  const { schemaForm, saveValues } = useChangePasswordForm({ ...useToast(), onClose: navigation.goBack });
+  const submission = useFormSubmit(schemaForm, saveValues);
 
   return (
     <FormScreen submission={submission} submitLabel={t('settings.changePassword')}>

@@ -1,10 +1,5 @@
-import { useSchemaForm } from '@redlane/common/forms/useSchemaForm';
+import { useOrganizationSettingsForm } from '@redlane/common/forms/useOrganizationSettingsForm';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useUpdateOrganization } from '@redlane/common/queries/account';
-import {
-  createOrganizationSettingsFormSchema,
-  getOrganizationSettingsFormValues,
-} from '@redlane/common/schemas/organizations';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { useAccount } from '../../hooks/useAccount';
@@ -13,36 +8,17 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
 import { OrganizationFields } from './OrganizationFields';
 
-function confirmShorterRetention(t, dialogs, dayCount) {
-  return dialogs.requestConfirmation({
-    title: t('settings.shorterRetentionTitle'),
-    message: t('settings.shorterRetentionMessage', { count: dayCount }),
-    confirmLabel: t('actions.delete'),
-    cancelLabel: t('actions.cancel'),
-    isDestructive: true,
-  });
-}
-
 export function OrganizationSettingsScreen({ navigation }) {
   const { t } = useLocale();
   const { organization } = useAccount();
   const { device, session } = useRuntime();
-  const { showSuccess } = useToast();
-  const updateMutation = useUpdateOrganization(organization.id);
-  const schemaForm = useSchemaForm(
-    createOrganizationSettingsFormSchema,
-    getOrganizationSettingsFormValues(organization),
-  );
-  const submission = useFormSubmit(schemaForm, async (values) => {
-    const deletesPositions = values.positionRetentionDays < organization.positionRetentionDays;
-    if (deletesPositions && !(await confirmShorterRetention(t, device.dialogs, values.positionRetentionDays)))
-      return;
-
-    await updateMutation.mutateAsync(values);
-    await session.refreshAccount();
-    showSuccess(t('settings.organizationSaved'));
-    navigation.goBack();
+  const { schemaForm, saveValues } = useOrganizationSettingsForm(organization, {
+    ...useToast(),
+    requestConfirmation: device.dialogs.requestConfirmation,
+    refreshAccount: session.refreshAccount,
+    onClose: navigation.goBack,
   });
+  const submission = useFormSubmit(schemaForm, saveValues);
 
   return (
     <FormScreen submission={submission} submitLabel={t('actions.save')}>

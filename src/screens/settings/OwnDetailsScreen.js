@@ -1,7 +1,5 @@
-import { useSchemaForm } from '@redlane/common/forms/useSchemaForm';
+import { useOwnDetailsForm } from '@redlane/common/forms/useOwnDetailsForm';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useUpdateAccount } from '@redlane/common/queries/account';
-import { createOwnDetailsFormSchema, getOwnDetailsFormValues } from '@redlane/common/schemas/auth';
 import User from 'lucide-react-native/icons/user';
 import { FormScreen } from '../../components/form/FormScreen';
 import { PhoneField } from '../../components/form/PhoneField';
@@ -14,16 +12,13 @@ import { useToast } from '../../hooks/useToast';
 export function OwnDetailsScreen({ navigation }) {
   const { t } = useLocale();
   const { user } = useAccount();
-  const { session } = useRuntime();
-  const { showSuccess } = useToast();
-  const updateMutation = useUpdateAccount();
-  const schemaForm = useSchemaForm(createOwnDetailsFormSchema, getOwnDetailsFormValues(user));
-  const submission = useFormSubmit(schemaForm, async (values) => {
-    await updateMutation.mutateAsync(values);
-    await session.refreshAccount();
-    showSuccess(t('settings.ownDetailsSaved'));
-    navigation.goBack();
+  const { refreshAccount } = useRuntime().session;
+  const { schemaForm, saveValues } = useOwnDetailsForm(user, {
+    ...useToast(),
+    refreshAccount,
+    onClose: navigation.goBack,
   });
+  const submission = useFormSubmit(schemaForm, saveValues);
 
   return (
     <FormScreen submission={submission} submitLabel={t('actions.save')}>

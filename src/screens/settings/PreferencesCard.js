@@ -1,8 +1,7 @@
 import { LANGUAGE_VALUES } from '@redlane/common/api/generated/constants';
+import { useAccountSetting } from '@redlane/common/hooks/useAccountSetting';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useUpdateAccount } from '@redlane/common/queries/account';
 import Mail from 'lucide-react-native/icons/mail';
-import { useState } from 'react';
 import { useStore } from 'zustand';
 import { Card, CardSection } from '../../components/Card';
 import { Field } from '../../components/form/Field';
@@ -19,17 +18,15 @@ function LanguageSetting() {
   const { t, language } = useLocale();
   const { user } = useAccount();
   const { session, settingsStore } = useRuntime();
-  const { showError } = useToast();
   const isOffline = useIsOffline();
-  const updateMutation = useUpdateAccount();
-  const [isSaving, setIsSaving] = useState(false);
+  const { pendingValue, saveValue } = useAccountSetting('language', {
+    ...useToast(),
+    refreshAccount: session.refreshAccount,
+  });
 
-  async function selectLanguage(selectedLanguage) {
+  function selectLanguage(selectedLanguage) {
     settingsStore.setState({ language: selectedLanguage });
-    if (isOffline) return;
-    setIsSaving(true);
-    await updateMutation.mutateAsync({ language: selectedLanguage }).then(session.refreshAccount, showError);
-    setIsSaving(false);
+    if (!isOffline) saveValue(selectedLanguage);
   }
 
   return (
@@ -40,7 +37,7 @@ function LanguageSetting() {
         value={language}
         onChange={selectLanguage}
       />
-      {user.language !== language && !isSaving && (
+      {user.language !== language && pendingValue === null && (
         <Notice
           tone="neutral"
           icon={Mail}

@@ -1,9 +1,8 @@
+import { useInviteActions } from '@redlane/common/hooks/useInviteActions';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useRenewInvite } from '@redlane/common/queries/users';
 import MailQuestion from 'lucide-react-native/icons/mail-question-mark';
 import Send from 'lucide-react-native/icons/send';
 import Share2 from 'lucide-react-native/icons/share-2';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, CardSection } from '../../components/Card';
 import { CardAction, CardActions } from '../../components/CardActions';
@@ -33,27 +32,12 @@ export function InviteCard({ user }) {
   const { t } = useLocale();
   const { organization } = useAccount();
   const { links } = useDevice();
-  const { showSuccess, showError } = useToast();
-  const renewMutation = useRenewInvite(user.id);
-  const [busyAction, setBusyAction] = useState(null);
+  const { invite, busyAction, resendInvite, shareInvite } = useInviteActions(user, {
+    ...useToast(),
+    deliverInvite: ({ code, url }) =>
+      links.shareText(t('invite.shareMessage', { organization: organization.name, code, url })),
+  });
   const isDisabled = useIsOffline() || busyAction !== null;
-
-  async function resendInvite() {
-    await renewMutation.mutateAsync();
-    showSuccess(t('userForm.invited', { email: user.email }));
-  }
-
-  async function shareInvite() {
-    // Sharing twice must not revoke the code that was shared first.
-    const { code, url } = renewMutation.data ?? (await renewMutation.mutateAsync());
-    await links.shareText(t('invite.shareMessage', { organization: organization.name, code, url }));
-  }
-
-  async function runAction(actionName, performAction) {
-    setBusyAction(actionName);
-    await performAction().catch(showError);
-    setBusyAction(null);
-  }
 
   return (
     <Card>
@@ -62,21 +46,21 @@ export function InviteCard({ user }) {
         title={t(user.isInviteDeferred ? 'invite.deferredTitle' : 'invite.pendingTitle')}
         subtitle={t(user.isInviteDeferred ? 'invite.deferredMessage' : 'invite.pendingMessage')}
       />
-      {renewMutation.data && <InviteCode invite={renewMutation.data} />}
+      {invite && <InviteCode invite={invite} />}
       <CardActions>
         <CardAction
           icon={Send}
           label={t(user.isInviteDeferred ? 'userForm.submitInvite' : 'invite.resend')}
           isBusy={busyAction === 'resend'}
           isDisabled={isDisabled}
-          onPress={() => runAction('resend', resendInvite)}
+          onPress={resendInvite}
         />
         <CardAction
           icon={Share2}
           label={t('invite.share')}
           isBusy={busyAction === 'share'}
           isDisabled={isDisabled}
-          onPress={() => runAction('share', shareInvite)}
+          onPress={shareInvite}
         />
       </CardActions>
     </Card>

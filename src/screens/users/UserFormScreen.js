@@ -1,8 +1,6 @@
 import { LANGUAGE_VALUES } from '@redlane/common/api/generated/constants';
-import { useSchemaForm } from '@redlane/common/forms/useSchemaForm';
+import { useUserForm } from '@redlane/common/forms/useUserForm';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useCreateUser, useUpdateUser } from '@redlane/common/queries/users';
-import { createUserFormSchema, getUserFormValues } from '@redlane/common/schemas/users';
 import User from 'lucide-react-native/icons/user';
 import { EmailField } from '../../components/form/EmailField';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -17,41 +15,28 @@ import { useToast } from '../../hooks/useToast';
 import { useOpenAffectedTrips } from '../fleet/useOpenAffectedTrips';
 import { AccessFields } from './AccessFields';
 
-function useSaveUser(navigation, user) {
-  const { t } = useLocale();
+/** Returns the function that leaves the form after a save. `user` is missing for an invite. */
+function useSavedUserHandler(navigation, user) {
   const { session } = useRuntime();
-  const { showSuccess } = useToast();
   const ownUserId = useAccount().user.id;
   const openAffectedTrips = useOpenAffectedTrips();
-  const createMutation = useCreateUser();
-  const updateMutation = useUpdateUser(user?.id);
 
-  async function inviteUser(values) {
-    const { id, email } = await createMutation.mutateAsync(values);
-    showSuccess(t('userForm.invited', { email }));
-    navigation.replace('UserDetail', { userId: id });
-  }
+  return async function handleSavedUser({ id, isDriver }) {
+    if (!user) return navigation.replace('UserDetail', { userId: id });
 
-  async function editUser(values) {
-    const { displayName, isDriver } = await updateMutation.mutateAsync(values);
-    showSuccess(t('userForm.saved', { name: displayName }));
     navigation.goBack();
-    if (user.id === ownUserId) await session.refreshAccount();
-    if (user.isDriver && !isDriver) await openAffectedTrips({ driverId: user.id });
-  }
-
-  return user ? editUser : inviteUser;
+    if (id === ownUserId) await session.refreshAccount();
+    if (user.isDriver && !isDriver) await openAffectedTrips({ driverId: id });
+  };
 }
 
 /** Edits `route.params.user`, or invites someone without it. */
 export function UserFormScreen({ navigation, route }) {
   const user = route.params?.user;
-  const { t, language } = useLocale();
-  const schemaForm = useSchemaForm(createUserFormSchema, {
-    ...getUserFormValues(user),
-    ...(!user && { language }),
-  });
-  const submission = useFormSubmit(schemaForm, useSaveUser(navigation, user));
+  const { t } = useLocale();
+  const onSaved = useSavedUserHandler(navigation, user);
+  const { schemaForm, saveValues } = useUserForm(user, { ...useToast(), onSaved });
+  const submission = useFormSubmit(schemaForm, saveValues);
 
   // Autofill is off, because it would offer the administrator's own name, address and number.
   return (

@@ -1,9 +1,6 @@
+import { useAbsenceForm } from '@redlane/common/forms/useAbsenceForm';
 import { useFormSubmit } from '@redlane/common/forms/useFormSubmit';
-import { useLastDayFollowing } from '@redlane/common/forms/useLastDayFollowing';
-import { useSchemaForm } from '@redlane/common/forms/useSchemaForm';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useCreateAbsence } from '@redlane/common/queries/absences';
-import { createAbsenceFormSchema, getAbsenceFormValues } from '@redlane/common/schemas/absences';
 import { Info } from 'lucide-react';
 import { DateField } from '../../components/form/dateFields';
 import { FieldRow } from '../../components/form/fields';
@@ -13,18 +10,10 @@ import { Notice } from '../../components/Notice';
 import { useToast } from '../../hooks/useToast';
 
 export function AbsenceFormModal({ onClose, openAffectedTrips }) {
-  const { t, getDate } = useLocale();
+  const { t } = useLocale();
   const { showSuccess } = useToast();
-  const createMutation = useCreateAbsence();
-  const schemaForm = useSchemaForm(createAbsenceFormSchema, getAbsenceFormValues(null, getDate()));
-  useLastDayFollowing(schemaForm.form);
-
-  const submission = useFormSubmit(schemaForm, async (values) => {
-    const { driverId, driverName } = await createMutation.mutateAsync(values);
-    showSuccess(t('absenceForm.added', { name: driverName }));
-    onClose();
-    await openAffectedTrips({ driverId });
-  });
+  const { schemaForm, saveValues } = useAbsenceForm({ showSuccess, onClose, openAffectedTrips });
+  const submission = useFormSubmit(schemaForm, saveValues);
 
   return (
     <FormModal

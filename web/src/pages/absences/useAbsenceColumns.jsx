@@ -1,8 +1,8 @@
 import { Button, Group, Text } from '@mantine/core';
 import { LIMITS } from '@redlane/common/api/generated/constants';
 import { describeAbsencePeriod } from '@redlane/common/format/absences';
+import { useAbsenceDeletion } from '@redlane/common/hooks/useDeletion';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useDeleteAbsence } from '@redlane/common/queries/absences';
 import { useReservations } from '@redlane/common/queries/reservations';
 import { Shuffle, Trash2 } from 'lucide-react';
 import { Badge } from '../../components/Badge';
@@ -37,29 +37,18 @@ function PeriodCell({ absence }) {
 }
 
 function DeleteButton({ absence }) {
-  const locale = useLocale();
-  const { t } = locale;
-  const requestConfirmation = useConfirmation();
-  const { showSuccess, showError } = useToast();
-  const deleteMutation = useDeleteAbsence();
-  const { id, driverName: name } = absence;
-
-  async function deleteAfterConfirmation() {
-    const isConfirmed = await requestConfirmation({
-      title: t('absences.deleteTitle'),
-      message: t('absences.deleteMessage', { name, period: describeAbsencePeriod(locale, absence) }),
-      confirmLabel: t('actions.delete'),
-    });
-    if (isConfirmed)
-      await deleteMutation.mutateAsync(id).then(() => showSuccess(t('absences.deleted')), showError);
-  }
+  const { t } = useLocale();
+  const { deleteRecord, isDeleting } = useAbsenceDeletion(absence, {
+    ...useToast(),
+    requestConfirmation: useConfirmation(),
+  });
 
   return (
     <RowAction
       icon={Trash2}
-      label={t('absences.delete', { name })}
-      loading={deleteMutation.isPending}
-      onClick={deleteAfterConfirmation}
+      label={t('absences.delete', { name: absence.driverName })}
+      loading={isDeleting}
+      onClick={deleteRecord}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { Group, Text } from '@mantine/core';
 import { formatCoordinates } from '@redlane/common/format/coordinates';
+import { useSavedAddressDeletion } from '@redlane/common/hooks/useDeletion';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useDeleteSavedAddress } from '@redlane/common/queries/addresses';
 import { Pencil, Star, Trash2 } from 'lucide-react';
 import { IconTile } from '../../components/Badge';
 import { RowAction } from '../../components/RowAction';
@@ -9,23 +9,13 @@ import { useAccount } from '../../hooks/useAccount';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useToast } from '../../hooks/useToast';
 
-function RowActions({ savedAddress: { id, name }, onEdit }) {
+function RowActions({ savedAddress, onEdit }) {
   const { t } = useLocale();
-  const requestConfirmation = useConfirmation();
-  const { showSuccess, showError } = useToast();
-  const deleteMutation = useDeleteSavedAddress(id);
-
-  async function confirmAndDelete() {
-    const isConfirmed = await requestConfirmation({
-      title: t('savedAddresses.deleteTitle', { name }),
-      message: t('savedAddresses.deleteMessage'),
-      confirmLabel: t('actions.delete'),
-    });
-    if (!isConfirmed) return;
-    await deleteMutation
-      .mutateAsync()
-      .then(() => showSuccess(t('savedAddresses.deleted', { name })), showError);
-  }
+  const { name } = savedAddress;
+  const { deleteRecord, isDeleting } = useSavedAddressDeletion(savedAddress, {
+    ...useToast(),
+    requestConfirmation: useConfirmation(),
+  });
 
   return (
     <Group gap="sm" wrap="nowrap">
@@ -33,8 +23,8 @@ function RowActions({ savedAddress: { id, name }, onEdit }) {
       <RowAction
         icon={Trash2}
         label={t('savedAddressTable.delete', { name })}
-        loading={deleteMutation.isPending}
-        onClick={confirmAndDelete}
+        loading={isDeleting}
+        onClick={deleteRecord}
       />
     </Group>
   );

@@ -1,48 +1,19 @@
 import { FUEL_VALUES, LIMITS, VEHICLE_BASE_STATUS_VALUES } from '@redlane/common/api/generated/constants';
 import { useFormSubmit } from '@redlane/common/forms/useFormSubmit';
-import { useSchemaForm } from '@redlane/common/forms/useSchemaForm';
+import { useVehicleForm } from '@redlane/common/forms/useVehicleForm';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useCreateVehicle, useUpdateVehicle } from '@redlane/common/queries/vehicles';
-import {
-  canChangesAffectTrips,
-  createVehicleFormSchema,
-  getVehicleChanges,
-  getVehicleFormValues,
-} from '@redlane/common/schemas/vehicles';
 import { AddressField } from '../../components/form/AddressField';
 import { DateField } from '../../components/form/dateFields';
 import { CountField, FieldRow, SegmentedField, SelectField, TextField } from '../../components/form/fields';
 import { FormModal } from '../../components/form/FormModal';
 import { useToast } from '../../hooks/useToast';
 
-function useVehicleSubmission({ vehicle, onClose, openAffectedTrips }) {
-  const { t } = useLocale();
-  const { showSuccess } = useToast();
-  const createMutation = useCreateVehicle();
-  const updateMutation = useUpdateVehicle(vehicle?.id);
-  const schemaForm = useSchemaForm(createVehicleFormSchema, getVehicleFormValues(vehicle));
-
-  async function addVehicle(values) {
-    const { plate } = await createMutation.mutateAsync(values);
-    showSuccess(t('vehicleForm.added', { plate }));
-    onClose();
-  }
-
-  async function saveChanges(values) {
-    const changes = getVehicleChanges(vehicle, values);
-    const { plate } = await updateMutation.mutateAsync(changes);
-    showSuccess(t('vehicleForm.saved', { plate }));
-    onClose();
-    if (canChangesAffectTrips(changes)) await openAffectedTrips({ vehicleId: vehicle.id });
-  }
-
-  return useFormSubmit(schemaForm, vehicle ? saveChanges : addVehicle);
-}
-
 /** Edits `vehicle`, which must stay as it was when the form opened, or adds a vehicle without it. */
 export function VehicleFormModal({ vehicle, onClose, openAffectedTrips }) {
   const { t } = useLocale();
-  const submission = useVehicleSubmission({ vehicle, onClose, openAffectedTrips });
+  const { showSuccess } = useToast();
+  const { schemaForm, saveValues } = useVehicleForm(vehicle, { showSuccess, onClose, openAffectedTrips });
+  const submission = useFormSubmit(schemaForm, saveValues);
 
   return (
     <FormModal

@@ -18,24 +18,19 @@ const ROW_COUNT = 5;
 // A late trip needs a look or a call. Every other problem needs a vehicle or a driver.
 const LATE_CODES = ['overdue', 'not_started'];
 const ICONS = {
-  overdue: Clock,
-  not_started: Clock,
-  assignment_due: Clock,
-  vehicle_unavailable: CarFront,
-  driver_unavailable: UserX,
-  no_vehicle_free: TriangleAlert,
-  no_driver_free: TriangleAlert,
-  insurance_expired: ShieldAlert,
-  insurance_due: ShieldAlert,
-  service_overdue: Wrench,
-  service_due: Wrench,
+  late: Clock,
+  vehicle: CarFront,
+  driver: UserX,
+  warning: TriangleAlert,
+  insurance: ShieldAlert,
+  service: Wrench,
 };
 
-function AttentionRow({ problem: { code, tone, title, detail }, action, to }) {
+function AttentionRow({ problem: { icon, tone, title, detail }, action, to }) {
   const actionLabel = useLocale().t(`overview.actions.${action}`);
 
   return (
-    <PanelRow leading={<IconTile icon={ICONS[code]} tone={tone} />} title={title} detail={detail}>
+    <PanelRow leading={<IconTile icon={ICONS[icon]} tone={tone} />} title={title} detail={detail}>
       <Button
         component={Link}
         to={to}

@@ -1,8 +1,6 @@
 import { useFormSubmit } from '@redlane/common/forms/useFormSubmit';
-import { useSchemaForm } from '@redlane/common/forms/useSchemaForm';
+import { useProfileForm } from '@redlane/common/forms/useProfileForm';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useCreateProfile, useUpdateProfile } from '@redlane/common/queries/profiles';
-import { createProfileFormSchema, getProfileFormValues } from '@redlane/common/schemas/profiles';
 import { Lock, Users } from 'lucide-react';
 import { TextField } from '../../components/form/fields';
 import { FormModal } from '../../components/form/FormModal';
@@ -29,18 +27,16 @@ function ImpactNotice({ profile: { isAdministrator, userCount }, isOwnProfile })
 /** Edits `profile`, or creates one without it. */
 export function ProfileFormModal({ profile, onClose }) {
   const { t } = useLocale();
-  const { session } = useRuntime();
+  const { refreshAccount } = useRuntime().session;
   const { showSuccess } = useToast();
   const isOwnProfile = useAccount().user.profileId === profile?.id;
-  const createMutation = useCreateProfile();
-  const updateMutation = useUpdateProfile(profile?.id);
-  const schemaForm = useSchemaForm(createProfileFormSchema, getProfileFormValues(profile));
-  const submission = useFormSubmit(schemaForm, async (values) => {
-    const { name } = await (profile ? updateMutation : createMutation).mutateAsync(values);
-    showSuccess(t(profile ? 'profileForm.saved' : 'profileForm.created', { name }));
-    onClose();
-    if (isOwnProfile) await session.refreshAccount();
+  const { schemaForm, saveValues } = useProfileForm(profile, {
+    isOwnProfile,
+    refreshAccount,
+    showSuccess,
+    onClose,
   });
+  const submission = useFormSubmit(schemaForm, saveValues);
 
   return (
     <FormModal

@@ -1,7 +1,8 @@
 import { Button, Group, Text } from '@mantine/core';
 import { PRIVILEGE_GROUPS } from '@redlane/common/format/privileges';
+import { useProfileDeletion } from '@redlane/common/hooks/useDeletion';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useDeleteProfile, useProfile } from '@redlane/common/queries/profiles';
+import { useProfile } from '@redlane/common/queries/profiles';
 import { Check, Lock } from 'lucide-react';
 import { useState } from 'react';
 import { Badge } from '../../components/Badge';
@@ -56,28 +57,16 @@ function ProfileDetails({ profile }) {
   );
 }
 
-function DeleteProfileButton({ profile: { id, name }, onDeleted }) {
+function DeleteProfileButton({ profile, onDeleted }) {
   const { t } = useLocale();
-  const { showSuccess, showError } = useToast();
-  const requestConfirmation = useConfirmation();
-  const deleteMutation = useDeleteProfile(id);
-
-  function handleDeleted() {
-    showSuccess(t('profileForm.deleted', { name }));
-    onDeleted();
-  }
-
-  async function confirmDeletion() {
-    const isConfirmed = await requestConfirmation({
-      title: t('profileForm.deleteTitle', { name }),
-      message: t('profileForm.deleteMessage'),
-      confirmLabel: t('actions.delete'),
-    });
-    if (isConfirmed) await deleteMutation.mutateAsync().then(handleDeleted, showError);
-  }
+  const { deleteRecord, isDeleting } = useProfileDeletion(profile, {
+    ...useToast(),
+    requestConfirmation: useConfirmation(),
+    onDeleted,
+  });
 
   return (
-    <DestructiveButton loading={deleteMutation.isPending} onClick={confirmDeletion}>
+    <DestructiveButton loading={isDeleting} onClick={deleteRecord}>
       {t('profileForm.delete')}
     </DestructiveButton>
   );

@@ -1,13 +1,8 @@
 import { Button, Group, Text } from '@mantine/core';
+import { useChangePasswordForm } from '@redlane/common/forms/useChangePasswordForm';
 import { useFormSubmit } from '@redlane/common/forms/useFormSubmit';
-import { useSchemaForm } from '@redlane/common/forms/useSchemaForm';
+import { useOwnDetailsForm } from '@redlane/common/forms/useOwnDetailsForm';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useChangePassword, useUpdateAccount } from '@redlane/common/queries/account';
-import {
-  createChangePasswordFormSchema,
-  createOwnDetailsFormSchema,
-  getOwnDetailsFormValues,
-} from '@redlane/common/schemas/auth';
 import { KeyRound, UserPen } from 'lucide-react';
 import { useState } from 'react';
 import { DetailList, DetailRow } from '../../components/DetailPanel';
@@ -22,16 +17,10 @@ import classes from './settings.module.css';
 
 function OwnDetailsModal({ user, onClose }) {
   const { t } = useLocale();
-  const { session } = useRuntime();
+  const { refreshAccount } = useRuntime().session;
   const { showSuccess } = useToast();
-  const updateMutation = useUpdateAccount();
-  const schemaForm = useSchemaForm(createOwnDetailsFormSchema, getOwnDetailsFormValues(user));
-  const submission = useFormSubmit(schemaForm, async (values) => {
-    await updateMutation.mutateAsync(values);
-    await session.refreshAccount();
-    showSuccess(t('settings.ownDetailsSaved'));
-    onClose();
-  });
+  const { schemaForm, saveValues } = useOwnDetailsForm(user, { refreshAccount, showSuccess, onClose });
+  const submission = useFormSubmit(schemaForm, saveValues);
 
   return (
     <FormModal
@@ -57,13 +46,8 @@ function OwnDetailsModal({ user, onClose }) {
 function ChangePasswordModal({ onClose }) {
   const { t } = useLocale();
   const { showSuccess } = useToast();
-  const passwordMutation = useChangePassword();
-  const schemaForm = useSchemaForm(createChangePasswordFormSchema, { currentPassword: '', newPassword: '' });
-  const submission = useFormSubmit(schemaForm, async (values) => {
-    await passwordMutation.mutateAsync(values);
-    showSuccess(t('settings.passwordChanged'));
-    onClose();
-  });
+  const { schemaForm, saveValues } = useChangePasswordForm({ showSuccess, onClose });
+  const submission = useFormSubmit(schemaForm, saveValues);
   const title = t('settings.changePassword');
 
   return (

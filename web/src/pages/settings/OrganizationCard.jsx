@@ -1,13 +1,8 @@
 import { Button } from '@mantine/core';
 import { formatTimeZone } from '@redlane/common/format/timeZones';
 import { useFormSubmit } from '@redlane/common/forms/useFormSubmit';
-import { useSchemaForm } from '@redlane/common/forms/useSchemaForm';
+import { useOrganizationSettingsForm } from '@redlane/common/forms/useOrganizationSettingsForm';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useUpdateOrganization } from '@redlane/common/queries/account';
-import {
-  createOrganizationSettingsFormSchema,
-  getOrganizationSettingsFormValues,
-} from '@redlane/common/schemas/organizations';
 import { useState } from 'react';
 import { DetailList, DetailRow } from '../../components/DetailPanel';
 import { FieldRow, TextField } from '../../components/form/fields';
@@ -22,39 +17,15 @@ import classes from './settings.module.css';
 
 const UNIT_WIDTH_PX = 52;
 
-function useSaveOrganization(organization, onSaved) {
-  const { t } = useLocale();
-  const { session } = useRuntime();
-  const { showSuccess } = useToast();
-  const requestConfirmation = useConfirmation();
-  const updateMutation = useUpdateOrganization(organization.id);
-
-  function confirmShorterRetention(dayCount) {
-    return requestConfirmation({
-      title: t('settings.shorterRetentionTitle'),
-      message: t('settings.shorterRetentionMessage', { count: dayCount }),
-      confirmLabel: t('actions.delete'),
-    });
-  }
-
-  return async function saveOrganization(values) {
-    const deletesPositions = values.positionRetentionDays < organization.positionRetentionDays;
-    if (deletesPositions && !(await confirmShorterRetention(values.positionRetentionDays))) return;
-
-    await updateMutation.mutateAsync(values);
-    await session.refreshAccount();
-    showSuccess(t('settings.organizationSaved'));
-    onSaved();
-  };
-}
-
 function OrganizationFormModal({ organization, onClose }) {
   const { t } = useLocale();
-  const schemaForm = useSchemaForm(
-    createOrganizationSettingsFormSchema,
-    getOrganizationSettingsFormValues(organization),
-  );
-  const submission = useFormSubmit(schemaForm, useSaveOrganization(organization, onClose));
+  const { schemaForm, saveValues } = useOrganizationSettingsForm(organization, {
+    ...useToast(),
+    requestConfirmation: useConfirmation(),
+    refreshAccount: useRuntime().session.refreshAccount,
+    onClose,
+  });
+  const submission = useFormSubmit(schemaForm, saveValues);
 
   return (
     <FormModal

@@ -1,9 +1,8 @@
 import { Input, SegmentedControl, Switch, useMantineColorScheme } from '@mantine/core';
 import { LANGUAGE_VALUES } from '@redlane/common/api/generated/constants';
+import { useAccountSetting } from '@redlane/common/hooks/useAccountSetting';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useUpdateAccount } from '@redlane/common/queries/account';
 import { Mail } from 'lucide-react';
-import { useState } from 'react';
 import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
 import { useAccount } from '../../hooks/useAccount';
@@ -27,19 +26,13 @@ function LanguageSetting() {
   const { user } = useAccount();
   const { session, localization } = useRuntime();
   const { showError } = useToast();
-  const updateMutation = useUpdateAccount();
-  const [isSaving, setIsSaving] = useState(false);
+  const { pendingValue, saveValue } = useAccountSetting('language', {
+    refreshAccount: session.refreshAccount,
+    showError,
+  });
 
-  async function selectLanguage(selectedLanguage) {
-    setIsSaving(true);
-    try {
-      await localization.selectLanguage(selectedLanguage);
-      await updateMutation.mutateAsync({ language: selectedLanguage });
-      await session.refreshAccount();
-    } catch (error) {
-      showError(error);
-    }
-    setIsSaving(false);
+  function selectLanguage(selectedLanguage) {
+    localization.selectLanguage(selectedLanguage).then(() => saveValue(selectedLanguage), showError);
   }
 
   return (
@@ -51,7 +44,7 @@ function LanguageSetting() {
         value={language}
         onChange={selectLanguage}
       />
-      {user.language !== language && !isSaving && (
+      {user.language !== language && pendingValue === null && (
         <Notice
           tone="neutral"
           icon={Mail}
@@ -68,16 +61,14 @@ function EmailNotificationsSetting() {
   const { t } = useLocale();
   const { user } = useAccount();
   const { session } = useRuntime();
-  const { showError } = useToast();
-  const updateMutation = useUpdateAccount();
-  const [pendingValue, setPendingValue] = useState(null);
+  const { pendingValue, saveValue } = useAccountSetting('emailNotifications', {
+    ...useToast(),
+    refreshAccount: session.refreshAccount,
+  });
 
-  async function savePreference(emailNotifications) {
+  function savePreference(emailNotifications) {
     // Two requests could arrive out of order, and disabling the switch would take the focus from it.
-    if (pendingValue !== null) return;
-    setPendingValue(emailNotifications);
-    await updateMutation.mutateAsync({ emailNotifications }).then(session.refreshAccount, showError);
-    setPendingValue(null);
+    if (pendingValue === null) saveValue(emailNotifications);
   }
 
   return (

@@ -1,8 +1,7 @@
 import { Button, Group, Text, TextInput } from '@mantine/core';
+import { useInviteActions } from '@redlane/common/hooks/useInviteActions';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useRenewInvite } from '@redlane/common/queries/users';
 import { Link2, Send } from 'lucide-react';
-import { useState } from 'react';
 import { DetailSection } from '../../components/DetailPanel';
 import { useCopyLink } from '../../hooks/useCopyLink';
 import { useToast } from '../../hooks/useToast';
@@ -25,41 +24,13 @@ function InviteLink({ invite: { url, code, expiresAt } }) {
   );
 }
 
-function useInviteActions(user) {
-  const { t } = useLocale();
-  const { showSuccess } = useToast();
-  const copyUrl = useCopyLink(t('consoleUsers.linkCopied'));
-  const renewMutation = useRenewInvite(user.id);
-
-  async function resendInvite() {
-    await renewMutation.mutateAsync();
-    showSuccess(t('userForm.invited', { email: user.email }));
-  }
-
-  async function copyLink() {
-    // Copying twice must not revoke the link that was copied first.
-    const { url } = renewMutation.data ?? (await renewMutation.mutateAsync());
-    await copyUrl(url);
-  }
-
-  return { invite: renewMutation.data, resendInvite, copyLink };
-}
-
 export function InviteSection({ user }) {
   const { t } = useLocale();
-  const { showError } = useToast();
-  const { invite, resendInvite, copyLink } = useInviteActions(user);
-  const [busyActionName, setBusyActionName] = useState(null);
-
-  function getActionProps(actionName, performAction) {
-    async function runAction() {
-      if (busyActionName) return;
-      setBusyActionName(actionName);
-      await performAction().catch(showError);
-      setBusyActionName(null);
-    }
-    return { variant: 'default', loading: busyActionName === actionName, onClick: runAction };
-  }
+  const copyUrl = useCopyLink(t('consoleUsers.linkCopied'));
+  const { invite, busyAction, resendInvite, shareInvite } = useInviteActions(user, {
+    ...useToast(),
+    deliverInvite: ({ url }) => copyUrl(url),
+  });
 
   return (
     <DetailSection title={t(user.isInviteDeferred ? 'invite.deferredTitle' : 'invite.pendingTitle')}>
@@ -67,10 +38,20 @@ export function InviteSection({ user }) {
         {t(user.isInviteDeferred ? 'invite.deferredMessage' : 'consoleUsers.inviteHint')}
       </Text>
       <Group gap="sm">
-        <Button leftSection={<Send size={16} />} {...getActionProps('resend', resendInvite)}>
+        <Button
+          leftSection={<Send size={16} />}
+          variant="default"
+          loading={busyAction === 'resend'}
+          onClick={resendInvite}
+        >
           {t(user.isInviteDeferred ? 'userForm.submitInvite' : 'invite.resend')}
         </Button>
-        <Button leftSection={<Link2 size={16} />} {...getActionProps('copy', copyLink)}>
+        <Button
+          leftSection={<Link2 size={16} />}
+          variant="default"
+          loading={busyAction === 'share'}
+          onClick={shareInvite}
+        >
           {t('consoleUsers.copyLink')}
         </Button>
       </Group>

@@ -1,9 +1,7 @@
 import { LANGUAGE_VALUES } from '@redlane/common/api/generated/constants';
 import { useFormSubmit } from '@redlane/common/forms/useFormSubmit';
-import { useSchemaForm } from '@redlane/common/forms/useSchemaForm';
+import { useUserForm } from '@redlane/common/forms/useUserForm';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { useCreateUser, useUpdateUser } from '@redlane/common/queries/users';
-import { createUserFormSchema, getUserFormValues } from '@redlane/common/schemas/users';
 import { FieldRow, SegmentedField, TextField } from '../../components/form/fields';
 import { FormModal } from '../../components/form/FormModal';
 import { useToast } from '../../hooks/useToast';
@@ -11,21 +9,16 @@ import { AccessFields } from './AccessFields';
 
 /** Edits `user`, or invites someone without it. `onSaved` gets the server's copy. */
 export function UserFormModal({ user, onSaved, onClose }) {
-  const { t, language } = useLocale();
+  const { t } = useLocale();
   const { showSuccess } = useToast();
-  const createMutation = useCreateUser();
-  const updateMutation = useUpdateUser(user?.id);
-  const schemaForm = useSchemaForm(createUserFormSchema, {
-    ...getUserFormValues(user),
-    ...(!user && { language }),
+  const { schemaForm, saveValues } = useUserForm(user, {
+    showSuccess,
+    onSaved(savedUser) {
+      onClose();
+      onSaved(savedUser);
+    },
   });
-  const submission = useFormSubmit(schemaForm, async (values) => {
-    const savedUser = await (user ? updateMutation : createMutation).mutateAsync(values);
-    const { displayName: name, email } = savedUser;
-    showSuccess(t(user ? 'userForm.saved' : 'userForm.invited', { name, email }));
-    onClose();
-    onSaved(savedUser);
-  });
+  const submission = useFormSubmit(schemaForm, saveValues);
 
   // Autofill is off, because it would offer the administrator's own name, address and number.
   return (

@@ -1,5 +1,5 @@
-import { useSchemaForm } from '@redlane/common/forms/useSchemaForm';
 import { useEffect } from 'react';
+import { useSchemaForm } from './useSchemaForm';
 
 /**
  * useSchemaForm for a record that may come from the cache. When the server's copy arrives, the fields that the
