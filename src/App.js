@@ -11,6 +11,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { OfflineAnnouncer } from './components/OfflineAnnouncer';
 import { ToastHost } from './components/ToastHost';
 import { RuntimeContext } from './hooks/useRuntime';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -54,6 +55,7 @@ export function App({ device, apiUrl, navigationRef }) {
                   <RootNavigator navigationRef={navigationRef} />
                 </ErrorBoundary>
                 <ToastHost />
+                <OfflineAnnouncer />
               </SafeAreaProvider>
             </ThemeProvider>
           </LocaleProvider>

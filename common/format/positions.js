@@ -11,7 +11,8 @@ import { joinDetails } from './names';
 export function describePosition({ t, formatAge }, position, now) {
   const state = getPositionState(position, now);
   const age = position.recordedAt && formatAge(position.recordedAt, now);
-  return { state, text: t(`map.position.${state}`, { age }) };
+  const lastSeenText = state === 'notShared' && age && t('map.position.stale', { age });
+  return { state, text: joinDetails(t(`map.position.${state}`, { age }), lastSeenText) };
 }
 
 function getPositionState({ recordedAt, isOnTrip, isShared }, now) {

@@ -17,7 +17,12 @@ describe('describePosition', () => {
     ['stale', 'Last seen 5 min ago', { isOnTrip: true, recordedAt: subtractSeconds(300) }],
     ['parked', 'Last seen 3 h ago', { isOnTrip: false, recordedAt: subtractSeconds(3 * 3600) }],
     ['stale', 'Last seen 4 days ago', { isOnTrip: false, recordedAt: subtractSeconds(96 * 3600) }],
-    ['notShared', 'Position not shared', { isOnTrip: true, isShared: false, recordedAt: subtractSeconds(8) }],
+    ['notShared', 'Position not shared', { isOnTrip: true, isShared: false, recordedAt: null }],
+    [
+      'notShared',
+      'Position not shared · Last seen 8 s ago',
+      { isOnTrip: true, isShared: false, recordedAt: subtractSeconds(8) },
+    ],
     ['waiting', 'Waiting for a position', { isOnTrip: true, recordedAt: null }],
     ['unknown', 'No position yet', { isOnTrip: false, recordedAt: null }],
   ])('is %s: %s', (state, text, position) => {

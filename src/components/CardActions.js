@@ -19,6 +19,7 @@ export function CardAction({ label, icon: Icon, onPress, isEmphasized, isBusy, i
   return (
     <Touchable
       aria-label={label}
+      aria-busy={isBusy}
       disabled={isBusy || isDisabled}
       onPress={() => onPress()}
       style={styles.action}

@@ -7,13 +7,23 @@ import { Touchable } from './Touchable';
 const TOUCH_MARGIN = (heights.control - heights.chip) / 2;
 
 /** `leading` and `trailing` are small elements, such as a dot or an icon. */
-export function Chip({ label, count, isSelected = false, onPress, leading, trailing, style }) {
+export function Chip({
+  label,
+  count,
+  isSelected = false,
+  onPress,
+  leading,
+  trailing,
+  accessibilityHint,
+  style,
+}) {
   const styles = useStyles();
   const color = isSelected ? 'onSolid' : 'textSecondary';
 
   return (
     <Touchable
       aria-selected={isSelected}
+      accessibilityHint={accessibilityHint}
       onPress={() => onPress()}
       hitSlop={{ top: TOUCH_MARGIN, bottom: TOUCH_MARGIN }}
       style={[styles.chip, style, isSelected && styles.selected]}

@@ -1,23 +1,26 @@
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { spacing } from '@redlane/common/theme';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { ErrorBoundary as ReactErrorBoundary } from 'react-error-boundary';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRuntime } from '../hooks/useRuntime';
 import { createStyles } from '../theme/ThemeProvider';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { useContentStyle } from './Screen';
 
 function CrashScreen({ resetErrorBoundary }) {
   const { t } = useLocale();
   const styles = useStyles();
+  const contentStyle = useContentStyle();
+  const insets = useSafeAreaInsets();
 
   return (
-    <View style={styles.screen}>
+    <ScrollView style={styles.screen} contentContainerStyle={[contentStyle, { paddingTop: insets.top }]}>
       <EmptyState scene="van" icon={Wrench} title={t('states.crashTitle')} message={t('states.crashMessage')}>
         <Button label={t('states.restart')} onPress={resetErrorBoundary} />
       </EmptyState>
-    </View>
+    </ScrollView>
   );
 }
 
@@ -33,5 +36,5 @@ export function ErrorBoundary({ children }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  screen: { flex: 1, padding: spacing.lg, backgroundColor: colors.page },
+  screen: { flex: 1, backgroundColor: colors.page },
 }));

@@ -1,11 +1,13 @@
+import { joinDetails } from '@redlane/common/format/names';
 import { radii, spacing } from '@redlane/common/theme';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createStyles, useTheme } from '../theme/ThemeProvider';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A tinted message within a screen, with an optional action such as Retry. */
+/** A tinted message within a screen, with an optional action such as Retry. `isAnnounced` is for the outcome of a tap. */
 export function Notice({
   title,
   message,
@@ -13,10 +15,12 @@ export function Notice({
   icon: Icon = TriangleAlert,
   actionLabel,
   onAction,
+  isAnnounced,
   style,
 }) {
   const styles = useStyles();
   const { tones } = useTheme();
+  useAnnouncement(isAnnounced && joinDetails(title, message));
 
   return (
     <View style={[styles.notice, { backgroundColor: tones[tone].fill }, style]}>

@@ -71,6 +71,7 @@ export function PagedList({
       onEndReached={fetchNextPage}
       refreshControl={usePullToRefresh()}
       contentContainerStyle={[useContentStyle(), styles.content]}
+      automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
     />

@@ -3,6 +3,7 @@ import { radii, spacing } from '@redlane/common/theme';
 import X from 'lucide-react-native/icons/x';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsKeyboardVisible, useKeyboardOffset } from '../hooks/useKeyboard';
 import { createStyles } from '../theme/ThemeProvider';
 import { BottomBar } from './BottomBar';
 import { IconButton } from './IconButton';
@@ -33,6 +34,9 @@ export function SheetHeader({ title, subtitle, onClose }) {
 export function Sheet({ title, subtitle, onClose, footer, isTall, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboardOffset = useKeyboardOffset();
+  // With large text on a small phone, the subtitle would leave no room for the focused field.
+  const isKeyboardVisible = useIsKeyboardVisible();
 
   return (
     <Modal
@@ -44,14 +48,16 @@ export function Sheet({ title, subtitle, onClose, footer, isTall, children }) {
     >
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={keyboardOffset}
         style={[styles.scrim, { paddingTop: insets.top + spacing.lg }]}
       >
         <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
         <View
           aria-modal
+          onAccessibilityEscape={onClose}
           style={[styles.sheet, isTall && styles.tall, !footer && { paddingBottom: insets.bottom }]}
         >
-          <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
+          <SheetHeader title={title} subtitle={!isKeyboardVisible && subtitle} onClose={onClose} />
           {children}
           {footer && <BottomBar>{footer}</BottomBar>}
         </View>

@@ -1,8 +1,16 @@
 import { typography } from '@redlane/common/theme';
-import { Text as NativeText } from 'react-native';
+import { PixelRatio, Text as NativeText } from 'react-native';
 import { FONT_FAMILIES, useTheme } from '../theme/ThemeProvider';
 
 const MAX_FONT_SCALE = 2;
+/** Above this font scale, a layout drawn for the default size clips its text. */
+export const LARGE_FONT_SCALE = 1.3;
+
+/** Large text halves what a line holds, so it gets twice the lines, unless the caller limits its scaling. */
+function getLineLimit({ numberOfLines, allowFontScaling = true, maxFontSizeMultiplier }) {
+  const isScaled = numberOfLines && allowFontScaling && !maxFontSizeMultiplier;
+  return isScaled && PixelRatio.getFontScale() > LARGE_FONT_SCALE ? 2 * numberOfLines : numberOfLines;
+}
 
 /**
  * @param {keyof typography} [props.variant]
@@ -22,5 +30,12 @@ export function Text({ variant = 'body', weight, color = 'text', tone, isTabular
     fontVariant: isTabular ? ['tabular-nums'] : undefined,
   };
 
-  return <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} style={[textStyle, style]} {...textProps} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[textStyle, style]}
+      {...textProps}
+      numberOfLines={getLineLimit(textProps)}
+    />
+  );
 }

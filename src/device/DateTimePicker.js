@@ -1,7 +1,7 @@
 import NativeDateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../components/Button';
 import { Sheet } from '../components/Sheet';
 import { useTheme } from '../theme/ThemeProvider';
@@ -17,17 +17,19 @@ function IosDateTimePicker({ title, mode, value, onConfirm, onCancel }) {
       onClose={onCancel}
       footer={<Button label={t('actions.done')} onPress={() => onConfirm(selectedValue)} />}
     >
-      <NativeDateTimePicker
-        mode={mode}
-        display="inline"
-        value={selectedValue}
-        onValueChange={(_, newValue) => setSelectedValue(newValue)}
-        timeZoneName={timeZone}
-        locale={language === 'fr' ? 'fr-FR' : 'en-GB'}
-        accentColor={colors.primary}
-        themeVariant={isDark ? 'dark' : 'light'}
-        style={styles.iosPicker}
-      />
+      <ScrollView alwaysBounceVertical={false}>
+        <NativeDateTimePicker
+          mode={mode}
+          display="inline"
+          value={selectedValue}
+          onValueChange={(_, newValue) => setSelectedValue(newValue)}
+          timeZoneName={timeZone}
+          locale={language === 'fr' ? 'fr-FR' : 'en-GB'}
+          accentColor={colors.primary}
+          themeVariant={isDark ? 'dark' : 'light'}
+          style={styles.iosPicker}
+        />
+      </ScrollView>
     </Sheet>
   );
 }

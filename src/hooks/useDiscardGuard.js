@@ -3,25 +3,39 @@ import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useFormState } from 'react-hook-form';
 import { useDevice } from './useRuntime';
 
-/** Asks before the close button, the back gesture or Android's back button discards unsaved input. */
-export function useDiscardGuard({ form, isSubmittingRef }) {
+/** Returns the function that asks whether to discard typed input, and resolves to the answer. */
+export function useDiscardConfirmation() {
   const { t } = useLocale();
   const { dialogs } = useDevice();
-  const navigation = useNavigation();
-  const { isDirty } = useFormState({ control: form.control });
 
-  function confirmDiscard() {
+  return function confirmDiscard(title = t('form.discardTitle')) {
     return dialogs.requestConfirmation({
-      title: t('form.discardTitle'),
+      title,
       message: t('form.discardMessage'),
       confirmLabel: t('form.discard'),
       cancelLabel: t('form.keepEditing'),
       isDestructive: true,
     });
-  }
+  };
+}
 
-  usePreventRemove(isDirty, async ({ data }) => {
-    if (isSubmittingRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+/** The close button and iOS's back gesture dispatch POP, and Android's back button an action without `source`. */
+function isUserDismissal({ type, source }) {
+  return type === 'POP' || source === undefined;
+}
+
+/**
+ * Asks before the close button, the back gesture or Android's back button discards unsaved input.
+ * During a save they do nothing: its failure would go unseen, and its `goBack` would close the screen below.
+ */
+export function useDiscardGuard({ form, isSubmitting, isSubmittingRef }) {
+  const navigation = useNavigation();
+  const confirmDiscard = useDiscardConfirmation();
+  const { isDirty } = useFormState({ control: form.control });
+
+  usePreventRemove(isDirty || isSubmitting, async ({ data: { action } }) => {
+    const canLeave = isSubmittingRef.current ? !isUserDismissal(action) : await confirmDiscard();
+    if (canLeave) navigation.dispatch(action);
   });
 }
 

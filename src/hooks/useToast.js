@@ -1,7 +1,8 @@
 import { describeError } from '@redlane/common/format/errors';
+import { joinDetails } from '@redlane/common/format/names';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { announceMessage } from './useAnnouncement';
 import { useDevice } from './useRuntime';
 
 const PROBLEM_VISIBILITY_MS = 6000;
@@ -12,13 +13,13 @@ export function useToast() {
 
   function showSuccess(message, detail) {
     haptics.signalSuccess();
-    AccessibilityInfo.announceForAccessibility(message);
+    announceMessage(joinDetails(message, detail));
     Toast.show({ type: 'success', text1: message, text2: detail });
   }
 
   function showWarning(message, detail) {
     haptics.signalError();
-    AccessibilityInfo.announceForAccessibility(message);
+    announceMessage(joinDetails(message, detail));
     Toast.show({ type: 'warning', text1: message, text2: detail, visibilityTime: PROBLEM_VISIBILITY_MS });
   }
 

@@ -28,13 +28,14 @@ export function createScreenOptions(t, { colors }) {
       headerBackVisible: false,
       headerLeftBackgroundVisible: false,
       headerLeft: ({ canGoBack }) =>
-        canGoBack && <IconButton icon={X} label={t('actions.close')} onPress={navigation.goBack} />,
+        canGoBack && <IconButton icon={X} label={t('actions.close')} onPress={() => navigation.pop()} />,
     });
   }
 
   /** No header: the screen floats its own controls over a map. */
   function getMapOptions(title) {
-    return { title, headerShown: false, headerTintColor: colors.text };
+    // From iOS 26 the back gesture starts anywhere on the screen, where it would compete with panning the map.
+    return { title, headerShown: false, headerTintColor: colors.text, fullScreenGestureEnabled: false };
   }
 
   return { defaultOptions, getFormOptions, getMapOptions };

@@ -1,6 +1,6 @@
 import { darkTheme, lightTheme } from '@redlane/common/theme';
-import { createContext, useContext } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext, useEffect } from 'react';
+import { Appearance, StyleSheet, useColorScheme } from 'react-native';
 
 export const FONT_FAMILIES = {
   regular: 'Inter_400Regular',
@@ -14,6 +14,12 @@ const ThemeContext = createContext(lightTheme);
 export function ThemeProvider({ appearance, children }) {
   const systemAppearance = useColorScheme();
   const isDark = (appearance === 'system' ? systemAppearance : appearance) === 'dark';
+
+  // Native dialogs, date pickers and Android's navigation bar do not read the theme.
+  useEffect(() => {
+    Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance);
+  }, [appearance]);
+
   return <ThemeContext value={isDark ? darkTheme : lightTheme}>{children}</ThemeContext>;
 }
 

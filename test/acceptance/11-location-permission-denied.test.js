@@ -28,7 +28,7 @@ describe('11. Location permission denied', () => {
     await tapControl('Live map');
     await tapControl(/^TS 1 · In use/);
 
-    expect(await screen.findByText('Marco Silva · Position not shared')).toBeVisible();
+    expect(await screen.findByText(/^Marco Silva · Position not shared · Last seen /)).toBeVisible();
   });
 
   it('shares once the driver comes back from the settings with the permission', async () => {

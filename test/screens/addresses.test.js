@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestDevice } from '../support/device';
-import { selectOption, tapControl, typeInto } from '../support/gestures';
+import { pressBackButton, selectOption, tapControl, typeInto } from '../support/gestures';
 import { createTestOrganization } from '../support/organization';
 import { launchPhone } from '../support/phone';
 
@@ -79,6 +79,18 @@ describe('the address picker', () => {
     await tapControl('Use this place');
 
     expect(await saveSite(api)).toMatchObject({ ...POINT, address: 'Gate B' });
+  });
+
+  it("keeps a pin's typed name when the user declines to discard it", async () => {
+    const { device } = await openPicker();
+    device.dialogs.requestConfirmation.mockResolvedValue(false);
+    await tapControl('My position');
+    await typeInto('Name of this place', 'Gate B');
+
+    await pressBackButton();
+
+    await waitFor(() => expect(device.dialogs.requestConfirmation).toHaveBeenCalled());
+    expect(screen.getByLabelText('Name of this place')).toHaveDisplayValue('Gate B');
   });
 
   it("links to the system's settings when location is denied", async () => {

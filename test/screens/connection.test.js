@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { pullToRefresh, tapControl } from '../support/gestures';
 import { createTestOrganization } from '../support/organization';
-import { launchPhone, waitForStoredText } from '../support/phone';
+import { launchPhone, waitForAnnouncement, waitForStoredText } from '../support/phone';
 
 async function launchPhoneWithOneVehicle() {
   const { administrator, createVehicle } = await createTestOrganization();
@@ -48,6 +48,14 @@ describe('with an unreachable server', () => {
     await pullToRefresh();
 
     expect(await screen.findByText('You’re offline')).toBeVisible();
+  });
+
+  it('announces the outage to the screen reader', async () => {
+    const phone = await launchPhoneWithOneVehicle();
+
+    phone.goOffline();
+
+    await waitForAnnouncement('You’re offline');
   });
 
   it('opens a cached list with its age after a restart', async () => {

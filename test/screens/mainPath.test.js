@@ -1,5 +1,5 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
-import { pickTime, selectOption, tapControl, typeInto } from '../support/gestures';
+import { pickTime, pressBackButton, selectOption, tapControl, typeInto } from '../support/gestures';
 import { createEmail, TEST_PASSWORD } from '../support/organization';
 import { launchPhone } from '../support/phone';
 
@@ -62,14 +62,14 @@ async function acceptInvite(code) {
 }
 
 it('leads from the first account to the synced report of a driven trip', async () => {
-  const administratorPhone = await launchPhone();
+  await launchPhone();
   await createOrganization();
   await addVehicle();
   const code = await inviteDriver();
-  // The native header's back button is not rendered in tests, so a restart leads back to Home.
-  await administratorPhone.restart();
+
+  await pressBackButton();
   await bookTrip();
-  await administratorPhone.restart();
+  await pressBackButton();
   await tapControl('Live map');
   const liveMap = within(screen.container);
 

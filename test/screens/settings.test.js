@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Appearance } from 'react-native';
 import { tapControl, typeInto } from '../support/gestures';
 import { createTestOrganization, TEST_PASSWORD } from '../support/organization';
 import { launchPhone } from '../support/phone';
@@ -70,6 +71,15 @@ describe('Settings', () => {
     await tapControl('Settings');
 
     expect(await screen.findByRole('radio', { name: 'Dark' })).toBeChecked();
+  });
+
+  it("applies the appearance to the system's dialogs", async () => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+    await openSettings();
+
+    await tapControl('Dark', 'radio');
+
+    await waitFor(() => expect(setColorScheme).toHaveBeenLastCalledWith('dark'));
   });
 
   it("applies the organization's new name at once", async () => {

@@ -27,6 +27,17 @@ describe('My trips', () => {
     expect(screen.getByRole('button', { name: /^Start available .*at \d\d:\d\d$/ })).toBeDisabled();
   });
 
+  it('ends the running trip, and opens its summary', async () => {
+    const { device } = await openMyTrips();
+    await startTrip(device);
+    await tapControl('Back');
+    await screen.findByRole('button', { name: 'Continue trip' });
+
+    await tapControl('End trip');
+
+    expect(await screen.findByRole('button', { name: 'Write the report' })).toBeVisible();
+  });
+
   it('lists a trip that was ended offline in the history', async () => {
     const { device, goOffline } = await openMyTrips();
     goOffline();

@@ -1,7 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { pickTime, selectOption, tapControl, typeInto } from '../support/gestures';
+import { pickTime, pressBackButton, selectOption, tapControl, typeInto } from '../support/gestures';
 import { createTestOrganization } from '../support/organization';
-import { launchPhone } from '../support/phone';
+import { launchPhone, waitForAnnouncement } from '../support/phone';
+
+const DISMISSALS = [
+  ['Close', () => tapControl('Close')],
+  ['the back button', pressBackButton],
+];
 
 async function openFilledVehicleForm(user) {
   const phone = await launchPhone({ user });
@@ -46,15 +51,51 @@ describe('the vehicle form', () => {
     expect(await screen.findByText('Another vehicle has this plate.')).toBeVisible();
   });
 
-  it('keeps the input when the user declines to discard it', async () => {
+  it.each(DISMISSALS)(
+    'keeps the input when the user declines to discard it after %s',
+    async (_, dismissForm) => {
+      const { administrator } = await createTestOrganization();
+      const { device } = await openFilledVehicleForm(administrator);
+      device.dialogs.requestConfirmation.mockResolvedValue(false);
+
+      await dismissForm();
+
+      await waitFor(() => expect(device.dialogs.requestConfirmation).toHaveBeenCalled());
+      expect(screen.getByLabelText('Plate')).toHaveDisplayValue('AB-123-CD');
+    },
+  );
+
+  it.each(DISMISSALS)('stays open for the outcome of a save after %s', async (_, dismissForm) => {
     const { administrator } = await createTestOrganization();
-    const { device } = await openFilledVehicleForm(administrator);
-    device.dialogs.requestConfirmation.mockResolvedValue(false);
+    const { network } = await openFilledVehicleForm(administrator);
+    network.setFault('neverRespond', { pattern: /^POST/ });
+    await tapControl('Add vehicle');
+    await waitFor(() => expect(network.requestLines).toContain('POST /api/vehicles'));
 
-    await tapControl('Close');
+    await dismissForm();
+    network.closeConnections();
 
-    await waitFor(() => expect(device.dialogs.requestConfirmation).toHaveBeenCalled());
-    expect(screen.getByLabelText('Plate')).toHaveDisplayValue('AB-123-CD');
+    expect(await screen.findByText(/The server can’t be reached/)).toBeVisible();
+  });
+
+  it('announces an invalid field to the screen reader', async () => {
+    const { administrator } = await createTestOrganization();
+    await openFilledVehicleForm(administrator);
+    await typeInto('Make', '');
+
+    await tapControl('Add vehicle');
+
+    await waitForAnnouncement('Make · Required');
+  });
+
+  it('announces a failed save to the screen reader', async () => {
+    const { administrator } = await createTestOrganization();
+    const { network } = await openFilledVehicleForm(administrator);
+    network.setFault('serverError', { pattern: /^POST/ });
+
+    await tapControl('Add vehicle');
+
+    await waitForAnnouncement('The server had a problem. Try again in a moment.');
   });
 
   it('says offline that it needs a connection', async () => {

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 // Each gesture first waits for its control to appear.
 
@@ -28,4 +29,11 @@ export async function pullToRefresh() {
     screen.container.queryAll((element) => Boolean(element.props.refreshControl)).at(-1);
   await waitFor(() => expect(findVisibleList()).toBeDefined());
   await findVisibleList().props.refreshControl.props.onRefresh();
+}
+
+/** Android's back button, which closes the top sheet if there is one. */
+export function pressBackButton() {
+  const sheet = screen.container.queryAll((element) => Boolean(element.props.onRequestClose)).at(-1);
+  if (sheet) return fireEvent(sheet, 'requestClose');
+  return BackHandler.addEventListener.mock.lastCall[1]();
 }

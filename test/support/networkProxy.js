@@ -59,5 +59,7 @@ export async function startNetworkProxy() {
     clearFault() {
       fault = null;
     },
+    /** Fails the requests in flight. */
+    closeConnections: () => proxy.closeAllConnections(),
   };
 }

@@ -1,4 +1,5 @@
 import { render, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { App } from '../../src/App';
 import { createSessionStorage } from '../../src/runtime/sessionStorage';
 import { addCleanup } from './cleanups';
@@ -19,6 +20,7 @@ export async function launchPhone({ user, device = createTestDevice(), fault } =
   const renderApp = () => render(<App device={device} apiUrl={network.apiUrl} />);
   let app = await renderApp();
   addCleanup(() => app.unmount());
+  addCleanup(() => AccessibilityInfo.announceForAccessibilityWithOptions.mockClear());
 
   return {
     device,
@@ -44,4 +46,12 @@ export async function waitForStoredText(storage, text) {
     const storedValues = await Promise.all((await storage.getAllKeys()).map(storage.getItem));
     expect(storedValues.join()).toContain(text);
   });
+}
+
+export async function waitForAnnouncement(message) {
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(message, {
+      queue: true,
+    }),
+  );
 }

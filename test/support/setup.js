@@ -1,6 +1,7 @@
 import http from 'node:http';
 import { i18n } from '@redlane/common/locales/translator';
 import { configure } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { runCleanups } from './cleanups';
 
 jest.mock(
@@ -13,6 +14,9 @@ http.globalAgent = new http.Agent({ keepAlive: false });
 
 // A text whose key is missing fails the test that shows it.
 i18n.missingBehavior = 'error';
+
+// pressBackButton calls the navigator's handler, which iOS's BackHandler does not keep.
+jest.spyOn(BackHandler, 'addEventListener');
 
 configure({ asyncUtilTimeout: 30_000 });
 

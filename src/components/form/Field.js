@@ -1,19 +1,19 @@
+import { joinDetails } from '@redlane/common/format/names';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { heights, radii, spacing } from '@redlane/common/theme';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Children } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStyles, useTheme } from '../../theme/ThemeProvider';
-import { Text } from '../Text';
+import { LARGE_FONT_SCALE, Text } from '../Text';
 
-const MAX_ROW_FONT_SCALE = 1.3;
-
-export function FieldError({ message }) {
+function FieldError({ message }) {
   const styles = useStyles();
   const { colors } = useTheme();
 
   return (
-    <View accessible role="alert" aria-live="polite" style={styles.error}>
+    <View accessible role="alert" style={styles.error}>
       <CircleAlert size={16} color={colors.primaryText} style={styles.errorIcon} />
       <Text variant="small" weight="medium" color="primaryText" style={styles.errorText}>
         {message}
@@ -26,6 +26,7 @@ export function FieldError({ message }) {
 export function Field({ ref, label, isOptional, hint, errorMessage, children }) {
   const { t } = useLocale();
   const styles = useStyles();
+  useAnnouncement(errorMessage && joinDetails(label, errorMessage));
 
   return (
     <View ref={ref} collapsable={false} style={styles.field}>
@@ -53,7 +54,7 @@ export function Field({ ref, label, isOptional, hint, errorMessage, children }) 
 /** Fields side by side, in equal columns. With large text, a column would clip its value, so they stack. */
 export function FieldRow({ children }) {
   const styles = useStyles();
-  const isStacked = useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE;
+  const isStacked = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
 
   return (
     <View style={isStacked ? styles.stack : styles.row}>

@@ -12,7 +12,7 @@ export function useRevealField() {
   return useContext(RevealFieldContext);
 }
 
-/** Returns the function to call with the view of the field that gains the focus, and with null when it loses it. */
+/** Returns the function to call with the view of the field that gains the focus or grows, and with null when it loses it. */
 export function useSetFocusedField() {
   return useContext(FocusedFieldContext);
 }

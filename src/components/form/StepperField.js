@@ -3,6 +3,7 @@ import { radii } from '@redlane/common/theme';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
+import { announceMessage } from '../../hooks/useAnnouncement';
 import { createStyles } from '../../theme/ThemeProvider';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
@@ -14,6 +15,11 @@ export function StepperField({ name, label, hint, min, max }) {
   const { t } = useLocale();
   const styles = useStyles();
   const { value, setValue, errorMessage, containerRef } = useFormField(name);
+
+  function changeValue(newValue) {
+    setValue(newValue);
+    announceMessage(String(newValue));
+  }
 
   return (
     <Field ref={containerRef} errorMessage={errorMessage}>
@@ -32,17 +38,17 @@ export function StepperField({ name, label, hint, min, max }) {
               icon={Minus}
               label={t('form.decrease', { label })}
               isDisabled={value <= min}
-              onPress={() => setValue(value - 1)}
+              onPress={() => changeValue(value - 1)}
               style={styles.step}
             />
-            <Text aria-live="polite" variant="heading" isTabular>
+            <Text variant="heading" isTabular>
               {value}
             </Text>
             <IconButton
               icon={Plus}
               label={t('form.increase', { label })}
               isDisabled={value >= max}
-              onPress={() => setValue(value + 1)}
+              onPress={() => changeValue(value + 1)}
               style={styles.step}
             />
           </View>

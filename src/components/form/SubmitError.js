@@ -9,6 +9,7 @@ export function SubmitError({ submission: { submitError, submitForm } }) {
 
   return (
     <Notice
+      isAnnounced
       tone="danger"
       message={describeError(t, submitError)}
       actionLabel={t('actions.retry')}

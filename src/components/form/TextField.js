@@ -32,10 +32,12 @@ export function TextField({ name, label, isOptional, hint, icon: Icon, unit, tra
         <TextInput
           ref={inputRef}
           aria-label={label}
+          accessibilityHint={errorMessage}
           value={value}
           onChangeText={setValue}
           onFocus={() => changeFocus(true)}
           onBlur={() => changeFocus(false)}
+          onContentSizeChange={() => isFocused && setFocusedField(containerRef.current)}
           style={inputProps.multiline && styles.multiline}
           {...inputProps}
         />

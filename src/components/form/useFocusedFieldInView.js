@@ -10,11 +10,12 @@ const SCROLL_EVENT_INTERVAL_MS = 50;
 export function useFocusedFieldInView(scrollViewRef, contentRef) {
   const focusedFieldRef = useRef(null);
   const offsetRef = useRef(0);
+  const heightRef = useRef(Infinity);
 
-  function handleLayout({ nativeEvent: { layout } }) {
+  function revealFocusedField() {
     focusedFieldRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
       // A field that is taller than the form shows its top.
-      const minOffset = Math.min(top, top + height + spacing.lg - layout.height);
+      const minOffset = Math.min(top, top + height + spacing.lg - heightRef.current);
       if (offsetRef.current < minOffset) scrollViewRef.current?.scrollTo({ y: minOffset });
     });
   }
@@ -22,8 +23,12 @@ export function useFocusedFieldInView(scrollViewRef, contentRef) {
   return {
     setFocusedField(fieldView) {
       focusedFieldRef.current = fieldView;
+      revealFocusedField();
     },
-    onLayout: handleLayout,
+    onLayout({ nativeEvent: { layout } }) {
+      heightRef.current = layout.height;
+      revealFocusedField();
+    },
     onScroll({ nativeEvent: { contentOffset } }) {
       offsetRef.current = contentOffset.y;
     },

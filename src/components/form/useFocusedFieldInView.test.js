@@ -20,3 +20,15 @@ it('scrolls to a focused field that the keyboard has covered', async () => {
 it('does not scroll when the focused field is still in view', async () => {
   expect(await shrinkForm(400)).not.toHaveBeenCalled();
 });
+
+it('scrolls to the end of a field that has grown past the keyboard', async () => {
+  const scrollTo = jest.fn();
+  const { result } = await renderHook(() =>
+    useFocusedFieldInView({ current: { scrollTo } }, { current: {} }),
+  );
+  result.current.onLayout({ nativeEvent: { layout: { height: 300 } } });
+
+  result.current.setFocusedField({ measureLayout: (_, onMeasured) => onMeasured(0, 200, 320, 120) });
+
+  expect(scrollTo).toHaveBeenCalledWith({ y: 36 });
+});

@@ -3,6 +3,7 @@ import { useAddressSearch } from '@redlane/common/queries/addresses';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Sheet } from '../../components/Sheet';
+import { useDiscardConfirmation } from '../../hooks/useDiscardGuard';
 import { useSearchText } from '../../hooks/useSearchText';
 import { AddressSearch } from './AddressSearch';
 import { PinEditor } from './PinEditor';
@@ -23,6 +24,8 @@ export function AddressPicker({ title, kind, initialAddress, near = initialAddre
   const search = useSearchText();
   const searchQuery = useAddressSearch(search.q, near, SEARCH_OPTIONS);
   const [pinDraft, setPinDraft] = useState(null);
+  const [hasTypedLabel, setHasTypedLabel] = useState(false);
+  const confirmDiscard = useDiscardConfirmation();
 
   function openPinEditor(draft) {
     Keyboard.dismiss();
@@ -40,10 +43,21 @@ export function AddressPicker({ title, kind, initialAddress, near = initialAddre
     return openPinEditor({ label, point: null, nearbyPoints: isNearPreferred ? [near] : results });
   }
 
+  async function closePinEditor() {
+    if (hasTypedLabel && !(await confirmDiscard())) return;
+    setHasTypedLabel(false);
+    setPinDraft(null);
+  }
+
   if (pinDraft) {
     return (
-      <Sheet isTall title={title} subtitle={t('addressPicker.pinHint')} onClose={() => setPinDraft(null)}>
-        <PinEditor kind={kind} draft={pinDraft} onConfirm={onSelect} />
+      <Sheet isTall title={title} subtitle={t('addressPicker.pinHint')} onClose={closePinEditor}>
+        <PinEditor
+          kind={kind}
+          draft={pinDraft}
+          onLabelChange={() => setHasTypedLabel(true)}
+          onConfirm={onSelect}
+        />
       </Sheet>
     );
   }

@@ -16,7 +16,7 @@ import { PinMarker } from './PinMarker';
  * The picker's second step: a tap on the map places the pin, and the user names it.
  * `draft` is `{ label, point }`, with `nearbyPoints` to open the map on when `point` is null.
  */
-export function PinEditor({ kind, draft, onConfirm }) {
+export function PinEditor({ kind, draft, onLabelChange, onConfirm }) {
   const { t } = useLocale();
   const styles = useStyles();
   const [point, setPoint] = useState(draft.point);
@@ -28,6 +28,11 @@ export function PinEditor({ kind, draft, onConfirm }) {
   function movePin(newPoint) {
     Keyboard.dismiss();
     setPoint(newPoint);
+  }
+
+  function changeLabel(text) {
+    setLabel(text);
+    onLabelChange();
   }
 
   function confirmPin() {
@@ -51,7 +56,7 @@ export function PinEditor({ kind, draft, onConfirm }) {
             <TextInput
               aria-label={t('addressPicker.label')}
               value={label}
-              onChangeText={setLabel}
+              onChangeText={changeLabel}
               onFocus={() => setIsFocused(true)}
               onBlur={() => setIsFocused(false)}
               placeholder={t('addressPicker.labelPlaceholder')}

@@ -48,6 +48,7 @@ export function PointShortcuts({ onPoint, onChooseOnMap }) {
       </ChipRow>
       {locationStatus === 'denied' && (
         <Notice
+          isAnnounced
           message={t('addressPicker.locationDenied')}
           actionLabel={t('addressPicker.openSettings')}
           onAction={links.openSystemSettings}
@@ -55,7 +56,7 @@ export function PointShortcuts({ onPoint, onChooseOnMap }) {
         />
       )}
       {locationStatus === 'failed' && (
-        <Notice message={t('addressPicker.locationFailed')} style={styles.notice} />
+        <Notice isAnnounced message={t('addressPicker.locationFailed')} style={styles.notice} />
       )}
     </>
   );

@@ -1,27 +1,20 @@
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { radii, spacing } from '@redlane/common/theme';
-import { useSyncExternalStore } from 'react';
-import { Image, Keyboard, View } from 'react-native';
+import { Image, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import backgroundImage from '../../../assets/sign-in-background.png';
 import { Logo } from '../../components/Logo';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { useIsKeyboardVisible } from '../../hooks/useKeyboard';
 import { createStyles } from '../../theme/ThemeProvider';
-
-function subscribeToKeyboard(listener) {
-  const subscriptions = ['keyboardDidShow', 'keyboardDidHide'].map((name) =>
-    Keyboard.addListener(name, listener),
-  );
-  return () => subscriptions.forEach((subscription) => subscription.remove());
-}
 
 /** While the keyboard is open, only a strip behind the status bar remains, so that the form fits a small phone. */
 export function SignInHero() {
   const { t } = useLocale();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+  const isKeyboardVisible = useIsKeyboardVisible();
 
   if (isKeyboardVisible) return <View style={[styles.strip, { height: insets.top + radii.sheet }]} />;
 

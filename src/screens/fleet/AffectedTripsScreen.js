@@ -103,7 +103,7 @@ export function AffectedTripsScreen({ navigation, route: { params: resource } })
       <AffectedTripList resource={resource} query={query} />
       {query.data?.length > 0 && (
         <BottomBar>
-          {mutation.error && <Notice tone="danger" message={describeError(t, mutation.error)} />}
+          {mutation.error && <Notice isAnnounced tone="danger" message={describeError(t, mutation.error)} />}
           <Row>
             <Button variant="secondary" label={t('affectedTrips.later')} onPress={navigation.goBack} />
             <Button

@@ -70,6 +70,7 @@ export function ReassignmentResult({ reassignment }) {
       keyExtractor={({ reservation }) => reservation.id}
       ListHeaderComponent={
         <Notice
+          isAnnounced
           tone={tone}
           icon={tone === 'success' ? CircleCheck : TriangleAlert}
           title={title}

@@ -44,6 +44,7 @@ function ImportErrorNotice({ error }) {
 
   return (
     <Notice
+      isAnnounced
       tone={isDenied ? 'warning' : 'danger'}
       message={t(`errors.${error.code}`, { defaultValue: t('errors.photo_import_failed') })}
       actionLabel={t('reportPhotos.openSettings')}

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStyles } from '../../theme/ThemeProvider';
 import { ReportPhoto } from './ReportPhoto';
 import { ZoomView } from './ZoomView';
@@ -17,6 +18,8 @@ import { ZoomView } from './ZoomView';
 function PageControls({ index, pageCount, onChange }) {
   const { t } = useLocale();
   const styles = useStyles();
+  const pageLabel = t('reportPhotos.open', { number: index + 1, total: pageCount });
+  useAnnouncement(pageLabel);
 
   return (
     <Row isSpread style={styles.bar}>
@@ -27,8 +30,8 @@ function PageControls({ index, pageCount, onChange }) {
         isDisabled={index === 0}
         onPress={() => onChange(index - 1)}
       />
-      <Text aria-live="polite" weight="semibold" color="onSolid" isTabular>
-        {t('reportPhotos.open', { number: index + 1, total: pageCount })}
+      <Text weight="semibold" color="onSolid" isTabular>
+        {pageLabel}
       </Text>
       <IconButton
         icon={ChevronRight}
@@ -66,7 +69,11 @@ export function PhotoViewer({ photos, initialIndex, onClose }) {
   return (
     <Modal animationType="fade" statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <StatusBar style="light" />
-      <View aria-modal style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <View
+        aria-modal
+        onAccessibilityEscape={onClose}
+        style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+      >
         <Row style={styles.bar}>
           <IconButton icon={X} label={t('actions.close')} color="onSolid" onPress={onClose} />
         </Row>

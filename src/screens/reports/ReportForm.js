@@ -55,7 +55,7 @@ export function ReportForm({ reportId, report, start, title }) {
     <>
       <SubmitError submission={submission} />
       {draft.hasFailed && !submission.submitError && (
-        <Notice tone="danger" message={t('errors.storage_write_failed')} />
+        <Notice isAnnounced tone="danger" message={t('errors.storage_write_failed')} />
       )}
       <Button
         label={t('reportForm.save')}

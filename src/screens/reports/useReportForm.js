@@ -5,8 +5,9 @@ import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { createReportFormSchema } from '@redlane/common/schemas/reports';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useSync } from '../../hooks/useAccount';
+import { useDiscardConfirmation } from '../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useDevice, useIsOffline } from '../../hooks/useRuntime';
+import { useIsOffline } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
 import { summarizeReservation } from './getFormStart';
 import { useReportDraft } from './useReportDraft';
@@ -14,21 +15,12 @@ import { useReportDraft } from './useReportDraft';
 /** Leaving loses nothing while the draft is stored, so this asks only after a failed write. */
 function useUnstoredInputGuard({ hasFailed, isClosedRef }) {
   const { t } = useLocale();
-  const { dialogs } = useDevice();
   const navigation = useNavigation();
-
-  function confirmLeaving() {
-    return dialogs.requestConfirmation({
-      title: t('reportForm.unstoredTitle'),
-      message: t('form.discardMessage'),
-      confirmLabel: t('form.discard'),
-      cancelLabel: t('form.keepEditing'),
-      isDestructive: true,
-    });
-  }
+  const confirmDiscard = useDiscardConfirmation();
 
   usePreventRemove(hasFailed, async ({ data }) => {
-    if (isClosedRef.current || (await confirmLeaving())) navigation.dispatch(data.action);
+    if (isClosedRef.current || (await confirmDiscard(t('reportForm.unstoredTitle'))))
+      navigation.dispatch(data.action);
   });
 }
 

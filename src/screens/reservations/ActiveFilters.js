@@ -26,6 +26,7 @@ export function ActiveFilters({ listFilters: { filters, filterLabels, applyFilte
         <Chip
           key={name}
           label={getFilterLabel(name, value)}
+          accessibilityHint={t('actions.clear')}
           trailing={<X size={14} color={colors.textSecondary} />}
           onPress={() => applyFilters({ ...filters, [name]: null })}
           style={styles.chip}

@@ -25,6 +25,7 @@ function AssignmentFooter({ assignment }) {
     <BottomBar>
       {error && (
         <Notice
+          isAnnounced
           tone="danger"
           title={describeError(t, error)}
           message={!error.isRetryable && t('assignmentSheet.refreshed')}

@@ -10,6 +10,7 @@ import { SubmitError } from '../../components/form/SubmitError';
 import { TextField } from '../../components/form/TextField';
 import { Sheet } from '../../components/Sheet';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useIsKeyboardVisible } from '../../hooks/useKeyboard';
 import { useIsOffline } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
 import { SeriesScopeField } from './SeriesScopeField';
@@ -19,6 +20,7 @@ export function CancelAction({ reservation }) {
   const { t } = useLocale();
   const { showSuccess } = useToast();
   const isOffline = useIsOffline();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [isOpen, setIsOpen] = useState(false);
   const number = formatReservationNumber(reservation);
   const { schemaForm, cancelTrips, hasScopeChoice, confirmLabel, keepLabel } = useCancelForm(reservation);
@@ -31,7 +33,9 @@ export function CancelAction({ reservation }) {
     <>
       <SubmitError submission={submission} />
       <Button label={confirmLabel} isBusy={submission.isSubmitting} onPress={submission.submitForm} />
-      <Button variant="secondary" label={keepLabel} onPress={() => setIsOpen(false)} />
+      {!isKeyboardVisible && (
+        <Button variant="secondary" label={keepLabel} onPress={() => setIsOpen(false)} />
+      )}
     </>
   );
 

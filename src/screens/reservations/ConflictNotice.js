@@ -14,7 +14,11 @@ export function ConflictNotice({ conflict }) {
 
   return (
     <View ref={containerRef} collapsable={false} onLayout={() => revealField(containerRef.current)}>
-      <Notice title={t('reservationConflict.title')} message={describeConflict(locale, conflict)} />
+      <Notice
+        isAnnounced
+        title={t('reservationConflict.title')}
+        message={describeConflict(locale, conflict)}
+      />
     </View>
   );
 }

@@ -6,6 +6,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Radio from 'lucide-react-native/icons/radio';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOffline } from '../../hooks/useRuntime';
 import { createStyles, useTheme } from '../../theme/ThemeProvider';
 
@@ -22,12 +23,13 @@ export function SharingPill({ isShared, hasPosition }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { textKey, Icon, fill } = getAppearance({ isShared, hasPosition, isOffline: useIsOffline() });
+  useAnnouncement(t(textKey));
 
   return (
     <View
       accessible
       role="status"
-      aria-live="polite"
+
       style={[styles.pill, { backgroundColor: colors[fill] }]}
     >
       <Icon size={18} color={colors.onSolid} />

@@ -76,6 +76,7 @@ export function useTripActions(cachedReservation) {
     if (!isConfirmed) return;
     await trips.endTrip(reservation);
     haptics.signalSuccess();
+    openTrip();
   }
 
   return {
