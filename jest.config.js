@@ -18,6 +18,8 @@ const TRANSFORMED_PACKAGES = [
   'kdbush',
   'fast-check',
   'pure-rand',
+  'p-limit',
+  'yocto-queue',
   'react-error-boundary',
 ];
 

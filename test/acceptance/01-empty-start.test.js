@@ -1,15 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { createAccount } from '../support/forms';
 import { tapControl, typeInto } from '../support/gestures';
-import { createEmail, TEST_PASSWORD } from '../support/organization';
 import { launchPhone } from '../support/phone';
 
 async function completeOrganizationSetup() {
   await launchPhone();
-  await tapControl('Create account');
-  await typeInto('Your name', 'Nora Keller');
-  await typeInto('E-mail', createEmail());
-  await typeInto('Password', TEST_PASSWORD);
-  await tapControl('Continue');
+  await createAccount();
   await typeInto('Organization name', 'Meridian Transport');
   await tapControl(/^Business-to-business/, 'radio');
   await tapControl('Create organization');

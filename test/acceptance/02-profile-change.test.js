@@ -1,6 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import { setSwitch } from '../support/accounts';
-import { tapControl } from '../support/gestures';
+import { setSwitch, tapControl } from '../support/gestures';
 import { createTestOrganization } from '../support/organization';
 import { launchPhone } from '../support/phone';
 

@@ -3,7 +3,7 @@ import { createDispatchOrganization, listReservations } from '../support/dispatc
 import { pickTime, tapControl } from '../support/gestures';
 import { openFilledReservationForm } from '../support/reservationScreens';
 
-describe('Time validation', () => {
+describe('3. Time validation', () => {
   it('shows an inline error and saves nothing when the end precedes the start', async () => {
     const { dispatcher } = await createDispatchOrganization();
     await openFilledReservationForm(dispatcher);

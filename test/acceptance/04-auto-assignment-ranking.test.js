@@ -4,7 +4,7 @@ import { tapControl } from '../support/gestures';
 import { DESTINATION, PICKUP } from '../support/reservations';
 import { openFilledReservationForm } from '../support/reservationScreens';
 
-describe('Auto-assignment ranking', () => {
+describe('4. Auto-assignment ranking', () => {
   it('assigns the vehicle nearer to the pickup', async () => {
     const { dispatcher, createVehicle } = await createDispatchOrganization();
     await createVehicle({ plate: 'B 1', position: DESTINATION, mileageKm: 100 });

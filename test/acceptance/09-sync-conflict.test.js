@@ -24,29 +24,31 @@ async function openConflict() {
   return { getServerBody: async () => (await technician.api.get(`/reports/${id}`)).body };
 }
 
-it('marks the report as a conflict and offers both copies', async () => {
-  await openConflict();
+describe('9. Sync conflict', () => {
+  it('marks the report as a conflict and offers both copies', async () => {
+    await openConflict();
 
-  expect(await screen.findByText('1 field differs')).toBeVisible();
-  expect(screen.getByText('and its cable')).toBeVisible();
-  expect(screen.getByText('twice')).toBeVisible();
-});
+    expect(await screen.findByText('1 field differs')).toBeVisible();
+    expect(screen.getByText('and its cable')).toBeVisible();
+    expect(screen.getByText('twice')).toBeVisible();
+  });
 
-it("keeps the phone's copy", async () => {
-  const { getServerBody } = await openConflict();
+  it("keeps the phone's copy", async () => {
+    const { getServerBody } = await openConflict();
 
-  await tapControl('Keep phone copy');
+    await tapControl('Keep phone copy');
 
-  await screen.findByText('Synced');
-  expect(await getServerBody()).toBe('Realigned the sensor and its cable');
-});
+    await screen.findByText('Synced');
+    expect(await getServerBody()).toBe('Realigned the sensor and its cable');
+  });
 
-it("keeps the server's copy", async () => {
-  const { getServerBody } = await openConflict();
+  it("keeps the server's copy", async () => {
+    const { getServerBody } = await openConflict();
 
-  await tapControl(/On the server/, 'radio');
-  await tapControl('Keep server copy');
+    await tapControl(/On the server/, 'radio');
+    await tapControl('Keep server copy');
 
-  await screen.findByText('Synced');
-  expect(screen.getByText(await getServerBody())).toHaveTextContent('Realigned the sensor twice');
+    await screen.findByText('Synced');
+    expect(screen.getByText(await getServerBody())).toHaveTextContent('Realigned the sensor twice');
+  });
 });

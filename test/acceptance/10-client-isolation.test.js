@@ -10,7 +10,7 @@ async function createClientUser({ administrator, createUser }, profileName, clie
   return user;
 }
 
-describe('Client isolation', () => {
+describe('10. Client isolation', () => {
   it.each(['Requester', 'Supervisor'])("shows X's %s none of Y's reservations", async (profileName) => {
     const organization = await createTestOrganization({ mode: 'b2b' });
     const userOfX = await createClientUser(organization, profileName, 'Client X');

@@ -1,7 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createUserWithPrivileges, setSwitch } from '../support/accounts';
-import { pickTime, selectOption, tapControl, typeInto } from '../support/gestures';
-import { createTestOrganization } from '../support/organization';
+import { pickTime, selectOption, setSwitch, tapControl, typeInto } from '../support/gestures';
+import { createTestOrganization, createUserWithPrivileges } from '../support/organization';
 import { launchPhone } from '../support/phone';
 
 async function openScreen(user, shortcutName) {

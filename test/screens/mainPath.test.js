@@ -1,17 +1,14 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
+import { acceptInvite, createAccount, fillVehicleForm } from '../support/forms';
 import { pickTime, pressBackButton, selectOption, tapControl, typeInto } from '../support/gestures';
-import { createEmail, TEST_PASSWORD } from '../support/organization';
+import { createEmail } from '../support/organization';
 import { launchPhone } from '../support/phone';
 
 const POINT_ON_THE_WAY = { lat: 48.8453, lng: 2.3723 };
 const START_DELAY_MS = 10 * 60_000;
 
 async function createOrganization() {
-  await tapControl('Create account');
-  await typeInto('Your name', 'Nora Keller');
-  await typeInto('E-mail', createEmail());
-  await typeInto('Password', TEST_PASSWORD);
-  await tapControl('Continue');
+  await createAccount();
   await typeInto('Organization name', 'Meridian Transport');
   await tapControl('Create organization');
 }
@@ -24,12 +21,7 @@ async function pickTown(fieldLabel, townName) {
 
 async function addVehicle() {
   await tapControl(/^Add a vehicle/);
-  await typeInto('Plate', 'AB-123-CD');
-  await typeInto('Make', 'Citroën');
-  await typeInto('Model', 'Jumpy');
-  await typeInto('Year', '2025');
-  await selectOption('Fuel', 'Electric');
-  await typeInto('Mileage', '12500');
+  await fillVehicleForm();
   await tapControl('Add vehicle');
 }
 
@@ -52,13 +44,6 @@ async function bookTrip() {
   await pickTime('Start', Date.now() + START_DELAY_MS);
   await tapControl('Create reservation');
   await screen.findByText('Assigned automatically');
-}
-
-async function acceptInvite(code) {
-  await tapControl('Enter invite code');
-  await typeInto('Code', code);
-  await typeInto('New password', TEST_PASSWORD);
-  await tapControl('Join the team');
 }
 
 it('leads from the first account to the synced report of a driven trip', async () => {

@@ -1,7 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { setSwitch } from '../support/accounts';
 import { createAssignedTrip } from '../support/assignedTrip';
-import { tapControl } from '../support/gestures';
+import { setSwitch, tapControl } from '../support/gestures';
 import { launchPhone } from '../support/phone';
 import { createSeries } from '../support/reservations';
 

@@ -13,7 +13,7 @@ async function launchDriverPhone(reminderValues) {
   Object.assign(device.reminders, reminderValues);
   const phone = await launchPhone({ user: trip.driver, device });
   const waitForTitles = (expectedTitles) =>
-    waitFor(() => expect(device.reminders.listHeld().map(({ title }) => title)).toEqual(expectedTitles));
+    waitFor(() => expect(device.reminders.listScheduled().map(({ title }) => title)).toEqual(expectedTitles));
   return {
     ...trip,
     ...phone,
@@ -66,7 +66,7 @@ describe("a driver's reminders", () => {
     await tapControl('Settings');
     await screen.findByText('Trip reminders · On');
 
-    expect(device.reminders.listHeld()).toHaveLength(1);
+    expect(device.reminders.listScheduled()).toHaveLength(1);
   });
 
   it('change language with the app', async () => {

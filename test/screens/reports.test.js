@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { uploadPhoto } from '@redlane/common/api/reports';
 import { createTestDevice } from '../support/device';
 import { TEST_JPEG } from '../support/device/photos';
-import { tapControl, typeInto } from '../support/gestures';
+import { pressBackButton, tapControl, typeInto } from '../support/gestures';
 import { createTestOrganization } from '../support/organization';
 import { openReportList, startReport, takePhoto } from '../support/reportForm';
 import { createReport, editReport } from '../support/reports';
@@ -28,7 +28,7 @@ async function openListWithTwoReports() {
   return openReportList(administrator);
 }
 
-async function waitUntilGone(text) {
+async function waitForTextRemoval(text) {
   await waitFor(() => expect(screen.queryByText(text)).toBeNull());
 }
 
@@ -38,7 +38,7 @@ describe('the report list', () => {
 
     await tapControl('Notes');
 
-    await waitUntilGone('Pump repaired');
+    await waitForTextRemoval('Pump repaired');
     expect(await screen.findByText('Gate closes early')).toBeVisible();
   });
 
@@ -151,21 +151,31 @@ describe('the Sync screen', () => {
     expect(await screen.findByText('Everything is synced')).toBeVisible();
   });
 
-  it('counts unreadable entries, and discards a refused report on request', async () => {
-    const { administrator, createUser } = await createTestOrganization();
-    const technician = await createUser('Technician');
+  it('counts unreadable entries', async () => {
+    const technician = await (await createTestOrganization()).createUser('Technician');
     const device = createTestDevice();
     await device.storage.setItem(`user:${technician.id}:report:${randomUUID()}`, '{');
     await openReportList(technician, { device });
+
+    await tapControl('Details');
+
+    await screen.findByText('Nothing is waiting');
+    expect(screen.getByText('1 saved report can’t be read')).toBeVisible();
+  });
+
+  it('discards a refused report on request', async () => {
+    const { administrator, createUser } = await createTestOrganization();
+    const technician = await createUser('Technician');
+    await openReportList(technician);
     await startReport('Leak');
     await administrator.api.patch(`/profiles/${technician.profileId}`, { privileges: [] });
     await tapControl('Save report');
     await screen.findByText('You no longer have access to this action.');
-    await tapControl('Details');
+    await pressBackButton();
+    await tapControl('Pending reports');
 
     await tapControl('Discard');
 
     expect(await screen.findByText('Nothing is waiting')).toBeVisible();
-    expect(screen.getByText('1 saved report can’t be read')).toBeVisible();
   });
 });

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createDispatchOrganization, listReservations } from '../support/dispatchOrganization';
-import { pickTime, tapControl, typeInto } from '../support/gestures';
+import { pickTime, setSwitch, tapControl, typeInto } from '../support/gestures';
 import { buildJanuaryWindow, createReservation, createSeries } from '../support/reservations';
 import { openFilledReservationForm, openReservationDetail } from '../support/reservationScreens';
 
@@ -13,7 +13,7 @@ async function createFleetOrganization() {
 async function openFilledSeriesForm(dispatcher) {
   const phone = await openFilledReservationForm(dispatcher);
   await pickTime('Start', buildJanuaryWindow(2).startAt);
-  await fireEvent(screen.getByLabelText('Repeat'), 'valueChange', true);
+  await setSwitch('Repeat', true);
   await pickTime('Until', '2040-01-06T11:00:00Z');
   return phone;
 }

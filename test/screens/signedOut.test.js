@@ -1,6 +1,7 @@
 import * as authApi from '@redlane/common/api/auth';
 import { screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
+import { acceptInvite, createAccount } from '../support/forms';
 import { tapControl, typeInto } from '../support/gestures';
 import { createEmail, createTestOrganization, TEST_PASSWORD } from '../support/organization';
 import { launchPhone } from '../support/phone';
@@ -11,21 +12,6 @@ async function signIn(email, password) {
   await typeInto('E-mail', email);
   await typeInto('Password', password);
   await tapControl('Sign in');
-}
-
-async function createAccount() {
-  await tapControl('Create account');
-  await typeInto('Your name', 'Nora Keller');
-  await typeInto('E-mail', createEmail());
-  await typeInto('Password', TEST_PASSWORD);
-  await tapControl('Continue');
-}
-
-async function acceptInvite(code) {
-  await tapControl('Enter invite code');
-  await typeInto('Code', code);
-  await typeInto('New password', TEST_PASSWORD);
-  await tapControl('Join the team');
 }
 
 describe('Sign-in', () => {

@@ -3,7 +3,7 @@ import { createAssignedTrip } from '../support/assignedTrip';
 import { tapControl, typeInto } from '../support/gestures';
 import { launchPhone } from '../support/phone';
 
-it("writes a trip's report offline, with its mileage prefilled, and lists it under the trip", async () => {
+async function openTripReportOffline() {
   const { driver, fetchVehicle } = await createAssignedTrip();
   const phone = await launchPhone({ user: driver });
   await tapControl('Reservations');
@@ -12,9 +12,21 @@ it("writes a trip's report offline, with its mileage prefilled, and lists it und
   phone.goOffline();
 
   await tapControl('Add report');
-  await typeInto('Title', 'Scratched door');
+  return { fetchVehicle };
+}
+
+it("prefills the mileage of a trip's report offline", async () => {
+  const { fetchVehicle } = await openTripReportOffline();
+
   const { mileageKm } = await fetchVehicle();
-  expect(screen.getByLabelText('Mileage at start')).toHaveDisplayValue(String(mileageKm));
+
+  expect(await screen.findByLabelText('Mileage at start')).toHaveDisplayValue(String(mileageKm));
+});
+
+it('lists a report written offline under its trip', async () => {
+  await openTripReportOffline();
+  await typeInto('Title', 'Scratched door');
+
   await tapControl('Save report');
 
   expect(await screen.findByRole('button', { name: /Scratched door.*Pending/ })).toBeVisible();

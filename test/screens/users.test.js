@@ -1,7 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createUserWithPrivileges, setSwitch } from '../support/accounts';
-import { selectOption, tapControl, typeInto } from '../support/gestures';
-import { createEmail, createTestOrganization } from '../support/organization';
+import { selectOption, setSwitch, tapControl, typeInto } from '../support/gestures';
+import { createEmail, createTestOrganization, createUserWithPrivileges } from '../support/organization';
 import { launchPhone } from '../support/phone';
 import { createReservation } from '../support/reservations';
 

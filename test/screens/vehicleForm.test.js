@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { pickTime, pressBackButton, selectOption, tapControl, typeInto } from '../support/gestures';
+import { fillVehicleForm } from '../support/forms';
+import { pickTime, pressBackButton, tapControl, typeInto } from '../support/gestures';
 import { createTestOrganization } from '../support/organization';
 import { launchPhone, waitForAnnouncement } from '../support/phone';
 
@@ -13,12 +14,7 @@ async function openFilledVehicleForm(user) {
   await tapControl('Fleet');
   await screen.findByText(/No vehicles yet|Renault Trafic/);
   await tapControl('Add vehicle');
-  await typeInto('Plate', 'AB-123-CD');
-  await typeInto('Make', 'Citroën');
-  await typeInto('Model', 'Jumpy');
-  await typeInto('Year', '2025');
-  await selectOption('Fuel', 'Electric');
-  await typeInto('Mileage', '12 500');
+  await fillVehicleForm();
   return phone;
 }
 
@@ -69,11 +65,13 @@ describe('the vehicle form', () => {
     const { administrator } = await createTestOrganization();
     const { network } = await openFilledVehicleForm(administrator);
     network.setFault('neverRespond', { pattern: /^POST/ });
-    await tapControl('Add vehicle');
+    // The tap resolves only when the save has ended.
+    const savePromise = tapControl('Add vehicle');
     await waitFor(() => expect(network.requestLines).toContain('POST /api/vehicles'));
 
     await dismissForm();
     network.closeConnections();
+    await savePromise;
 
     expect(await screen.findByText(/The server can’t be reached/)).toBeVisible();
   });

@@ -24,6 +24,11 @@ export async function pickTime(label, instant) {
   await fireEvent(await screen.findByTestId('date-time-picker'), 'confirm', new Date(instant));
 }
 
+/** By label, because Testing Library does not know the role of Android's switch. */
+export async function setSwitch(label, value) {
+  await fireEvent(await screen.findByLabelText(label), 'valueChange', value);
+}
+
 export async function pullToRefresh() {
   const findVisibleList = () =>
     screen.container.queryAll((element) => Boolean(element.props.refreshControl)).at(-1);

@@ -66,3 +66,9 @@ export async function createTestOrganization({ mode = 'internal' } = {}) {
 
   return { organization, administrator, findProfile, createUser, createVehicle };
 }
+
+/** A user whose profile, named `profileName`, holds exactly `privileges`. */
+export async function createUserWithPrivileges({ administrator, createUser }, profileName, privileges) {
+  await administrator.api.post('/profiles', { name: profileName, privileges });
+  return createUser(profileName);
+}

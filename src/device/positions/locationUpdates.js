@@ -2,6 +2,7 @@ import { lightTheme } from '@redlane/common/theme';
 import { isRunningInExpoGo } from 'expo';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import pLimit from 'p-limit';
 import { convertToFix } from './fix';
 
 const TASK_NAME = 'trip-positions';
@@ -11,14 +12,9 @@ const UPDATE_OPTIONS = { accuracy: Location.Accuracy.High, distanceInterval: 0, 
 // The system knows one task for the whole process, so its listener is the module's.
 let fixListener = null;
 let watcher = null;
-let lastOperation = Promise.resolve();
 
-/** Keeps a stop from overtaking the start before it. */
-function enqueueOperation(runOperation) {
-  const operation = lastOperation.then(runOperation);
-  lastOperation = Promise.allSettled([operation]);
-  return operation;
-}
+// Keeps a stop from overtaking the start before it.
+const enqueueOperation = pLimit(1);
 
 async function deliverLocations(locations) {
   await fixListener?.(locations.map(convertToFix));

@@ -1,32 +1,27 @@
 import { useAbsenceForm } from '@redlane/common/forms/useAbsenceForm';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { usePeople } from '@redlane/common/queries/users';
 import Info from 'lucide-react-native/icons/info';
 import { DateField } from '../../components/form/DateField';
 import { FieldRow } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
 import { SelectField } from '../../components/form/SelectField';
 import { Notice } from '../../components/Notice';
+import { usePersonChoices } from '../../hooks/useChoices';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useSearchText } from '../../hooks/useSearchText';
 import { useToast } from '../../hooks/useToast';
 import { useOpenAffectedTrips } from '../fleet/useOpenAffectedTrips';
 
 function DriverField() {
   const { t } = useLocale();
-  const search = useSearchText();
-  const driversQuery = usePeople({ isDriver: true, active: true, q: search.q });
-  const drivers = driversQuery.data ?? [];
-  const hasNoDriver = search.q === '' && driversQuery.data?.length === 0;
+  const choices = usePersonChoices({ isDriver: true, active: true });
+  const hasNoDriver = choices.search.q === '' && choices.query.data?.length === 0;
 
   return (
     <SelectField
       name="driverId"
       label={t('absence.driverId')}
       hint={hasNoDriver ? t('absenceForm.noDrivers') : undefined}
-      options={drivers.map(({ id, displayName }) => ({ value: id, label: displayName }))}
-      query={driversQuery}
-      search={search}
+      {...choices}
     />
   );
 }

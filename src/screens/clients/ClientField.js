@@ -1,21 +1,9 @@
-import { useClients } from '@redlane/common/queries/clients';
 import { SelectField } from '../../components/form/SelectField';
-import { useSearchText } from '../../hooks/useSearchText';
+import { useClientChoices } from '../../hooks/useChoices';
 
 /** Picks an active client as `clientId`, or none, which `noClientLabel` names. Other props go to SelectField. */
 export function ClientField({ noClientLabel, ...selectFieldProps }) {
-  const search = useSearchText();
-  const clientsQuery = useClients({ q: search.q, active: true });
-  const clientOptions = (clientsQuery.data ?? []).map(({ id, name }) => ({ value: id, label: name }));
+  const choices = useClientChoices({ active: true }, [{ value: null, label: noClientLabel }]);
 
-  return (
-    <SelectField
-      name="clientId"
-      isOptional
-      options={[{ value: null, label: noClientLabel }, ...clientOptions]}
-      query={clientsQuery}
-      search={search}
-      {...selectFieldProps}
-    />
-  );
+  return <SelectField name="clientId" isOptional {...choices} {...selectFieldProps} />;
 }

@@ -43,11 +43,11 @@ function ContentFields() {
   );
 }
 
-/** `report` is the merged report that `start` was taken from, and is missing for a new one. */
-export function ReportForm({ reportId, report, start, title }) {
+/** `report` is the merged report that `initialState` was taken from, and is missing for a new one. */
+export function ReportForm({ reportId, report, initialState, title }) {
   const { t } = useLocale();
   const { user } = useAccount();
-  const { submission, draft, selectReservation } = useReportForm(reportId, start);
+  const { submission, draft, selectReservation } = useReportForm(reportId, initialState);
   const photoImport = usePhotoImport({ form: submission.form, reportId, storeDraft: draft.storeDraft });
   const hasDraft = Boolean(useReportEntry(reportId)?.draft);
 
@@ -77,7 +77,7 @@ export function ReportForm({ reportId, report, start, title }) {
       <ContentFields />
       <PhotoField reportId={reportId} serverPhotos={report?.photos} photoImport={photoImport} />
       <FieldRow>
-        <ReservationField initialReservation={start.reservation} onSelect={selectReservation} />
+        <ReservationField initialReservation={initialState.reservation} onSelect={selectReservation} />
         <TextField
           name="signatureName"
           label={t('reportForm.signatureName')}
@@ -89,7 +89,7 @@ export function ReportForm({ reportId, report, start, title }) {
       {hasDraft && (
         <DeleteDraftButton
           reportId={reportId}
-          isWholeReport={start.isNew || start.savedValues === null}
+          isWholeReport={initialState.isNew || initialState.savedValues === null}
           closeDraft={draft.closeDraft}
         />
       )}

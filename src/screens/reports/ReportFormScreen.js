@@ -6,7 +6,7 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { useAccount } from '../../hooks/useAccount';
 import { useRuntime } from '../../hooks/useRuntime';
-import { getFormStart, getNewFormStart } from './getFormStart';
+import { getExistingFormState, getNewFormState } from './initialFormState';
 import { ReportForm } from './ReportForm';
 import { isNeverSaved, useMergedReport, useReportEntry } from './usePhoneReports';
 
@@ -15,14 +15,14 @@ function NewReportForm({ reservationId = null }) {
   const { device, connectionStore } = useRuntime();
   const { data: reservation } = useReservation(reservationId, { enabled: reservationId !== null });
   const [reportId] = useState(() => device.createId());
-  const [start] = useState(() =>
-    getNewFormStart({
+  const [initialState] = useState(() =>
+    getNewFormState({
       startedAt: startOfMinute(connectionStore.getState().getServerTimeMs()).toISOString(),
       reservationId,
       reservation,
     }),
   );
-  return <ReportForm reportId={reportId} start={start} title={t('reportList.add')} />;
+  return <ReportForm reportId={reportId} initialState={initialState} title={t('reportList.add')} />;
 }
 
 /** The form is filled once. A later change on the server surfaces as a conflict, not under the user's fingers. */
@@ -41,7 +41,11 @@ function ExistingReportForm({ reportId }) {
   if (formProps) return <ReportForm reportId={reportId} {...formProps} />;
   if (query.data) {
     const report = query.data;
-    setFormProps({ report, title: getTitle(report), start: getFormStart(report, entry, query.serverReport) });
+    setFormProps({
+      report,
+      title: getTitle(report),
+      initialState: getExistingFormState(report, entry, query.serverReport),
+    });
   }
   return (
     <Screen>

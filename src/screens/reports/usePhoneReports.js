@@ -4,12 +4,8 @@ import { useReport, useReports } from '@redlane/common/queries/reports';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { useAccount, useSync } from '../../hooks/useAccount';
-import {
-  findNewestServerReport,
-  matchesFilters,
-  mergeReport,
-  mergeReportList,
-} from '../../sync/reports/mergeReports';
+import { matchesFilters } from '../../sync/reports/matchesFilters';
+import { findNewestServerReport, mergeReport, mergeReportList } from '../../sync/reports/mergeReports';
 import { hasUnsentWork } from '../../sync/reports/reportEntry';
 
 /** What the phone holds of the report, or undefined. */

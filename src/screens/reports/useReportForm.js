@@ -9,7 +9,7 @@ import { useDiscardConfirmation } from '../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useIsOffline } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
-import { summarizeReservation } from './getFormStart';
+import { summarizeReservation } from './initialFormState';
 import { useReportDraft } from './useReportDraft';
 
 /** Leaving loses nothing while the draft is stored, so this asks only after a failed write. */
@@ -24,23 +24,28 @@ function useUnstoredInputGuard({ hasFailed, isClosedRef }) {
   });
 }
 
-/** The state of the report form. `start` comes from getFormStart. */
-export function useReportForm(reportId, start) {
+/** The state of the report form. `initialState` comes from initialFormState.js. */
+export function useReportForm(reportId, initialState) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const { reports } = useSync();
   const { showSuccess } = useToast();
   const isOffline = useIsOffline();
-  const [reservation, setReservation] = useState(start.reservation);
-  const schemaForm = useSchemaForm(createReportFormSchema, start.values);
+  const [reservation, setReservation] = useState(initialState.reservation);
+  const schemaForm = useSchemaForm(createReportFormSchema, initialState.values);
   const { form } = schemaForm;
-  const prefillMileage = useMileagePrefill(form, start.isNew ? start.values.mileageStartKm : '');
+  const prefillMileage = useMileagePrefill(
+    form,
+    initialState.isNew ? initialState.values.mileageStartKm : '',
+  );
 
-  const buildInput = (values) => ({ values, reservation, baseReport: start.baseReport });
-  const draft = useReportDraft({ form, reportId, savedValues: start.savedValues, buildInput });
+  const buildInput = (values) => ({ values, reservation, baseReport: initialState.baseReport });
+  const draft = useReportDraft({ form, reportId, savedValues: initialState.savedValues, buildInput });
   useUnstoredInputGuard(draft);
 
-  const showRefusal = useEffectEvent(() => start.refusal && schemaForm.showFieldErrors(start.refusal));
+  const showRefusal = useEffectEvent(
+    () => initialState.refusal && schemaForm.showFieldErrors(initialState.refusal),
+  );
   useEffect(() => {
     showRefusal();
   }, []);

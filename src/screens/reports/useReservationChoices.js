@@ -1,7 +1,7 @@
 import { formatReservationNumber } from '@redlane/common/format/names';
+import { searchItems } from '@redlane/common/format/searchText';
 import { useLinkableReservations } from '@redlane/common/queries/reports';
 import { useQueryClient } from '@tanstack/react-query';
-import { containsWords } from '../../sync/reports/mergeReports';
 
 /** Fills the read cache, so that the form can offer reservations after the connection is lost. */
 export function usePrefetchedReservations(isEnabled) {
@@ -20,9 +20,9 @@ function listCachedReservations(queryClient) {
   );
 }
 
-function matchesSearch(reservation, q) {
+function listSearchedTexts(reservation) {
   const { pickupAddress, destAddress, vehicle } = reservation;
-  return containsWords([formatReservationNumber(reservation), pickupAddress, destAddress, vehicle?.plate], q);
+  return [formatReservationNumber(reservation), pickupAddress, destAddress, vehicle?.plate];
 }
 
 /** The server's `reservations` with their `query`, or the cached ones, without a query, when it does not answer. */
@@ -30,5 +30,5 @@ export function useReservationChoices(q) {
   const queryClient = useQueryClient();
   const query = useLinkableReservations({ q });
   if (!query.error?.isUnreachable) return { reservations: query.data ?? [], query };
-  return { reservations: listCachedReservations(queryClient).filter((item) => matchesSearch(item, q)) };
+  return { reservations: searchItems(listCachedReservations(queryClient), q, listSearchedTexts) };
 }

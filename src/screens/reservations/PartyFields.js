@@ -5,7 +5,12 @@ import { useFormContext } from 'react-hook-form';
 import { FieldRow } from '../../components/form/Field';
 import { SelectField } from '../../components/form/SelectField';
 import { useAccount } from '../../hooks/useAccount';
-import { buildPersonOption, useCanChooseClient, useClientChoices, usePersonChoices } from './partyChoices';
+import {
+  buildPersonOption,
+  useCanChooseClient,
+  useClientChoices,
+  usePersonChoices,
+} from '../../hooks/useChoices';
 
 /** The option of the reservation's requester, whom the picker's first page may lack. It gains `client` once loaded. */
 function useRequesterOption(reservation, isEnabled) {

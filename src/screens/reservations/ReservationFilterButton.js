@@ -5,7 +5,7 @@ import { FilterButton, FilterSheet } from '../../components/FilterSheet';
 import { DateField } from '../../components/form/DateField';
 import { SelectField } from '../../components/form/SelectField';
 import { useAccount } from '../../hooks/useAccount';
-import { useCanChooseClient, useClientChoices, usePersonChoices } from './partyChoices';
+import { useCanChooseClient, useClientChoices, usePersonChoices } from '../../hooks/useChoices';
 import { NO_FILTERS } from './useReservationFilters';
 
 function ClientFilter(selectProps) {

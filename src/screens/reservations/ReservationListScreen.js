@@ -12,12 +12,11 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAccount } from '../../hooks/useAccount';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { REFRESH_INTERVAL_MS } from '../../hooks/useRefreshWhileVisible';
 import { ActiveFilters } from './ActiveFilters';
 import { ReservationCard } from './ReservationCard';
 import { ReservationFilterButton } from './ReservationFilterButton';
 import { useReservationFilters } from './useReservationFilters';
-
-const REFRESH_INTERVAL_MS = 30_000;
 
 /** The key of each chip's label, by its `status` filter. A search selects `all`, so that chip must be in view. */
 const STATUS_LABEL_KEYS = {

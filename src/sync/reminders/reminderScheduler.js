@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
 // iOS discards an app's pending notifications beyond this count.
@@ -10,17 +11,16 @@ export function createReminderScheduler(adapter) {
   const store = createStore(() => ({ access: null, hasFailed: false }));
   // Starts empty, so that each launch schedules again: Android drops the alarms of an app that was force-stopped.
   const scheduledJsonById = new Map();
+  const runSerially = pLimit(1);
   let schedule = null;
-  let lastOperation = Promise.resolve();
   let isStopped = false;
 
   /** Keeps a removal from overtaking the scheduling before it. The next refresh repeats what failed. */
   function enqueueOperation(runOperation) {
-    lastOperation = lastOperation.then(runOperation).then(
+    return runSerially(runOperation).then(
       () => store.setState({ hasFailed: false }),
       () => store.setState({ hasFailed: true }),
     );
-    return lastOperation;
   }
 
   async function removeOtherReminders(keptReminders) {

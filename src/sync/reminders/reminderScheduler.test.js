@@ -27,7 +27,7 @@ function launchScheduler(adapter = createReminderAdapter()) {
   const scheduler = createReminderScheduler(adapter);
   const setTrips = (trips, clockOffsetMs = 0) =>
     scheduler.setSchedule({ reminders: buildReminders(locale, trips, clockOffsetMs), channelName: 'Trips' });
-  const listTimes = () => adapter.listHeld().map(({ remindAtMs }) => locale.formatTime(remindAtMs));
+  const listTimes = () => adapter.listScheduled().map(({ remindAtMs }) => locale.formatTime(remindAtMs));
   return { adapter, scheduler, setTrips, listTimes };
 }
 
@@ -40,7 +40,7 @@ describe('a reminder', () => {
 
     await setTrips([buildTrip()]);
 
-    expect(adapter.listHeld()).toMatchObject([
+    expect(adapter.listScheduled()).toMatchObject([
       {
         reservationId: 'trip-1',
         remindAtMs: Date.parse('2040-01-02T08:30:00Z'),
@@ -109,8 +109,8 @@ describe('the reminder scheduler', () => {
 
     await setTrips(trips);
 
-    const heldIds = adapter.listHeld().map(({ reservationId }) => reservationId);
-    expect(new Set(heldIds)).toEqual(new Set(trips.slice(0, 64).map(({ id }) => id)));
+    const scheduledIds = adapter.listScheduled().map(({ reservationId }) => reservationId);
+    expect(new Set(scheduledIds)).toEqual(new Set(trips.slice(0, 64).map(({ id }) => id)));
   });
 
   it('schedules an unchanged reminder once', async () => {

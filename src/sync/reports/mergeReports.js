@@ -1,4 +1,3 @@
-import { formatReservationNumber } from '@redlane/common/format/names';
 import { findSyncError, hasUnsentWork } from './reportEntry';
 
 // A list that arrives within a request's timeout after a sync may have been read before it.
@@ -45,38 +44,6 @@ export function mergeReport(entry, fetchedReport, user) {
     hasUnsentEdit: entry.edits.length > 0,
     syncError: findSyncError(entry),
   };
-}
-
-/** Ignores case and accents, as the server's search does. */
-function normalizeText(text) {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
-/** True when every word of `q` occurs in one of `fields`, which may hold nulls. */
-export function containsWords(fields, q) {
-  const text = normalizeText(fields.join(' '));
-  return normalizeText(q)
-    .split(/\s+/)
-    .every((word) => text.includes(word));
-}
-
-function matchesSearch({ title, body, signatureName, authorName, reservation }, q) {
-  return containsWords(
-    [title, body, signatureName, authorName, reservation && formatReservationNumber(reservation)],
-    q,
-  );
-}
-
-/** Applies the filters of GET /reports on the phone. One that is null or missing matches everything. */
-export function matchesFilters(report, { q, date, ...filters }, getDate) {
-  const actualValues = { ...report, approved: Boolean(report.approval) };
-  const hasEqualValues = Object.entries(filters).every(
-    ([name, value]) => value === null || actualValues[name] === value,
-  );
-  return hasEqualValues && (!date || getDate(report.startedAt) === date) && (!q || matchesSearch(report, q));
 }
 
 /**

@@ -1,5 +1,6 @@
 import { buildReportValues } from '../../../test/support/reports';
-import { matchesFilters, mergeReportList } from './mergeReports';
+import { matchesFilters } from './matchesFilters';
+import { mergeReportList } from './mergeReports';
 import { createReportEntry } from './reportEntry';
 
 const USER = { id: 'user', displayName: 'Paula Reyes' };

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { dropUnusedPhotos } from './entryTransitions';
 import { countQueuedRequests, createReportEntry, hasUnsentWork, reportEntrySchema } from './reportEntry';
@@ -45,7 +46,7 @@ export async function openReportRepository({ entryStorage, photoFiles, createId 
     sendingReportId: null,
     answeredRequestCount: 0,
   }));
-  let lastUpdate = Promise.resolve();
+  const runSerially = pLimit(1);
 
   // The photos of an unreadable entry are unknown, so no file can be called unused.
   if (unreadableKeys.length === 0) {
@@ -105,9 +106,7 @@ export async function openReportRepository({ entryStorage, photoFiles, createId 
 
   /** Runs after all earlier updates and resolves to the new entry. A StorageWriteError leaves it as it was. */
   function updateEntry(reportId, getNextEntry) {
-    const update = lastUpdate.then(() => applyTransition(reportId, getNextEntry));
-    lastUpdate = Promise.allSettled([update]);
-    return update;
+    return runSerially(applyTransition, reportId, getNextEntry);
   }
 
   return { store, updateEntry };

@@ -1,15 +1,11 @@
-import { ApiError } from '@redlane/common/api/ApiError';
 import { saveReport, uploadPhoto } from '@redlane/common/api/reports';
+import { isRefusal } from '../isRefusal';
 import { acknowledgeEdit, acknowledgePhoto, markEditSent, refuseEdit, refusePhoto } from './entryTransitions';
 import { hasSendableEdit, listQueuedPhotos } from './reportEntry';
 
 /** A report's text goes before every photo, until it has failed this many times more than the photo. */
 const PHOTO_RANK = 3;
 const MISSING_FILE_ERROR = { status: null, code: 'photo_file_missing' };
-
-function isRefusal(error) {
-  return error instanceof ApiError && !error.isRetryable && error.status !== 401;
-}
 
 /** True when the next request would fail the same way, whatever its report. */
 function affectsAllRequests(error) {

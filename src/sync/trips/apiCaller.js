@@ -1,9 +1,4 @@
-import { ApiError } from '@redlane/common/api/ApiError';
-
-// A 401 ends the session, and the request is sent again after the next sign-in.
-function isRefusal(error) {
-  return error instanceof ApiError && !error.isRetryable && error.status !== 401;
-}
+import { isRefusal } from '../isRefusal';
 
 /**
  * `callApi(sendRequest, ...args)` resolves to `{ result }` or `{ refusal }`, and rejects when the request has to be

@@ -1,4 +1,5 @@
 import { createTranslator } from '@redlane/common/locales/translator';
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { createTripRecorder } from './tripRecorder';
 
@@ -20,10 +21,10 @@ function createPositionStore() {
 export function createPositionSharing({ device, tripQueue, settingsStore, connectionStore, requestSync }) {
   const { location } = device;
   const positionStore = createPositionStore();
+  const runSerially = pLimit(1);
   let recorder = null;
   let accessTimer = null;
   let isStopped = false;
-  let refreshPromise = Promise.resolve();
 
   async function recordFixes(fixes) {
     for (const fix of fixes) await recorder?.recordFix(fix);
@@ -55,8 +56,7 @@ export function createPositionSharing({ device, tripQueue, settingsStore, connec
 
   /** Reads the permission again and starts or stops the updates. Calls run one after the other. */
   function refreshSharing() {
-    refreshPromise = refreshPromise.then(applyAccess);
-    return refreshPromise;
+    return runSerially(applyAccess);
   }
 
   function followActiveTrip() {

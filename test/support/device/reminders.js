@@ -1,9 +1,9 @@
 /**
- * A test may set `access` and `accessAfterRequest` (the user's answer to the system's dialog), read `listHeld()` and
+ * A test may set `access` and `accessAfterRequest` (the user's answer to the system's dialog), read `listScheduled()` and
  * `channelName`, and tap a reminder with `tap`, also before the app is launched.
  */
 export function createReminderAdapter() {
-  const heldReminders = new Map();
+  const scheduledReminders = new Map();
   let tapListener = null;
   let launchReservationId = null;
 
@@ -11,7 +11,7 @@ export function createReminderAdapter() {
     access: 'granted',
     accessAfterRequest: 'granted',
     channelName: null,
-    listHeld: () => [...heldReminders.values()],
+    listScheduled: () => [...scheduledReminders.values()],
     tap({ reservationId }) {
       if (tapListener) tapListener(reservationId);
       else launchReservationId = reservationId;
@@ -27,10 +27,10 @@ export function createReminderAdapter() {
     async setChannelName(name) {
       reminders.channelName = name;
     },
-    listIds: async () => [...heldReminders.keys()],
-    schedule: jest.fn(async (reminder) => heldReminders.set(reminder.id, reminder)),
-    remove: async (id) => heldReminders.delete(id),
-    removeAll: async () => heldReminders.clear(),
+    listIds: async () => [...scheduledReminders.keys()],
+    schedule: jest.fn(async (reminder) => scheduledReminders.set(reminder.id, reminder)),
+    remove: async (id) => scheduledReminders.delete(id),
+    removeAll: async () => scheduledReminders.clear(),
     subscribeToTaps(listener) {
       tapListener = listener;
       if (launchReservationId) listener(launchReservationId);

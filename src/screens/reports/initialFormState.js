@@ -13,7 +13,7 @@ export function summarizeReservation({ id, number, vehicle }) {
  * @param {object | undefined} entry What the phone holds of it.
  * @param {object | null} serverReport The server's newest known copy.
  */
-export function getFormStart(report, entry, serverReport) {
+export function getExistingFormState(report, entry, serverReport) {
   const savedValues = isNeverSaved(report) ? null : getReportFormValues(report);
   const draft = entry?.draft;
 
@@ -28,7 +28,7 @@ export function getFormStart(report, entry, serverReport) {
 }
 
 /** `reservation` is the record of `reservationId`, and is missing when that is null or has not been loaded. */
-export function getNewFormStart({ startedAt, reservationId, reservation }) {
+export function getNewFormState({ startedAt, reservationId, reservation }) {
   const values = getReportFormValues({
     startedAt,
     reservationId,

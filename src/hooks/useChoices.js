@@ -1,12 +1,12 @@
 import { useClients } from '@redlane/common/queries/clients';
 import { canChooseClient } from '@redlane/common/queries/reservationFilters';
 import { usePeople } from '@redlane/common/queries/users';
-import { useAccount } from '../../hooks/useAccount';
-import { useSearchText } from '../../hooks/useSearchText';
+import { useAccount } from './useAccount';
+import { useSearchText } from './useSearchText';
 
 // Each hook returns a SelectField's `options`, `query` and `search`. `firstOptions` lead the list outside a search.
 
-function buildChoices({ query, search, firstOptions, buildOption }) {
+function buildChoices({ query, search, firstOptions = [], buildOption }) {
   const leadingOptions = search.q ? [] : firstOptions;
   const options = [...leadingOptions, ...(query.data ?? []).map(buildOption)];
   const optionsByValue = new Map();
