@@ -12,9 +12,12 @@ export function summarizeTrackingLinks(db, reservationId) {
     FROM tracking_links WHERE reservation_id = ${reservationId}`);
 }
 
-/** Returns the number of deleted links. */
-export function deleteTrackingLinks(db, reservationId) {
-  return db.executeStatement(sql`DELETE FROM tracking_links WHERE reservation_id = ${reservationId}`);
+/** Returns the ids of the reservations that had a link. */
+export async function deleteTrackingLinks(db, reservationIds) {
+  const rows = await db.queryRows(
+    sql`DELETE FROM tracking_links WHERE reservation_id = ANY(${reservationIds}) RETURNING reservation_id`,
+  );
+  return new Set(rows.map(({ reservationId }) => reservationId));
 }
 
 /** An open reservation keeps its expired links, which become valid again when it is rescheduled or started. */

@@ -11,7 +11,7 @@ import { isDispatcherOrRequester } from '../rules/reservationTransitions.js';
 import { generateToken, hashSecret } from '../rules/secrets.js';
 import { areLinksExpired, isTripShareable, LINK_GRACE_HOURS, presentTrackedTrip } from '../rules/tracking.js';
 import { LIMITS } from '../schemas/limits.js';
-import { recordEvent } from './events.js';
+import { recordEvents } from './events.js';
 import { findVisibleReservation, lockVisibleReservation } from './reservationAccess.js';
 
 /** The driver is excluded, because their link would keep working after a reassignment. */
@@ -24,8 +24,16 @@ async function lockManagedReservation(context, reservationId) {
   return reservation;
 }
 
-function recordLinkEvent(context, eventType, reservation) {
-  return recordEvent(context, eventType, { previousValues: reservation, newValues: reservation });
+function recordLinkEvents(context, type, reservations) {
+  const changes = reservations.map((values) => ({ type, previousValues: values, newValues: values }));
+  return recordEvents(context, changes);
+}
+
+async function revokeLinks(context, reservations) {
+  const reservationIds = reservations.map(({ id }) => id);
+  const sharedIds = await deleteTrackingLinks(context.db, reservationIds);
+  const sharedReservations = reservations.filter(({ id }) => sharedIds.has(id));
+  if (sharedIds.size > 0) await recordLinkEvents(context, 'reservation.linksRevoked', sharedReservations);
 }
 
 export async function getTrackingLinkStatus(context, reservationId) {
@@ -57,15 +65,23 @@ export async function createTrackingLink(context, reservationId) {
 
   const token = generateToken();
   await insertTrackingLink(db, { tokenHash: hashSecret(token), reservationId, createdAt: now });
-  await recordLinkEvent(context, 'reservation.linkCreated', reservation);
+  await recordLinkEvents(context, 'reservation.linkCreated', [reservation]);
   // A browser sends no fragment, so the page's request reveals the token to no log and no link preview.
   return { token, url: `${config.publicUrl}/track#${token}`, createdAt: now };
 }
 
 export async function revokeTrackingLinks(context, reservationId) {
-  const reservation = await lockManagedReservation(context, reservationId);
-  const deletedCount = await deleteTrackingLinks(context.db, reservationId);
-  if (deletedCount > 0) await recordLinkEvent(context, 'reservation.linksRevoked', reservation);
+  await revokeLinks(context, [await lockManagedReservation(context, reservationId)]);
+}
+
+function isRequesterChange({ type, previousValues, newValues }) {
+  return type === 'reservation.updated' && previousValues.requesterId !== newValues.requesterId;
+}
+
+/** An event consumer. A former requester may no longer read the trip, which can now be another client's. */
+export async function revokeLinksOfFormerRequesters(context, events) {
+  const reservations = events.filter(isRequesterChange).map(({ newValues }) => newValues);
+  if (reservations.length > 0) await revokeLinks(context, reservations);
 }
 
 export async function getTrackedTrip({ db, now }, token) {

@@ -4,6 +4,7 @@ import { createLogger } from '../../src/logger.js';
 import { hashSecret } from '../../src/rules/secrets.js';
 import { LIMITS } from '../../src/schemas/limits.js';
 import { getRefusal } from '../accounts/fixtures.js';
+import { requireSuccess } from '../support/apiClient.js';
 import { createAssignedTrip, getTimeAt } from '../trips/tripFixtures.js';
 import { shareTrip } from './trackingFixtures.js';
 
@@ -99,6 +100,28 @@ describe('revoking tracking links', () => {
       { type: 'reservation.linkCreated', actorName: 'Requester' },
       { type: 'reservation.linksRevoked', actorName: 'Dispatcher' },
     ]);
+  });
+});
+
+describe('editing a shared trip', () => {
+  async function editSharedTrip(buildChanges) {
+    const fixture = await shareTrip(await createAssignedTrip());
+    const { dispatcher, trip } = fixture;
+    const { version } = await trip.getReservation();
+    await requireSuccess(dispatcher.patch(trip.path, { version, ...buildChanges(fixture) }));
+    return fixture;
+  }
+
+  it("revokes the former requester's links when it is booked for someone else", async () => {
+    const { openLink } = await editSharedTrip(({ technician }) => ({ requesterId: technician.id }));
+
+    expect((await openLink()).status).toBe(404);
+  });
+
+  it('keeps the links when its requester stays', async () => {
+    const { openLink } = await editSharedTrip(() => ({ destAddress: 'Gare de Lyon' }));
+
+    expect((await openLink()).body).toMatchObject({ destAddress: 'Gare de Lyon' });
   });
 });
 
