@@ -9,10 +9,6 @@ export function assertSessionCaller(actor, actionName) {
   throw new ApiError('session_required', `${actionName} needs a session token; received an API key`);
 }
 
-/** An event consumer, so that it covers imports too. */
-export function refuseCreatorChangesByKeys({ actor }, events) {
-  const isCreatorChanged = events.some(
-    ({ recordType, recordId }) => recordType === 'user' && recordId === actor?.userId,
-  );
-  if (isCreatorChanged) assertSessionCaller(actor, "Editing the caller's own user");
+export function assertNotKeyCreator(actor, userId) {
+  if (userId === actor.userId) assertSessionCaller(actor, "Editing the caller's own user");
 }

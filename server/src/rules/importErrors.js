@@ -22,6 +22,7 @@ const MESSAGE_BUILDERS = {
   client_deactivated: () => 'The client is deactivated',
   client_user_cannot_drive: () => "A client's user cannot be a driver",
   privilege_not_held: () => "The user's current or new profile holds privileges that the caller lacks",
+  session_required: () => "An API key cannot change its creator's user",
   email_taken: () => 'An account outside the organization has this address',
   last_administrator: () => 'The change would leave no active user who holds every privilege',
 };

@@ -1,11 +1,16 @@
 import { ApiError } from '../errors/ApiError.js';
 import { normalizeLabel } from '../imports/cellText.js';
 import { LIMITS } from '../schemas/limits.js';
+import { assertNotKeyCreator } from './apiKeys.js';
 import { getRowAction, rejectRow, selectChanges } from './importPlan.js';
 import { assertEveryPrivilege, hasEveryPrivilege, PRIVILEGES } from './privileges.js';
 import { assertClientActive, assertNotClientDriver, getNewUserDefaults } from './userChanges.js';
 
-const FIELDS_BY_REFUSAL = { client_deactivated: 'client', client_user_cannot_drive: 'isDriver' };
+const FIELDS_BY_REFUSAL = {
+  session_required: 'email',
+  client_deactivated: 'client',
+  client_user_cannot_drive: 'isDriver',
+};
 
 /** Finds a profile or client by its name. Accents and punctuation count only when two names differ by them alone. */
 export function createNameLookup(records) {
@@ -48,6 +53,7 @@ function buildChanges({ values, record }, { actor, profile, client }) {
 }
 
 function assertChangesAllowed({ record, changes }, { actor, profile, client }) {
+  if (record) assertNotKeyCreator(actor, record.id);
   if (record) assertEveryPrivilege(actor, record.profilePrivileges);
   if (changes.profileId) assertEveryPrivilege(actor, profile.privileges);
   if (changes.clientId) assertClientActive(client);

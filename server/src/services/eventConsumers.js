@@ -1,4 +1,3 @@
-import { refuseCreatorChangesByKeys } from '../rules/apiKeys.js';
 import { revokeKeysOfDeactivatedCreators } from './apiKeys.js';
 import { announceAccessChanges } from './liveAccess.js';
 import { notifyOfEvents } from './notifications.js';
@@ -13,7 +12,6 @@ import { queueWebhookDeliveries } from './webhookEvents.js';
  * @type {((context: object, events: { orgId, type, recordType, recordId, previousValues, newValues }[]) => Promise<void>)[]}
  */
 const EVENT_CONSUMERS = [
-  refuseCreatorChangesByKeys,
   revokeKeysOfDeactivatedCreators,
   announceAccessChanges,
   notifyOfEvents,

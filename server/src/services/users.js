@@ -12,6 +12,7 @@ import {
   lockCredentials,
   updateUser,
 } from '../models/users.js';
+import { assertNotKeyCreator } from '../rules/apiKeys.js';
 import { assertEveryPrivilege, hasEveryPrivilege } from '../rules/privileges.js';
 import {
   assertClientActive,
@@ -36,6 +37,7 @@ async function getManagedUser(context, userId) {
 
 async function lockEditableUser(context, userId) {
   const { profilePrivileges } = await getManagedUser(context, userId);
+  assertNotKeyCreator(context.actor, userId);
   assertEveryPrivilege(context.actor, profilePrivileges);
 
   const credentials = await lockCredentials(context.db, userId);
