@@ -1,3 +1,4 @@
+import { formatReservationNumber } from '../rules/reservationNumbers.js';
 import { ENGLISH_NOTIFICATION_TEXTS } from './locales/notificationsEn.js';
 import { FRENCH_NOTIFICATION_TEXTS } from './locales/notificationsFr.js';
 import { renderNotificationMailHtml, renderNotificationMailText } from './notificationMailLayout.js';
@@ -31,7 +32,11 @@ function listVehicleFields(texts, { type, vehicle }) {
 /** The record's `label`, and its `values` by the names of `texts.labels`. */
 function describeRecord(texts, timeZone, item) {
   const { reservation, report, vehicle } = item;
-  if (reservation) return { label: `R-${reservation.number}`, values: listTripFields(texts, timeZone, item) };
+  if (reservation)
+    return {
+      label: formatReservationNumber(reservation.number),
+      values: listTripFields(texts, timeZone, item),
+    };
   if (vehicle) return { label: vehicle.plate, values: listVehicleFields(texts, item) };
   return { label: report.title, values: { report: report.title, author: report.authorName } };
 }

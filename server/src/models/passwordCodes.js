@@ -16,8 +16,8 @@ export async function deletePasswordCode(db, codeHash) {
   return (await db.executeStatement(sql`DELETE FROM password_codes WHERE code_hash = ${codeHash}`)) === 1;
 }
 
-export async function deleteUserPasswordCodes(db, userId) {
-  await db.executeStatement(sql`DELETE FROM password_codes WHERE user_id = ${userId}`);
+export async function deleteUserPasswordCodes(db, userIds) {
+  await db.executeStatement(sql`DELETE FROM password_codes WHERE user_id = ANY(${userIds})`);
 }
 
 export async function deleteExpiredPasswordCodes(db, now) {

@@ -66,9 +66,9 @@ export async function deleteSession(db, tokenHash) {
   await db.executeStatement(sql`DELETE FROM sessions WHERE token_hash = ${tokenHash}`);
 }
 
-export async function deleteUserSessions(db, userId, { exceptTokenHash = null } = {}) {
+export async function deleteUserSessions(db, userIds, { exceptTokenHash = null } = {}) {
   await db.executeStatement(
-    sql`DELETE FROM sessions WHERE user_id = ${userId} AND token_hash IS DISTINCT FROM ${exceptTokenHash}`,
+    sql`DELETE FROM sessions WHERE user_id = ANY(${userIds}) AND token_hash IS DISTINCT FROM ${exceptTokenHash}`,
   );
 }
 

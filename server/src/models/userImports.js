@@ -64,11 +64,3 @@ export async function updateUsers(db, changes) {
       is_invite_deferred = coalesce("isInviteDeferred", is_invite_deferred)
     FROM ${buildValuesTable(changes)} WHERE users.id = imported.id`);
 }
-
-export async function deleteSessionsOfUsers(db, userIds) {
-  await db.executeStatement(sql`DELETE FROM sessions WHERE user_id = ANY(${userIds})`);
-}
-
-export async function deletePasswordCodesOfUsers(db, userIds) {
-  await db.executeStatement(sql`DELETE FROM password_codes WHERE user_id = ANY(${userIds})`);
-}

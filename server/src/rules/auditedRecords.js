@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { formatReservationNumber } from './reservationNumbers.js';
 
 /** For each record type, its label in the activity log and the only fields that an event may store. */
 export const AUDITED_RECORDS = {
@@ -34,7 +35,7 @@ export const AUDITED_RECORDS = {
   },
   absence: { getLabel: (absence) => absence.driverName, fields: ['driverId', 'fromDate', 'toDate'] },
   reservation: {
-    getLabel: (reservation) => `R-${reservation.number}`,
+    getLabel: (reservation) => formatReservationNumber(reservation.number),
     fields: [
       'status',
       'purpose',

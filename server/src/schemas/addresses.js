@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  createCoordinatePairCheck,
   createPageQuerySchema,
   createPageSchema,
   idSchema,
@@ -34,15 +35,7 @@ function createCoordinateParameterSchema(rangeSchema) {
   return z.preprocess((text) => (text ? Number(text) : undefined), rangeSchema.optional());
 }
 
-function checkCoordinatePair({ lat, lng }, refinement) {
-  if ((lat === undefined) === (lng === undefined)) return;
-  refinement.addIssue({
-    code: 'custom',
-    path: [lat === undefined ? 'lat' : 'lng'],
-    params: { code: 'required' },
-    message: 'Expected both lat and lng',
-  });
-}
+const checkCoordinatePair = createCoordinatePairCheck('lat', 'lng');
 
 export const geocodeQuerySchema = z
   .object({

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createPageSchema, createTextSchema, idSchema, nameSchema } from './common.js';
 import { LIMITS } from './limits.js';
-import { booleanFilterSchema, nameListQuerySchema } from './users.js';
+import { nameListQuerySchema } from './users.js';
 
 export const clientSchema = z
   .object({
@@ -16,7 +16,7 @@ export const clientSchema = z
 
 export const clientPageSchema = createPageSchema(clientSchema).meta({ id: 'ClientPage' });
 
-export const listClientsQuerySchema = nameListQuerySchema.extend({ active: booleanFilterSchema });
+export const listClientsQuerySchema = nameListQuerySchema.extend({ active: z.stringbool().optional() });
 
 export const createClientSchema = z
   .object({

@@ -24,6 +24,20 @@ export const idParamsSchema = z.object({ id: idSchema });
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
 
+/** A refinement that requires both coordinates or neither. */
+export function createCoordinatePairCheck(latitudeField, longitudeField) {
+  return function checkCoordinatePair(values, refinement) {
+    const hasLatitude = typeof values[latitudeField] === 'number';
+    if (hasLatitude === (typeof values[longitudeField] === 'number')) return;
+    refinement.addIssue({
+      code: 'custom',
+      path: [hasLatitude ? longitudeField : latitudeField],
+      params: { code: 'required' },
+      message: `Expected both ${latitudeField} and ${longitudeField}`,
+    });
+  };
+}
+
 /** A calendar date, YYYY-MM-DD. It stays a string. */
 export const dateSchema = z.iso
   .date()

@@ -19,11 +19,6 @@ export const phoneSchema = createTextSchema(LIMITS.maxPhoneLength)
   .transform((phone) => phone || null)
   .nullable();
 
-export const booleanFilterSchema = z
-  .enum(['true', 'false'])
-  .transform((text) => text === 'true')
-  .optional();
-
 /** The query of a list that is ordered and searched by name. */
 export const nameListQuerySchema = createPageQuerySchema([nameSchema, idSchema]).extend({
   q: searchTextSchema.optional(),
@@ -64,7 +59,7 @@ export const listUsersQuerySchema = nameListQuerySchema.extend({
   status: userStatusSchema.optional(),
   profileId: idSchema.optional(),
   clientId: idSchema.optional(),
-  isDriver: booleanFilterSchema,
+  isDriver: z.stringbool().optional(),
 });
 
 const userFieldsSchema = z.object({
@@ -99,6 +94,6 @@ const personSchema = userSchema
 export const personPageSchema = createPageSchema(personSchema).meta({ id: 'PersonPage' });
 
 export const listPeopleQuerySchema = nameListQuerySchema.extend({
-  isDriver: booleanFilterSchema,
-  active: booleanFilterSchema,
+  isDriver: z.stringbool().optional(),
+  active: z.stringbool().optional(),
 });

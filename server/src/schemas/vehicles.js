@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { DUE_DATE_WARNINGS } from '../rules/vehicleDueDates.js';
 import {
+  createCoordinatePairCheck,
   createPageQuerySchema,
   createPageSchema,
   createTextSchema,
@@ -75,16 +76,7 @@ const vehicleFieldsSchema = z.object({
   lastLng: longitudeSchema.nullish(),
 });
 
-function checkCoordinatePair({ lastLat, lastLng }, refinement) {
-  const hasLatitude = typeof lastLat === 'number';
-  if (hasLatitude === (typeof lastLng === 'number')) return;
-  refinement.addIssue({
-    code: 'custom',
-    path: [hasLatitude ? 'lastLng' : 'lastLat'],
-    params: { code: 'required' },
-    message: 'Expected both lastLat and lastLng',
-  });
-}
+const checkCoordinatePair = createCoordinatePairCheck('lastLat', 'lastLng');
 
 export const createVehicleSchema = vehicleFieldsSchema
   .superRefine(checkCoordinatePair)

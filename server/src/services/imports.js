@@ -1,6 +1,6 @@
 import { runFileTaskInWorker } from '../imports/importWorkerPool.js';
 import { FIELDS_BY_RESOURCE, SHEET_TITLES } from '../imports/resources.js';
-import { createSpreadsheetFile } from '../spreadsheets/spreadsheetFile.js';
+import { createExportFile } from './exports.js';
 import { runScheduleTransaction } from './transactions.js';
 import { importUserRows } from './userImport.js';
 import { importVehicleRows } from './vehicleImport.js';
@@ -31,22 +31,10 @@ export async function importFile(context, resource, content, query) {
 }
 
 /** A file with only the header row, so that no example row can be imported by accident. */
-export function createImportTemplate(
-  { actor, organization },
-  resource,
-  { format, language = actor.language },
-) {
+export function createImportTemplate(context, resource, query) {
   const columns = FIELDS_BY_RESOURCE[resource]
     .filter(({ header }) => header)
     .map(({ name, header }) => ({ field: name, header, type: 'text', width: TEMPLATE_COLUMN_WIDTH }));
-  const { timeZone } = organization;
-  return createSpreadsheetFile({
-    format,
-    language,
-    timeZone,
-    title: SHEET_TITLES[resource],
-    fileNameSuffix: 'import',
-    columns,
-    batches: [],
-  });
+  const sheet = { title: SHEET_TITLES[resource], fileNameSuffix: 'import', columns, batches: [] };
+  return createExportFile(context, query, sheet);
 }

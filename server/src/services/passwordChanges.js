@@ -16,8 +16,8 @@ import { assertAccountActive, createSession } from './sessions.js';
 async function replacePassword(context, userId, password, eventType) {
   const { db, actor } = context;
   const user = await updateUser(db, userId, { passwordHash: await hashPassword(password) });
-  await deleteUserPasswordCodes(db, userId);
-  await deleteUserSessions(db, userId, { exceptTokenHash: actor?.tokenHash });
+  await deleteUserPasswordCodes(db, [userId]);
+  await deleteUserSessions(db, [userId], { exceptTokenHash: actor?.tokenHash });
 
   if (user.orgId) {
     const eventContext = { ...context, actor: { userId }, organization: { id: user.orgId } };

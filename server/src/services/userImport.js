@@ -1,7 +1,7 @@
 import { countAffectedTrips } from '../models/affectedTrips.js';
+import { deleteUserPasswordCodes } from '../models/passwordCodes.js';
+import { deleteUserSessions } from '../models/sessions.js';
 import {
-  deletePasswordCodesOfUsers,
-  deleteSessionsOfUsers,
   findForeignAccounts,
   findImportClients,
   findImportProfiles,
@@ -113,8 +113,8 @@ async function saveUsers(context, rows, invitedRows) {
   const getUser = ({ key }) => usersByKey.get(key);
   const { update } = groupRowsByAction(rows);
   const reactivatedRows = update.filter((row) => getUser(row).isActive && !row.record.isActive);
-  await deleteSessionsOfUsers(db, listRecordIds(reactivatedRows));
-  await deletePasswordCodesOfUsers(
+  await deleteUserSessions(db, listRecordIds(reactivatedRows));
+  await deleteUserPasswordCodes(
     db,
     listRecordIds(update.filter((row) => isCodeRevokingChange(row.record, getUser(row)))),
   );

@@ -1,7 +1,6 @@
 import { ApiError, InvalidFieldError, NotFoundError } from '../errors/ApiError.js';
 import { findClient } from '../models/clients.js';
 import { deleteUserPasswordCodes } from '../models/passwordCodes.js';
-import { findProfile } from '../models/profiles.js';
 import { deleteUserSessions } from '../models/sessions.js';
 import {
   deleteUsersWithoutOrganization,
@@ -24,6 +23,7 @@ import { queueInviteMail } from './accountMail.js';
 import { assertAdministratorRemains } from './administrators.js';
 import { recordEvent, recordUpdateEvent } from './events.js';
 import { issuePasswordCode } from './passwordCodes.js';
+import { getAssignableProfile } from './profiles.js';
 
 function presentUser({ actor }, { profilePrivileges, ...user }) {
   return { ...user, canEdit: hasEveryPrivilege(actor, profilePrivileges) };
@@ -42,13 +42,6 @@ async function lockEditableUser(context, userId) {
 
   const credentials = await lockCredentials(context.db, userId);
   return { user: await getManagedUser(context, userId), credentials };
-}
-
-async function getAssignableProfile(context, profileId) {
-  const profile = await findProfile(context, profileId);
-  if (!profile) throw new InvalidFieldError('profileId', 'not_found', `No profile with id ${profileId}`);
-  assertEveryPrivilege(context.actor, profile.privileges);
-  return profile;
 }
 
 async function assertClientAssignable(context, clientId) {
@@ -97,7 +90,7 @@ export async function renewInvite(context, userId) {
   if (!credentials.isActive)
     throw new ApiError('user_deactivated', `User ${userId} or their client is deactivated`);
 
-  await deleteUserPasswordCodes(context.db, userId);
+  await deleteUserPasswordCodes(context.db, [userId]);
   await queueInviteMail(context, userId);
   const invitedUser = await updateUser(context.db, userId, { isInviteDeferred: false });
   const eventType = user.isInviteDeferred ? 'user.invited' : 'user.reinvited';
@@ -117,9 +110,9 @@ export async function editUser(context, userId, changes) {
   await assertAdministratorRemains(context);
 
   const { isActive } = await lockCredentials(db, userId);
-  if (isActive && !credentials.isActive) await deleteUserSessions(db, userId);
+  if (isActive && !credentials.isActive) await deleteUserSessions(db, [userId]);
   if (isCodeRevokingChange(user, updatedUser)) {
-    await deleteUserPasswordCodes(db, userId);
+    await deleteUserPasswordCodes(db, [userId]);
     if (updatedUser.status === 'invited' && !updatedUser.isInviteDeferred)
       await queueInviteMail(context, userId);
   }

@@ -6,10 +6,9 @@ import {
   setParkedPosition,
   updateVehicle,
 } from '../models/vehicles.js';
-import { hasAuditedChanges } from '../rules/auditedRecords.js';
 import { hasPrivilege } from '../rules/privileges.js';
 import { getDueDateBounds, listDueDateWarnings } from '../rules/vehicleDueDates.js';
-import { recordEvent } from './events.js';
+import { recordEvent, recordUpdateEvent } from './events.js';
 
 export function presentVehicles(context, vehicles) {
   const hiddenFields = hasPrivilege(context.actor, 'fleet.track') ? {} : { lastLat: null, lastLng: null };
@@ -55,8 +54,6 @@ export async function editVehicle(context, vehicleId, { status, lastLat, lastLng
   await saveParkedPosition(context, vehicleId, lastLat, lastLng);
 
   const updatedVehicle = await getVehicle(context, vehicleId);
-  if (hasAuditedChanges('vehicle', vehicle, updatedVehicle)) {
-    await recordEvent(context, 'vehicle.updated', { previousValues: vehicle, newValues: updatedVehicle });
-  }
+  await recordUpdateEvent(context, 'vehicle', vehicle, updatedVehicle);
   return updatedVehicle;
 }

@@ -1,3 +1,5 @@
+import { formatReservationNumber } from '../rules/reservationNumbers.js';
+
 export const REPORT_SHEET_TITLE = { en: 'Reports', fr: 'Rapports' };
 
 const TYPE_LABELS = {
@@ -39,7 +41,7 @@ export function flattenReport(report) {
   const { reservation, photoIds } = report;
   return {
     ...report,
-    tripReference: reservation && `R-${reservation.number}`,
+    tripReference: reservation && formatReservationNumber(reservation.number),
     plate: reservation?.plate,
     photoCount: photoIds.length,
   };

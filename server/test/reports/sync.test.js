@@ -1,15 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { listSortedStatuses } from '../accounts/fixtures.js';
 import { deleteExpiredIdempotencyKeys } from '../../src/models/idempotencyKeys.js';
 import { buildReport, createReport, editReport } from '../support/reportFixtures.js';
 import { createTestOrganization } from '../support/testOrganization.js';
 
 const FIRST_KEY = { 'Idempotency-Key': 'first' };
 const SECOND_KEY = { 'Idempotency-Key': 'second' };
-
-function listSortedStatuses(responses) {
-  return responses.map((response) => response.status).sort();
-}
 
 describe('conflicts', () => {
   it('answers a stale edit with the current report, its editor and its time', async () => {

@@ -1,0 +1,3 @@
+export function formatReservationNumber(number) {
+  return `R-${number}`;
+}
