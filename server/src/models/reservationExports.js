@@ -38,11 +38,3 @@ export async function sumReservations(context, filters) {
       count(*) FILTER (WHERE distance_km IS NULL) AS unknown_distance_count
     FROM reservations WHERE ${condition}`);
 }
-
-/** Calls `callback(context)` with a `db` on which every statement sees the same rows. */
-export function readFromSnapshot(context, callback) {
-  return context.db.runTransaction(async (db) => {
-    await db.executeStatement(sql`SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY`);
-    return callback({ ...context, db });
-  });
-}

@@ -1,11 +1,8 @@
 import { buildAttachmentHeaders, convertToFileNameLabel } from '../documents/attachments.js';
 import { renderStatementPdfInWorker } from '../documents/pdfWorkerPool.js';
 import { ApiError } from '../errors/ApiError.js';
-import {
-  findReservationExportPage,
-  readFromSnapshot,
-  sumReservations,
-} from '../models/reservationExports.js';
+import { findReservationExportPage, sumReservations } from '../models/reservationExports.js';
+import { readFromSnapshot } from '../models/snapshots.js';
 import { OPEN_STATUSES } from '../rules/reservationTransitions.js';
 import { LIMITS } from '../schemas/limits.js';
 import { STATEMENT_COLUMNS, STATEMENT_SHEET_TITLE } from '../spreadsheets/reservationColumns.js';

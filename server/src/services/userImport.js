@@ -12,8 +12,9 @@ import {
 } from '../models/userImports.js';
 import { deleteUsersWithoutOrganization, hasActiveUserWithPrivileges } from '../models/users.js';
 import { getRowAction, groupRowsByAction, matchRows, summarizeRows } from '../rules/importPlan.js';
-import { hasEveryPrivilege, PRIVILEGES } from '../rules/privileges.js';
+import { PRIVILEGES } from '../rules/privileges.js';
 import { isCodeRevokingChange } from '../rules/userChanges.js';
+import { lacksInvite, listInvitableRows } from '../rules/userImportInvites.js';
 import { createNameLookup, keepLastAdministrator, planUserRow } from '../rules/userImportPlan.js';
 import { queueBulkInviteMails } from './accountMail.js';
 import { assertAdministratorRemains } from './administrators.js';
@@ -52,26 +53,7 @@ async function planRows(context, file, { emails, profiles, clients }) {
   return hasOtherAdministrator ? rows : keepLastAdministrator(rows);
 }
 
-/** True when the user has no password and, after the import, no invite either. */
-function lacksInvite({ record, changes }) {
-  if (!record) return true;
-  return (
-    !record.hasPassword &&
-    (record.isInviteDeferred || isCodeRevokingChange(record, { ...record, ...changes }))
-  );
-}
-
-function listInvitableRows(actor, rows) {
-  return rows.filter((row) => {
-    if (getRowAction(row) === 'reject' || !lacksInvite(row)) return false;
-    const { record, changes } = row;
-    const isClientActive = !record?.active || record.isActive || Boolean(changes.clientId);
-    const isEditable = !record || hasEveryPrivilege(actor, record.profilePrivileges);
-    return (changes.active ?? record.active) && isClientActive && isEditable;
-  });
-}
-
-function listEvents(row, user, isInvited) {
+function listRowEvents(row, user, isInvited) {
   const { record } = row;
   if (!record) return [{ type: isInvited ? 'user.invited' : 'user.created', newValues: user }];
   return [
@@ -124,7 +106,7 @@ async function saveUsers(context, rows, invitedRows) {
   );
   await recordEvents(
     context,
-    savedRows.flatMap((row) => listEvents(row, getUser(row), invitedRows.has(row))),
+    savedRows.flatMap((row) => listRowEvents(row, getUser(row), invitedRows.has(row))),
   );
   return countAffectedTrips(context, 'driver_unavailable', listRecordIds(update));
 }
