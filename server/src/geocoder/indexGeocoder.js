@@ -16,7 +16,7 @@ import { parseInteger } from './tokens.js';
  */
 
 const RANKED_ENTRY_COUNT = 30;
-const MAX_CONVINCING_DISTANCE_KM = 200;
+const MAX_CONFIDENT_DISTANCE_KM = 200;
 
 async function matchCandidates(db, query, candidates) {
   const entryMatches = rankEntries(query, candidates).slice(0, RANKED_ENTRY_COUNT);
@@ -28,13 +28,13 @@ async function matchCandidates(db, query, candidates) {
 }
 
 /** A misspelt name is often the correct name of a town on another continent, hence the distance. */
-function isConvincing(match) {
-  return match.isComplete && match.isLiteral && match.distanceKm < MAX_CONVINCING_DISTANCE_KM;
+function isConfidentMatch(match) {
+  return match.isComplete && match.isLiteral && match.distanceKm < MAX_CONFIDENT_DISTANCE_KM;
 }
 
 async function findMatches(db, query) {
   const matches = await matchCandidates(db, query, await findCandidates(db, query));
-  if (matches.some(isConvincing)) return matches;
+  if (matches.some(isConfidentMatch)) return matches;
   return [...matches, ...(await matchCandidates(db, query, await findCorrectedCandidates(db, query)))];
 }
 

@@ -24,39 +24,39 @@ function parseInteger(text, cell, minRoundedValue = Infinity) {
   return Number.isInteger(value) ? { value } : { code: 'invalid_number' };
 }
 
-export const TEXT = {
+export const TEXT_TYPE = {
   isFreeText: true,
   keepsCharacters: true,
   invalidCode: 'invalid_text',
   parseText: (text) => ({ value: text }),
 };
 
-export const NAME_REFERENCE = { ...TEXT, isFreeText: false };
+export const NAME_REFERENCE_TYPE = { ...TEXT_TYPE, isFreeText: false };
 
-export const PHONE = { ...NAME_REFERENCE, keepsCharacters: false, invalidCode: 'invalid_phone' };
+export const PHONE_TYPE = { ...NAME_REFERENCE_TYPE, keepsCharacters: false, invalidCode: 'invalid_phone' };
 
-export const EMAIL = {
+export const EMAIL_TYPE = {
   invalidCode: 'invalid_email',
   parseText: (text) => ({ value: text.replace(EMAIL_WRAPPER_PATTERN, '') }),
 };
 
-export const INTEGER = {
+export const INTEGER_TYPE = {
   invalidCode: 'invalid_number',
   parseText: (text, { cell }) => parseInteger(text, cell),
 };
 
-export const SEAT_COUNT = {
-  ...INTEGER,
+export const SEAT_COUNT_TYPE = {
+  ...INTEGER_TYPE,
   parseText: (text, { cell }) => parseInteger(text.replace(SEAT_UNIT_PATTERN, ''), cell),
 };
 
-export const KILOMETERS = {
-  ...INTEGER,
+export const KILOMETERS_TYPE = {
+  ...INTEGER_TYPE,
   parseText: (text, { cell }) =>
     parseInteger(text.replace(KILOMETER_UNIT_PATTERN, ''), cell, MIN_ROUNDED_KILOMETERS),
 };
 
-export const DATE = {
+export const DATE_TYPE = {
   invalidCode: 'invalid_date',
   parseText: (text, { dateOrder }) => parseDate(text, dateOrder),
 };

@@ -1,7 +1,7 @@
 import { InvalidFieldError } from '../errors/ApiError.js';
 import { getCellText, isBlankCell } from './cellText.js';
 import { inferDateOrder } from './dates.js';
-import { DATE } from './fieldTypes.js';
+import { DATE_TYPE } from './fieldTypes.js';
 
 const PLACEHOLDER_PATTERN = /^(?:[-–—]+|#?n\/a|null|none|aucune?)$/i;
 const MAX_QUOTED_LENGTH = 100;
@@ -72,7 +72,7 @@ function parseRow({ number, cells }, columns, headerCount) {
  */
 export function parseRows({ headers, rows }, columns, dateOrder) {
   function findDateOrder({ field, columnIndex }) {
-    if (field.type !== DATE) return null;
+    if (field.type !== DATE_TYPE) return null;
     return dateOrder ?? inferDateOrder(rows.map(({ cells }) => getCellText(cells[columnIndex])));
   }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { nameSchema } from '../schemas/common.js';
 import { createUserSchema } from '../schemas/users.js';
-import { createChoiceType, EMAIL, NAME_REFERENCE, PHONE, TEXT } from './fieldTypes.js';
+import { createChoiceType, EMAIL_TYPE, NAME_REFERENCE_TYPE, PHONE_TYPE, TEXT_TYPE } from './fieldTypes.js';
 
 const { shape } = createUserSchema;
 
@@ -14,7 +14,7 @@ export const USER_FIELDS = [
     name: 'email',
     header: { en: 'E-mail', fr: 'E-mail' },
     synonyms: ['E-mail address', 'Work e-mail', 'Mail', 'Courriel', 'Adresse e-mail', 'Adresse mail', 'Mél'],
-    type: EMAIL,
+    type: EMAIL_TYPE,
     schema: shape.email,
   },
   {
@@ -32,13 +32,13 @@ export const USER_FIELDS = [
         'Collaborateur',
       ],
     ],
-    type: TEXT,
+    type: TEXT_TYPE,
     schema: shape.displayName,
   },
   {
     name: 'firstName',
     synonyms: ['Given name', 'Forename', 'Prénom'],
-    type: TEXT,
+    type: TEXT_TYPE,
     schema: nameSchema.optional(),
   },
   {
@@ -53,14 +53,14 @@ export const USER_FIELDS = [
       'Numéro de téléphone',
       'Cell phone',
     ],
-    type: PHONE,
+    type: PHONE_TYPE,
     schema: shape.phone,
   },
   {
     name: 'profile',
     header: { en: 'Profile', fr: 'Profil' },
     synonyms: ['Profile name', 'Role'],
-    type: NAME_REFERENCE,
+    type: NAME_REFERENCE_TYPE,
     schema: nameSchema,
     acceptsDefault: true,
   },
@@ -68,7 +68,7 @@ export const USER_FIELDS = [
     name: 'client',
     header: { en: 'Client', fr: 'Client' },
     synonyms: ['Client name', 'Customer', 'Nom du client'],
-    type: NAME_REFERENCE,
+    type: NAME_REFERENCE_TYPE,
     schema: nameSchema.optional(),
     acceptsDefault: true,
   },

@@ -1,6 +1,13 @@
 import { createVehicleSchema, vehicleStatusSchema } from '../schemas/vehicles.js';
 import { VEHICLE_COLUMNS } from '../spreadsheets/vehicleColumns.js';
-import { createChoiceType, DATE, INTEGER, KILOMETERS, SEAT_COUNT, TEXT } from './fieldTypes.js';
+import {
+  createChoiceType,
+  DATE_TYPE,
+  INTEGER_TYPE,
+  KILOMETERS_TYPE,
+  SEAT_COUNT_TYPE,
+  TEXT_TYPE,
+} from './fieldTypes.js';
 
 // What people write besides the headers and labels of an export.
 const HEADER_SYNONYMS = {
@@ -31,8 +38,8 @@ const LABEL_SYNONYMS = {
   retired: ['Sold', 'Vendu', 'Réformé'],
 };
 
-const TYPES_BY_FIELD = { seats: SEAT_COUNT, mileageKm: KILOMETERS };
-const TYPES_BY_COLUMN_TYPE = { text: TEXT, integer: INTEGER, date: DATE };
+const TYPES_BY_FIELD = { seats: SEAT_COUNT_TYPE, mileageKm: KILOMETERS_TYPE };
+const TYPES_BY_COLUMN_TYPE = { text: TEXT_TYPE, integer: INTEGER_TYPE, date: DATE_TYPE };
 
 // The status also takes in_use, so that an exported list can be imported.
 const SCHEMAS_BY_FIELD = { ...createVehicleSchema.shape, status: vehicleStatusSchema.optional() };

@@ -4,13 +4,13 @@ import { startLoop } from './loop.js';
 
 const HEARTBEAT_INTERVAL_MS = 5000;
 
-/** Keeps the jobs that `lanes` are running locked, and unlocks those that no process is running. */
-export function startHeartbeat(dependencies, lanes) {
+/** Keeps the jobs that `workerGroups` are running locked, and unlocks those that no process is running. */
+export function startHeartbeat(dependencies, workerGroups) {
   let wasConnected = false;
 
   async function checkJobs() {
     const context = createContext(dependencies);
-    const busyPoolIds = lanes.flatMap((lane) => lane.listBusyPoolIds());
+    const busyPoolIds = workerGroups.flatMap((group) => group.listBusyPoolIds());
     try {
       await recordJobHeartbeats(context, busyPoolIds);
       // After an outage every heartbeat is old: the other processes get one interval to renew theirs.

@@ -3,7 +3,7 @@ import { deleteExpiredNotifications } from '../services/notifications.js';
 import { notifyOfDueDates, notifyOfLateTrips } from '../services/reminders.js';
 
 export const notificationJobs = [
-  { name: 'sendNotificationMail', lane: 'mail', handler: sendNotificationMail },
+  { name: 'sendNotificationMail', workerGroup: 'mail', handler: sendNotificationMail },
   { name: 'notifyOfLateTrips', schedule: '* * * * *', handler: notifyOfLateTrips },
   { name: 'notifyOfDueDates', schedule: '0 * * * *', handler: notifyOfDueDates },
   { name: 'deleteExpiredNotifications', schedule: '37 3 * * *', handler: deleteExpiredNotifications },

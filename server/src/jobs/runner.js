@@ -4,13 +4,13 @@ import { accountJobs } from './accountJobs.js';
 import { addressJobs } from './addressJobs.js';
 import { dayPlanJobs } from './dayPlanJobs.js';
 import { startHeartbeat } from './heartbeat.js';
-import { startLane } from './lane.js';
 import { notificationJobs } from './notificationJobs.js';
 import { positionJobs } from './positionJobs.js';
 import { webhookJobs } from './webhookJobs.js';
+import { startWorkerGroup } from './workerGroup.js';
 
-/** How many jobs of each lane a process runs at once. A slow SMTP server or receiver fills only its own lane. */
-const SLOT_COUNT_BY_LANE = { default: 3, mail: 3, webhooks: 8 };
+/** How many jobs of each worker group a process runs at once. A slow SMTP server or receiver fills only its group. */
+const CONCURRENCY_BY_GROUP = { default: 3, mail: 3, webhooks: 8 };
 const BACKFILL_PERIOD_MS = 24 * 60 * 60 * 1000;
 
 /**
@@ -18,7 +18,7 @@ const BACKFILL_PERIOD_MS = 24 * 60 * 60 * 1000;
  * `schedule` is a cron expression in UTC.
  * @type {{
  *   name: string,
- *   lane?: 'default' | 'mail' | 'webhooks',
+ *   workerGroup?: 'default' | 'mail' | 'webhooks',
  *   schedule?: string,
  *   handler: (context: object, payload: object) => Promise<void>,
  * }[]}
@@ -38,24 +38,24 @@ export function buildTaskList(dependencies, jobs = JOBS) {
   );
 }
 
-/** Runs that were missed while every process was down are made up for, and their `jobKey` merges them. */
+/** Runs that were missed while every process was down are backfilled, and their `jobKey` merges them. */
 function buildCronItem({ name, schedule }) {
   return { task: name, match: schedule, options: { backfillPeriod: BACKFILL_PERIOD_MS, jobKey: name } };
 }
 
 export function startJobRunner(dependencies) {
-  const jobsByLane = Map.groupBy(JOBS, (job) => job.lane ?? 'default');
-  const lanes = [...jobsByLane].map(([laneName, jobs]) =>
-    startLane(dependencies, {
-      concurrency: SLOT_COUNT_BY_LANE[laneName],
+  const jobsByGroup = Map.groupBy(JOBS, (job) => job.workerGroup ?? 'default');
+  const workerGroups = [...jobsByGroup].map(([groupName, jobs]) =>
+    startWorkerGroup(dependencies, {
+      concurrency: CONCURRENCY_BY_GROUP[groupName],
       taskList: buildTaskList(dependencies, jobs),
       parsedCronItems: parseCronItems(jobs.filter((job) => job.schedule).map(buildCronItem)),
     }),
   );
-  const heartbeat = startHeartbeat(dependencies, lanes);
+  const heartbeat = startHeartbeat(dependencies, workerGroups);
 
   async function stopRunner() {
-    await Promise.all(lanes.map((lane) => lane.stop()));
+    await Promise.all(workerGroups.map((group) => group.stop()));
     await heartbeat.stop();
   }
 

@@ -5,7 +5,7 @@ import {
 } from '../services/webhookDispatch.js';
 
 export const webhookJobs = [
-  { name: 'sendWebhookBatch', lane: 'webhooks', handler: sendWebhookBatch },
+  { name: 'sendWebhookBatch', workerGroup: 'webhooks', handler: sendWebhookBatch },
   { name: 'recoverWebhookBatches', schedule: '* * * * *', handler: recoverWebhookBatches },
   { name: 'deleteExpiredDeliveries', schedule: '47 3 * * *', handler: deleteExpiredDeliveries },
 ];

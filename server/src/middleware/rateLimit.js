@@ -48,16 +48,16 @@ export function createRateLimiter(pool) {
     duration: LIMITS.attemptWindowMinutes * 60,
   });
 
-  async function refundAttempt(counters) {
+  async function decrementCounters(counters) {
     for (const { key } of counters) await limiter.reward(key);
   }
 
-  async function countAttempt(counters) {
+  async function incrementCounters(counters) {
     for (const [index, { key, limit }] of counters.entries()) {
       const { consumedPoints, msBeforeNext } = await limiter.penalty(key);
       if (consumedPoints <= limit) continue;
       // One person's refused retries must not lock out everyone else behind the same address.
-      await refundAttempt(counters.slice(0, index + 1));
+      await decrementCounters(counters.slice(0, index + 1));
       throw createLimitError(limit, msBeforeNext);
     }
   }
@@ -66,9 +66,9 @@ export function createRateLimiter(pool) {
     const counters = listCounters(attempt);
     return queue.add(async () => {
       // Counted before its outcome is known, so that concurrent guesses cannot all pass the check.
-      await countAttempt(counters);
+      await incrementCounters(counters);
       const result = await runHandler();
-      if (attempt.route.rateLimit.counts === 'failures') await refundAttempt(counters);
+      if (attempt.route.rateLimit.counts === 'failures') await decrementCounters(counters);
       return result;
     });
   };

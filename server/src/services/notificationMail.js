@@ -6,7 +6,7 @@ import { findNotificationRecipient } from '../models/notifications.js';
 import { findOrganization } from '../models/organizations.js';
 import { getEffectivePrivileges } from '../rules/privileges.js';
 
-// After a longer SMTP outage the news would mislead. It stays in the inbox.
+// After a longer SMTP outage the mail would be out of date. It stays in the inbox.
 const MAX_MAIL_DELAY_HOURS = 24;
 
 /** Reads the notification as its recipient would now, since their access or preference may have changed. */

@@ -6,7 +6,7 @@ describe('a code', () => {
     expect(generateCode()).toMatch(/^[0-9A-Z]{4}(-[0-9A-Z]{4}){3}$/);
   });
 
-  it('draws on 32 characters that hash apart, for 80 bits', () => {
+  it('uses 32 characters with distinct hashes, for 80 bits', () => {
     const characters = Array.from({ length: 500 }, generateCode).join('').replaceAll('-', '');
 
     expect(new Set([...characters].map((character) => hashCode(character).toString('hex'))).size).toBe(32);

@@ -135,7 +135,7 @@ describe('the only administrator', () => {
     expect(getRefusal(response)).toEqual(LAST_ADMINISTRATOR);
   });
 
-  it('remains when all administrators step down at once, through two server processes', async () => {
+  it('remains when all administrators demote themselves concurrently, through two server processes', async () => {
     const database = await createTestDatabase();
     const { administrator, createUser } = await createTestOrganization({
       database,

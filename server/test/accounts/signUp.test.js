@@ -104,7 +104,7 @@ describe('POST /orgs', () => {
     expect([response.status, Object.keys(response.body.fieldErrors)]).toEqual([422, ['timeZone']]);
   });
 
-  it('lets one of several concurrent founders through, without ALLOW_SIGN_UP', async () => {
+  it('accepts one of several concurrent founders, without ALLOW_SIGN_UP', async () => {
     const testApp = await createEmptySingleOrganizationApp();
     const founders = await Promise.all([1, 2, 3, 4].map(() => signUp(testApp)));
 

@@ -46,14 +46,14 @@ describe('an import', () => {
     expect(await search('91100 1')).toEqual(['1 Rue Haute, 91100 Valmont']);
   });
 
-  it('leaves the index as it was when a late line is bad', async () => {
+  it('leaves the index as it was when a late line is invalid', async () => {
     const { importContent, search } = await createEmptyIndex();
-    const goodLines = Array.from(
+    const validLines = Array.from(
       { length: 5000 },
       (_, index) => `2.35,48.85,${index + 1},Rue Basse,Valmont,`,
     );
 
-    await expect(importContent(buildCsv(...goodLines, 'broken'))).rejects.toThrow(/^Line 5002: /);
+    await expect(importContent(buildCsv(...validLines, 'broken'))).rejects.toThrow(/^Line 5002: /);
 
     expect(await search('rue basse')).toEqual([]);
   });
@@ -87,7 +87,7 @@ describe('the addresses:import command', () => {
     expect(stdout).toContain('Rows skipped, no coordinates: 1 (first on line 5)');
   });
 
-  it('exits with code 1 and the line of a bad file', async () => {
+  it('exits with code 1 and the line of an invalid file', async () => {
     const { status, stderr } = await runCommand(buildCsv(FIRST_HOUSE, 'broken'));
 
     expect(status).toBe(1);

@@ -26,7 +26,7 @@ describe('streets of the same name', () => {
     ]);
   });
 
-  it('yield to the town that the user types', async () => {
+  it('rank below those of the town that the user types', async () => {
     const { search } = await createIndexOfStations();
 
     expect(await search('rue de la gare nordville', SOUTH)).toEqual(['Rue de la Gare, Nordville']);

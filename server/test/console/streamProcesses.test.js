@@ -75,7 +75,7 @@ describe('a stream on another process', () => {
     expect(await readNextUpdate(nextStream)).toEqual({ type: 'vehicle.created', id: vehicle.id });
   });
 
-  it('does not hold up a graceful shutdown', async () => {
+  it('does not block a graceful shutdown', async () => {
     const fixture = await createTestOrganization();
     const stoppingProcess = await startOtherProcess();
     const stream = await openOtherStream(fixture, fixture.dispatcher, stoppingProcess);

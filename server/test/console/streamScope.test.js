@@ -107,7 +107,7 @@ describe('record.updated', () => {
     expect(eventsByUser.map(listTypes)).toEqual([['savedAddress.created'], []]);
   });
 
-  it('gives way to one ready event when a write changes more records than the limit', async () => {
+  it('is replaced by one ready event when a write changes more records than the limit', async () => {
     const fixture = await createTestOrganization();
     const rows = Array.from(
       { length: LIMITS.maxStreamedChanges + 1 },

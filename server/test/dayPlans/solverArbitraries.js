@@ -139,10 +139,10 @@ export const mixedDayWithSpareDrivers = generateMixedDay(mixedVehicle, fc.consta
 /** Assigned without regard to any rule. */
 export const invalidDay = fc.tuple(mixedDay, fc.nat()).map(([day, offset]) => {
   if (day.vehicles.length === 0 || day.drivers.length === 0) return day;
-  const assignBlindly = (dayTrip, index) => ({
+  const assignWithoutChecks = (dayTrip, index) => ({
     ...dayTrip,
     vehicleId: day.vehicles[(index + offset) % day.vehicles.length].id,
     driverId: dayTrip.requiredDriverId ?? day.drivers[index % day.drivers.length].id,
   });
-  return { ...day, trips: day.trips.map(assignBlindly) };
+  return { ...day, trips: day.trips.map(assignWithoutChecks) };
 });

@@ -5,7 +5,7 @@ import { LIMITS } from '../../src/schemas/limits.js';
 import { requireSuccess } from '../support/apiClient.js';
 
 /** For the current test. Storing enough rows to pass a real limit takes seconds. */
-export function lowerLimit(limitName, value) {
+export function overrideLimit(limitName, value) {
   const spy = vi.spyOn(LIMITS, limitName, 'get').mockReturnValue(value);
   onTestFinished(() => spy.mockRestore());
 }

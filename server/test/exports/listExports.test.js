@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { approveReport, createReport } from '../support/reportFixtures.js';
 import { bookReservation, createAssignedReservation } from '../support/reservationFixtures.js';
 import { createTestOrganization } from '../support/testOrganization.js';
-import { downloadCsvRows, downloadXlsxRows, lowerLimit } from './exportFixtures.js';
+import { downloadCsvRows, downloadXlsxRows, overrideLimit } from './exportFixtures.js';
 import { createClientHistory } from './statementFixtures.js';
 
 async function exportNumbers(caller, query) {
@@ -91,7 +91,7 @@ describe('GET /exports/reservations', () => {
   it('refuses XLSX past the row limit, and names the limit and CSV', async () => {
     const { dispatcher, insertTrips } = await createClientHistory();
     await insertTrips('2026-12-10T09:00:00Z', 3);
-    lowerLimit('maxXlsxExportRows', 2);
+    overrideLimit('maxXlsxExportRows', 2);
 
     const response = await dispatcher.get('/exports/reservations', { format: 'xlsx' });
 

@@ -1,6 +1,6 @@
 import { extractText } from 'unpdf';
 import { describe, expect, it } from 'vitest';
-import { downloadCsvRows, downloadXlsxRows, lowerLimit } from './exportFixtures.js';
+import { downloadCsvRows, downloadXlsxRows, overrideLimit } from './exportFixtures.js';
 import { createClientHistory } from './statementFixtures.js';
 
 function getPath(client, month = '2026-10') {
@@ -112,7 +112,9 @@ describe('a statement as PDF', () => {
 
     expect(response.headers['content-disposition']).toContain('"statement-societe-nortec-2026-10.pdf"');
     expect(text).toContain('Test Transport Statement for October 2026 Société Nortec');
-    expect(text).toMatch(/R-1004 Sat,? 31 Oct 23:30 – 00:30 \(\+1\) 12 Rue Saint-Jacques, Paris .* 4 12\.2 km/);
+    expect(text).toMatch(
+      /R-1004 Sat,? 31 Oct 23:30 – 00:30 \(\+1\) 12 Rue Saint-Jacques, Paris .* 4 12\.2 km/,
+    );
     expect(text).toContain('Total, 3 trips 8 12.3 km The distance of 1 trip is unknown');
     expect(text).toContain('1 trip of this month is still open');
   });
@@ -161,7 +163,7 @@ describe('a statement as PDF', () => {
   it('is refused past its limit, in favour of CSV', async () => {
     const { dispatcher, client, insertTrips } = await createClientHistory();
     await insertTrips('2026-10-10T09:00:00Z', 3);
-    lowerLimit('maxStatementPdfTrips', 2);
+    overrideLimit('maxStatementPdfTrips', 2);
 
     const response = await dispatcher.get(`${getPath(client)}/file`);
 

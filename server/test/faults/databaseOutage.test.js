@@ -107,7 +107,7 @@ describe('a server process', SUITE_OPTIONS, () => {
     proxy.setMode('cut');
     await firstStream.readEventsUntil();
     const user = await fixture.inviteUser();
-    // Enough refused connections for the lanes to fail and to retry.
+    // Enough refused connections for the worker groups to fail and to retry.
     await pollValue(proxy.countConnections).toBeGreaterThan(proxy.countConnections() + 8);
     proxy.setMode('forward');
 

@@ -75,7 +75,7 @@ describe('a job', SUITE_OPTIONS, () => {
     await pollValue(() => listRecipients(mailbox)).toEqual([user.email]);
   });
 
-  it('whose outcome cannot be stored ends neither its process nor its lane', async () => {
+  it('whose outcome cannot be stored ends neither its process nor its worker group', async () => {
     const { database, startProcess, inviteUser } = await createProcessFixture();
     const mailbox = await startMailbox();
     const proxy = await startTcpProxy(database.url);
@@ -89,7 +89,7 @@ describe('a job', SUITE_OPTIONS, () => {
     await pollValue(() => listRecipients(mailbox)).toContain(nextUser.email);
   });
 
-  it('whose scheduled time passed while no process ran is made up for', async () => {
+  it('whose scheduled time passed while no process ran is backfilled', async () => {
     const { db, requester, startProcess } = await createProcessFixture();
     await db.executeStatement(
       sql`UPDATE sessions SET last_used_at = now() - interval '1 year' WHERE user_id = ${requester.id}`,

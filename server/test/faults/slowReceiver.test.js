@@ -53,7 +53,7 @@ describe('a webhook receiver', SUITE_OPTIONS, () => {
     await waitForDeliveries(fixture);
   });
 
-  it('that fills every slot without answering holds up no request and no other lane', async () => {
+  it('that fills every slot without answering blocks no request and no other worker group', async () => {
     const heldResponses = [];
     const fixture = await startDeliveries(WEBHOOK_SLOT_COUNT, (response) => heldResponses.push(response));
     const { caller, mailbox, inviteUser, createDayPlan, waitForDayPlan } = fixture;

@@ -3,7 +3,7 @@ import { startMailbox } from '../support/mailbox.js';
 import { createProcessFixture, listJobs, listRecipients, pollValue, SUITE_OPTIONS } from './fixtures.js';
 import { startTcpProxy } from './tcpProxy.js';
 
-// At 10 s for each timeout, these would fill every slot of a shared lane for longer than the test waits.
+// At 10 s for each timeout, these would fill every slot of a shared worker group for longer than the test waits.
 const BACKLOG_SIZE = 45;
 
 async function startWithSmtpProxy(mode) {
@@ -26,7 +26,7 @@ describe('an SMTP server', SUITE_OPTIONS, () => {
     await pollValue(() => listRecipients(mailbox)).toEqual([user.email]);
   });
 
-  it('that never answers holds up no request and no other lane', async () => {
+  it('that never answers blocks no request and no other worker group', async () => {
     const { mailbox, proxy, caller, inviteUser, createDayPlan, waitForDayPlan } =
       await startWithSmtpProxy('stall');
 

@@ -112,7 +112,7 @@ describe('POST /imports/users', () => {
     expect(body).toMatchObject({ updatedCount: 2, errors: [] });
   });
 
-  it('does not revive the sessions of a reactivated user', async () => {
+  it('does not restore the sessions of a reactivated user', async () => {
     const { administrator, requester } = await createTestOrganization();
     await importUsers(administrator, ['E-mail,Status', `${requester.email},Deactivated`]);
 

@@ -36,7 +36,7 @@ describe('a former driver', () => {
     expect(items).toMatchObject([{ reservation: { startAt: trip.startAt, driverName: 'Ana Driver' } }]);
   });
 
-  it("is led to the day's list in place of the trip", async () => {
+  it("gets the day's list as the target, in place of the trip", async () => {
     const { trip, dispatcher, vehicle, driver, otherDriver } = await createTeamWithTrip();
 
     await assignTrip(dispatcher, trip, vehicle, otherDriver);

@@ -18,7 +18,7 @@ import {
 } from './fixtures.js';
 
 describe('a booking', () => {
-  it('that is assigned automatically is news to the driver alone', async () => {
+  it('that is assigned automatically is announced to the driver alone', async () => {
     const team = await createTeam();
 
     const types = await captureTypes(team, () => bookReservation(team.requester));
@@ -77,7 +77,7 @@ describe('a booking', () => {
 });
 
 describe('an assignment', () => {
-  it('is told to the driver and the requester', async () => {
+  it('is announced to the driver and the requester', async () => {
     const { trip, ...team } = await createTeamWithTrip({ assignMode: 'manual' });
 
     const types = await captureTypes(team, () =>
@@ -87,7 +87,7 @@ describe('an assignment', () => {
     expect(types).toEqual({ driver: ['trip_assigned'], requester: ['trip_confirmed'] });
   });
 
-  it('to another driver is told to both drivers and the requester', async () => {
+  it('to another driver is announced to both drivers and the requester', async () => {
     const { trip, ...team } = await createTeamWithTrip();
 
     const types = await captureTypes(team, () =>
@@ -101,7 +101,7 @@ describe('an assignment', () => {
     });
   });
 
-  it('to the same vehicle and driver is told to nobody', async () => {
+  it('to the same vehicle and driver is announced to nobody', async () => {
     const { trip, ...team } = await createTeamWithTrip();
 
     const types = await captureTypes(team, () =>
@@ -111,7 +111,7 @@ describe('an assignment', () => {
     expect(types).toEqual({});
   });
 
-  it('that is withdrawn is told to the driver, the requester and the other dispatchers', async () => {
+  it('that is withdrawn is announced to the driver, the requester and the other dispatchers', async () => {
     const { trip, ...team } = await createTeamWithTrip();
 
     const types = await captureTypes(team, () => applyAction(team.dispatcher, trip, 'unassign'));
@@ -134,7 +134,7 @@ describe('an assignment', () => {
     expect(dispatcher).toMatchObject([{ counts: [{ type: 'trip_unassigned', count: 1 }] }]);
   });
 
-  it('that is refused is told to nobody', async () => {
+  it('that is refused is announced to nobody', async () => {
     const { trip, ...team } = await createTeamWithTrip();
     const body = { vehicleId: team.vehicle.id, driverId: team.supervisor.id };
 
@@ -154,7 +154,7 @@ describe('an edit', () => {
     expect(notifications).toMatchObject({ driver: expected, requester: expected });
   });
 
-  it('by the requester is told to the driver alone', async () => {
+  it('by the requester is announced to the driver alone', async () => {
     const { trip, ...team } = await createTeamWithTrip();
 
     const types = await captureTypes(team, () => editTrip(team.requester, trip, { passengers: 3 }));
@@ -162,7 +162,7 @@ describe('an edit', () => {
     expect(types).toEqual({ driver: ['trip_changed'] });
   });
 
-  it('of the assignment mode alone is told to nobody', async () => {
+  it('of the assignment mode alone is announced to nobody', async () => {
     const { trip, ...team } = await createTeamWithTrip();
 
     expect(await captureTypes(team, () => editTrip(team.dispatcher, trip, { assignMode: 'manual' }))).toEqual(
@@ -170,7 +170,7 @@ describe('an edit', () => {
     );
   });
 
-  it('of a waiting request is not told to the dispatchers again', async () => {
+  it('of a waiting request is not announced to the dispatchers again', async () => {
     const { trip, ...team } = await createTeamWithTrip({ assignMode: 'manual' });
 
     expect(await captureTypes(team, () => editTrip(team.requester, trip, { passengers: 3 }))).toEqual({});
@@ -188,7 +188,7 @@ describe('an edit', () => {
     });
   });
 
-  it('of whom the trip is for is told to both requesters and the driver', async () => {
+  it('of whom the trip is for is announced to both requesters and the driver', async () => {
     const { trip, ...team } = await createTeamWithTrip();
 
     const types = await captureTypes(team, () =>
@@ -204,7 +204,7 @@ describe('an edit', () => {
 });
 
 describe('a cancellation', () => {
-  it('by a dispatcher is told to the driver and the requester', async () => {
+  it('by a dispatcher is announced to the driver and the requester', async () => {
     const { trip, ...team } = await createTeamWithTrip();
 
     const types = await captureTypes(team, () =>
@@ -214,7 +214,7 @@ describe('a cancellation', () => {
     expect(types).toEqual({ driver: ['trip_cancelled'], requester: ['trip_cancelled'] });
   });
 
-  it('by the requester is told to the driver alone', async () => {
+  it('by the requester is announced to the driver alone', async () => {
     const { trip, ...team } = await createTeamWithTrip();
 
     const types = await captureTypes(team, () =>

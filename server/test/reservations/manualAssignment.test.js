@@ -120,7 +120,7 @@ describe('POST /reservations/:id/assign', () => {
     expect(response.body.fieldErrors).toEqual({ driverId: 'required' });
   });
 
-  it('lets only one of two dispatchers win', async () => {
+  it('accepts one of two concurrent assignments', async () => {
     const { reservation, assignReservation } = await createManualReservation();
 
     const responses = await Promise.all([assignReservation(reservation), assignReservation(reservation)]);

@@ -68,7 +68,7 @@ describe('PATCH /reservations/:id/following', () => {
     expect(await listField('startAt')).toEqual(['2027-03-26T06:30:00.000Z', '2027-03-29T05:30:00.000Z']);
   });
 
-  it('moves long trips later without a clash between them', async () => {
+  it('moves long trips later without an overlap between them', async () => {
     const { requester, days } = await createAssignedSeries({ endAt: '2027-01-19T07:00:00Z' });
 
     const window = { startAt: '2027-01-18T12:00:00Z', endAt: '2027-01-19T11:00:00Z' };

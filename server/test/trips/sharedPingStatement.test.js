@@ -28,7 +28,7 @@ describe('requests that share a statement', () => {
     expect(results.map((result) => result.rejected)).toEqual([[], [{ index: 0, code: 'zero_coordinates' }]]);
   });
 
-  it("do not lend the driver's trip to another user", async () => {
+  it("reject another user's ping for the driver's trip", async () => {
     const fixture = await createStartedTrip();
     const { driver, requester, trip } = fixture;
 

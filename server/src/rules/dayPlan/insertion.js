@@ -4,13 +4,13 @@ import { assignTrip, canDriverTake, canVehicleTake, findGap, getVehicleIds } fro
 
 const VEHICLE_SWITCH_COST = 100;
 
-function findCheapest(items, getCost) {
-  let cheapest = { item: null, cost: Infinity };
+function findMinCostItem(items, getCost) {
+  let minimum = { item: null, cost: Infinity };
   for (const item of items) {
     const cost = getCost(item);
-    if (cost < cheapest.cost) cheapest = { item, cost };
+    if (cost < minimum.cost) minimum = { item, cost };
   }
-  return cheapest.item;
+  return minimum.item;
 }
 
 /** Lowest for a driver who already has the vehicle, highest for one who has another. */
@@ -28,7 +28,7 @@ export function getDriverChangeCost(trip, driver) {
 /** Gives `trip` the vehicle of `vehicleRoute`, which can take it, if any driver can take it too. */
 export function assignWithBestDriver(day, schedule, trip, vehicleRoute) {
   const vehicleId = vehicleRoute.resource.id;
-  const driverRoute = findCheapest(schedule.driverRoutes.values(), (route) => {
+  const driverRoute = findMinCostItem(schedule.driverRoutes.values(), (route) => {
     if (!canDriverTake(day, route, trip)) return Infinity;
     const switchCost = getVehicleSwitchCost(getVehicleIds(schedule, route), vehicleId);
     return switchCost + getDriverChangeCost(trip, route.resource);
@@ -48,7 +48,7 @@ function getAddedKm(day, { previous, next }, trip) {
 export function insertRemainingTrips(day, schedule, getKm = getAddedKm) {
   for (const trip of listMovableTrips(day)) {
     if (schedule.assignments.has(trip.id)) continue;
-    const vehicleRoute = findCheapest(schedule.vehicleRoutes.values(), (route) => {
+    const vehicleRoute = findMinCostItem(schedule.vehicleRoutes.values(), (route) => {
       if (!canVehicleTake(day, route, trip)) return Infinity;
       return getKm(day, findGap(route, trip.startAt), trip) + getChangeCost(trip, route.resource);
     });

@@ -1,4 +1,4 @@
-import { targetRecord } from './requests.js';
+import { buildRecordRequest } from './requests.js';
 
 export const ACCOUNT_CASES = {
   checkHealth: { access: 'public' },
@@ -14,7 +14,7 @@ export const ACCOUNT_CASES = {
   createOrganization: { access: 'account' },
   updateOrganization: {
     access: ['organization.manage'],
-    buildRequest: targetRecord('organization', { name: 'Renamed' }),
+    buildRequest: buildRecordRequest('organization', { name: 'Renamed' }),
   },
   listEvents: { access: ['activity.view'] },
 };

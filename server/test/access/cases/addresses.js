@@ -1,6 +1,6 @@
 import { PICKUP } from '../../support/reservationFixtures.js';
 import { PRIVATE_TEXT } from '../scenario.js';
-import { targetRecord } from './requests.js';
+import { buildRecordRequest } from './requests.js';
 
 const DISPATCHERS = ['reservations.assign'];
 
@@ -11,10 +11,10 @@ export const ADDRESS_CASES = {
     access: DISPATCHERS,
     buildRequest: () => ({ body: { name: 'Depot', address: '1 Quai Nord', ...PICKUP } }),
   },
-  getSavedAddress: { access: 'member', buildRequest: targetRecord('savedAddress') },
+  getSavedAddress: { access: 'member', buildRequest: buildRecordRequest('savedAddress') },
   updateSavedAddress: {
     access: DISPATCHERS,
-    buildRequest: targetRecord('savedAddress', { name: 'Renamed' }),
+    buildRequest: buildRecordRequest('savedAddress', { name: 'Renamed' }),
   },
-  deleteSavedAddress: { access: DISPATCHERS, buildRequest: targetRecord('savedAddress') },
+  deleteSavedAddress: { access: DISPATCHERS, buildRequest: buildRecordRequest('savedAddress') },
 };

@@ -1,9 +1,9 @@
-import { targetRecord } from './requests.js';
+import { buildRecordRequest } from './requests.js';
 
 const DISPATCHERS = ['reservations.assign'];
 
 export const DAY_PLAN_CASES = {
   createDayPlan: { access: DISPATCHERS, buildRequest: () => ({ body: { date: '2027-01-12' } }) },
-  getDayPlan: { access: DISPATCHERS, buildRequest: targetRecord('dayPlan') },
-  applyDayPlan: { access: DISPATCHERS, buildRequest: targetRecord('dayPlan') },
+  getDayPlan: { access: DISPATCHERS, buildRequest: buildRecordRequest('dayPlan') },
+  applyDayPlan: { access: DISPATCHERS, buildRequest: buildRecordRequest('dayPlan') },
 };

@@ -1,5 +1,5 @@
 import { buildVehicle } from '../../support/vehicleFixtures.js';
-import { targetRecord } from './requests.js';
+import { buildRecordRequest } from './requests.js';
 
 const FLEET_READERS = ['fleet.manage', 'fleet.track', 'reservations.assign'];
 const ABSENCE_MANAGERS = ['reservations.assign', 'users.manage'];
@@ -7,8 +7,11 @@ const ABSENCE_MANAGERS = ['reservations.assign', 'users.manage'];
 export const FLEET_CASES = {
   listVehicles: { access: FLEET_READERS },
   createVehicle: { access: ['fleet.manage'], buildRequest: () => ({ body: buildVehicle() }) },
-  getVehicle: { access: FLEET_READERS, buildRequest: targetRecord('vehicle') },
-  updateVehicle: { access: ['fleet.manage'], buildRequest: targetRecord('vehicle', { status: 'retired' }) },
+  getVehicle: { access: FLEET_READERS, buildRequest: buildRecordRequest('vehicle') },
+  updateVehicle: {
+    access: ['fleet.manage'],
+    buildRequest: buildRecordRequest('vehicle', { status: 'retired' }),
+  },
 
   listAbsences: { access: 'member' },
   createAbsence: {
@@ -17,5 +20,5 @@ export const FLEET_CASES = {
       body: { driverId: driver.id, fromDate: '2027-03-01', toDate: '2027-03-02' },
     }),
   },
-  deleteAbsence: { access: ABSENCE_MANAGERS, buildRequest: targetRecord('absence') },
+  deleteAbsence: { access: ABSENCE_MANAGERS, buildRequest: buildRecordRequest('absence') },
 };

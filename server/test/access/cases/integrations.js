@@ -1,9 +1,9 @@
 import { UNUSED_URL } from '../../integrations/integrationFixtures.js';
-import { targetRecord } from './requests.js';
+import { buildRecordRequest } from './requests.js';
 
 const MANAGERS = ['organization.manage'];
 
-function targetDelivery({ webhook, delivery }) {
+function buildDeliveryRequest({ webhook, delivery }) {
   return { params: { id: webhook.id, deliveryId: delivery.id } };
 }
 
@@ -13,18 +13,18 @@ export const INTEGRATION_CASES = {
     access: MANAGERS,
     buildRequest: ({ profile }) => ({ body: { name: 'Payroll', profileId: profile.id } }),
   },
-  getApiKey: { access: MANAGERS, buildRequest: targetRecord('apiKey') },
-  revokeApiKey: { access: MANAGERS, buildRequest: targetRecord('apiKey') },
+  getApiKey: { access: MANAGERS, buildRequest: buildRecordRequest('apiKey') },
+  revokeApiKey: { access: MANAGERS, buildRequest: buildRecordRequest('apiKey') },
   listWebhooks: { access: MANAGERS },
   createWebhook: {
     access: MANAGERS,
     buildRequest: () => ({ body: { url: UNUSED_URL, eventTypes: ['client.created'] } }),
   },
-  getWebhook: { access: MANAGERS, buildRequest: targetRecord('webhook') },
-  updateWebhook: { access: MANAGERS, buildRequest: targetRecord('webhook', { active: false }) },
-  deleteWebhook: { access: MANAGERS, buildRequest: targetRecord('webhook') },
-  sendWebhookTest: { access: MANAGERS, buildRequest: targetRecord('webhook') },
-  listWebhookDeliveries: { access: MANAGERS, buildRequest: targetRecord('webhook') },
-  getWebhookDelivery: { access: MANAGERS, buildRequest: targetDelivery },
-  resendWebhookDelivery: { access: MANAGERS, buildRequest: targetDelivery },
+  getWebhook: { access: MANAGERS, buildRequest: buildRecordRequest('webhook') },
+  updateWebhook: { access: MANAGERS, buildRequest: buildRecordRequest('webhook', { active: false }) },
+  deleteWebhook: { access: MANAGERS, buildRequest: buildRecordRequest('webhook') },
+  sendWebhookTest: { access: MANAGERS, buildRequest: buildRecordRequest('webhook') },
+  listWebhookDeliveries: { access: MANAGERS, buildRequest: buildRecordRequest('webhook') },
+  getWebhookDelivery: { access: MANAGERS, buildRequest: buildDeliveryRequest },
+  resendWebhookDelivery: { access: MANAGERS, buildRequest: buildDeliveryRequest },
 };

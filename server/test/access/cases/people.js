@@ -1,5 +1,5 @@
 import { buildUser } from '../../accounts/fixtures.js';
-import { targetRecord } from './requests.js';
+import { buildRecordRequest } from './requests.js';
 
 const USER_MANAGERS = ['users.manage'];
 const PROFILE_MANAGERS = ['profiles.manage'];
@@ -19,9 +19,12 @@ export const PEOPLE_CASES = {
     access: USER_MANAGERS,
     buildRequest: ({ profileIds }) => ({ body: buildUser(profileIds.Requester) }),
   },
-  getUser: { access: USER_MANAGERS, buildRequest: targetRecord('clientUser') },
-  updateUser: { access: USER_MANAGERS, buildRequest: targetRecord('clientUser', { displayName: 'Renamed' }) },
-  renewInvite: { access: USER_MANAGERS, buildRequest: targetRecord('invitedUser') },
+  getUser: { access: USER_MANAGERS, buildRequest: buildRecordRequest('clientUser') },
+  updateUser: {
+    access: USER_MANAGERS,
+    buildRequest: buildRecordRequest('clientUser', { displayName: 'Renamed' }),
+  },
+  renewInvite: { access: USER_MANAGERS, buildRequest: buildRecordRequest('invitedUser') },
   listPeople: { access: ['reservations.assign', 'reservations.viewAll', 'activity.view'] },
 
   listProfiles: { access: PROFILE_READERS },
@@ -29,12 +32,15 @@ export const PEOPLE_CASES = {
     access: PROFILE_MANAGERS,
     buildRequest: () => ({ body: { name: 'Guest', privileges: [] } }),
   },
-  getProfile: { access: PROFILE_READERS, buildRequest: targetRecord('profile') },
-  updateProfile: { access: PROFILE_MANAGERS, buildRequest: targetRecord('profile', { name: 'Renamed' }) },
-  deleteProfile: { access: PROFILE_MANAGERS, buildRequest: targetRecord('profile') },
+  getProfile: { access: PROFILE_READERS, buildRequest: buildRecordRequest('profile') },
+  updateProfile: {
+    access: PROFILE_MANAGERS,
+    buildRequest: buildRecordRequest('profile', { name: 'Renamed' }),
+  },
+  deleteProfile: { access: PROFILE_MANAGERS, buildRequest: buildRecordRequest('profile') },
 
   listClients: { access: CLIENT_READERS },
   createClient: { access: CLIENT_MANAGERS, buildRequest: () => ({ body: { name: 'Acme' } }) },
-  getClient: { access: CLIENT_READERS, buildRequest: targetRecord('client') },
-  updateClient: { access: CLIENT_MANAGERS, buildRequest: targetRecord('client', { active: false }) },
+  getClient: { access: CLIENT_READERS, buildRequest: buildRecordRequest('client') },
+  updateClient: { access: CLIENT_MANAGERS, buildRequest: buildRecordRequest('client', { active: false }) },
 };

@@ -1,6 +1,6 @@
 import { buildReport } from '../../support/reportFixtures.js';
 import { PHOTO_CONTENT } from '../scenario.js';
-import { targetRecord } from './requests.js';
+import { buildRecordRequest } from './requests.js';
 
 const EDITORS = ['reports.write', 'reports.review'];
 
@@ -10,16 +10,16 @@ function buildPhotoRequest({ report }) {
 
 export const REPORT_CASES = {
   listReports: { access: 'member' },
-  getReport: { access: 'member', buildRequest: targetRecord('report') },
-  listReportVersions: { access: 'member', buildRequest: targetRecord('report') },
-  getReportPdf: { access: 'member', buildRequest: targetRecord('report') },
+  getReport: { access: 'member', buildRequest: buildRecordRequest('report') },
+  listReportVersions: { access: 'member', buildRequest: buildRecordRequest('report') },
+  getReportPdf: { access: 'member', buildRequest: buildRecordRequest('report') },
   saveReport: {
     access: EDITORS,
-    buildRequest: targetRecord('report', buildReport({ version: 1 })),
+    buildRequest: buildRecordRequest('report', buildReport({ version: 1 })),
     // The phone generates these ids, and they mean nothing outside their report.
     exemptIdFields: ['photoIds[]'],
   },
-  approveReport: { access: ['reports.review'], buildRequest: targetRecord('report', { version: 1 }) },
+  approveReport: { access: ['reports.review'], buildRequest: buildRecordRequest('report', { version: 1 }) },
   uploadPhoto: { access: EDITORS, caller: 'driver', buildRequest: buildPhotoRequest },
   getPhoto: { access: 'member', buildRequest: buildPhotoRequest },
 };

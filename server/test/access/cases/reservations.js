@@ -1,5 +1,5 @@
 import { buildReservation } from '../../support/reservationFixtures.js';
-import { targetRecord } from './requests.js';
+import { buildRecordRequest } from './requests.js';
 
 const DISPATCHERS = ['reservations.assign'];
 const EDITORS = ['reservations.assign', 'reservations.create'];
@@ -24,8 +24,8 @@ export const RESERVATION_CASES = {
     access: ['reservations.create'],
     buildRequest: () => ({ body: buildReservation({ assignMode: 'manual' }) }),
   },
-  getReservation: { access: 'member', buildRequest: targetRecord('reservation') },
-  getTimeline: { access: 'member', buildRequest: targetRecord('reservation') },
+  getReservation: { access: 'member', buildRequest: buildRecordRequest('reservation') },
+  getTimeline: { access: 'member', buildRequest: buildRecordRequest('reservation') },
   updateReservation: {
     access: EDITORS,
     buildRequest: (scenario) => buildAction(scenario, { notes: 'Edited' }),
@@ -34,7 +34,7 @@ export const RESERVATION_CASES = {
     access: EDITORS,
     buildRequest: (scenario) => buildAction(scenario, { reason: 'Ill' }),
   },
-  listCandidates: { access: DISPATCHERS, buildRequest: targetRecord('reservation') },
+  listCandidates: { access: DISPATCHERS, buildRequest: buildRecordRequest('reservation') },
   assignReservation: {
     access: DISPATCHERS,
     buildRequest: (scenario) =>

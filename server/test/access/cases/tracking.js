@@ -1,9 +1,9 @@
-import { targetRecord } from './requests.js';
+import { buildRecordRequest } from './requests.js';
 
 export const TRACKING_CASES = {
-  getTrackingLinkStatus: { access: 'member', buildRequest: targetRecord('activeTrip') },
-  createTrackingLink: { access: 'member', buildRequest: targetRecord('activeTrip') },
-  revokeTrackingLinks: { access: 'member', buildRequest: targetRecord('activeTrip') },
+  getTrackingLinkStatus: { access: 'member', buildRequest: buildRecordRequest('activeTrip') },
+  createTrackingLink: { access: 'member', buildRequest: buildRecordRequest('activeTrip') },
+  revokeTrackingLinks: { access: 'member', buildRequest: buildRecordRequest('activeTrip') },
   // test/tracking/ checks what a token reveals.
   getTrackedTrip: { access: 'public' },
 };

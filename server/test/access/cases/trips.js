@@ -1,15 +1,15 @@
 import { buildPing } from '../scenario.js';
-import { targetRecord } from './requests.js';
+import { buildRecordRequest } from './requests.js';
 
 export const TRIP_CASES = {
-  startTrip: { access: 'member', caller: 'driver', buildRequest: targetRecord('reservation') },
-  completeTrip: { access: 'member', buildRequest: targetRecord('activeTrip') },
+  startTrip: { access: 'member', caller: 'driver', buildRequest: buildRecordRequest('reservation') },
+  completeTrip: { access: 'member', buildRequest: buildRecordRequest('activeTrip') },
   setPositionSharing: {
     access: 'member',
     caller: 'activeDriver',
-    buildRequest: targetRecord('activeTrip', { positionShared: false }),
+    buildRequest: buildRecordRequest('activeTrip', { positionShared: false }),
   },
-  getTrack: { access: 'member', buildRequest: targetRecord('activeTrip') },
+  getTrack: { access: 'member', buildRequest: buildRecordRequest('activeTrip') },
   listVehiclePositions: { access: ['fleet.track'] },
   storePings: {
     access: 'member',

@@ -44,10 +44,10 @@ function waitForFailure(events, signal) {
 }
 
 /**
- * Runs one lane's jobs until `stop`, and replaces its graphile-worker runner after a database error: the runner may
+ * Runs one group's jobs until `stop`, and replaces its graphile-worker runner after a database error: the runner may
  * then hold a lock on a job that it is not running. Its heartbeat ends with its last job, which frees such a lock.
  */
-export function startLane(dependencies, runnerOptions) {
+export function startWorkerGroup(dependencies, runnerOptions) {
   const poolIdsByRunningJob = new Map();
 
   async function runUntilFailure(signal) {
@@ -63,7 +63,8 @@ export function startLane(dependencies, runnerOptions) {
     await stopPromise;
   }
 
-  const logFailure = (error) => dependencies.logger.warn({ err: error }, 'A job lane failed and restarts');
+  const logFailure = (error) =>
+    dependencies.logger.warn({ err: error }, 'A worker group failed and restarts');
   const loop = startLoop((signal) => runUntilFailure(signal).catch(logFailure), RESTART_DELAY_MS);
   return { listBusyPoolIds: () => [...poolIdsByRunningJob.values()], stop: loop.stop };
 }
