@@ -19,7 +19,7 @@ export function findUsersByEmails(context, emails) {
   return context.db.queryRows(sql`
     SELECT
       ${USER_COLUMNS}, profiles.privileges AS profile_privileges, ${IS_USER_ACTIVE} AS is_active,
-      users.password_hash IS NOT NULL AS has_password
+      clients.active IS NOT false AS is_client_active, users.password_hash IS NOT NULL AS has_password
     FROM ${USER_TABLES} WHERE ${buildUserScope(context)} AND users.email = ANY(${emails})`);
 }
 

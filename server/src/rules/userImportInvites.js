@@ -15,7 +15,7 @@ export function listInvitableRows(actor, rows) {
   return rows.filter((row) => {
     if (getRowAction(row) === 'reject' || !lacksInvite(row)) return false;
     const { record, changes } = row;
-    const isClientActive = !record?.active || record.isActive || Boolean(changes.clientId);
+    const isClientActive = !record || record.isClientActive || Boolean(changes.clientId);
     const isEditable = !record || hasEveryPrivilege(actor, record.profilePrivileges);
     return (changes.active ?? record.active) && isClientActive && isEditable;
   });

@@ -178,6 +178,19 @@ describe('the invites of an import', () => {
     expect(body).toMatchObject({ createdCount: 1, invitedCount: 0 });
   });
 
+  it('skip a reactivated user whose client is deactivated', async () => {
+    const { administrator, createClient, createUser } = await createTestOrganization({ mode: 'b2b' });
+    const client = await createClient('Acme');
+    const user = await createUser({ clientId: client.id, active: false, passwordHash: null });
+    await administrator.patch(`/clients/${client.id}`, { active: false });
+
+    const { body } = await importUsers(administrator, ['E-mail,Active', `${user.email},Yes`], {
+      sendInvites: true,
+    });
+
+    expect(body).toMatchObject({ updatedCount: 1, invitedCount: 0 });
+  });
+
   it("are revoked when the user's profile changes", async () => {
     const { administrator, inviteUser, submitCode } = await createMailingOrganization();
     const { user, code } = await inviteUser();
