@@ -2,6 +2,7 @@ import sql, { join } from 'sql-template-tag';
 import { getDayBounds } from '../rules/calendar.js';
 import { hasAnyPrivilege } from '../rules/privileges.js';
 import { REPORT_READ_ALL_PRIVILEGES } from '../rules/reports.js';
+import { parseReservationNumber } from '../rules/reservationNumbers.js';
 import { buildPage, buildPageLimit, isCommonPageQuery } from './pages.js';
 import {
   buildAssignments,
@@ -10,8 +11,6 @@ import {
   buildTextMatch,
   joinConditions,
 } from './sqlFragments.js';
-
-const RESERVATION_NUMBER_PATTERN = /^(?:R-?)?(\d{1,9})$/i;
 
 const VERSIONED_COLUMNS = sql`
   version, editor_id, updated_at, reservation_id, title, type, body, started_at, ended_at,
@@ -56,7 +55,7 @@ export function buildReportScope({ actor, organization }) {
  * reservation are resolved first: from their ids the planner can tell a rare match from a frequent one.
  */
 async function findSearchCondition({ db, organization }, searchText) {
-  const reservationNumber = RESERVATION_NUMBER_PATTERN.exec(searchText)?.[1] ?? null;
+  const reservationNumber = parseReservationNumber(searchText);
   const { authorIds, reservationId } = await db.queryRow(sql`
     SELECT
       ARRAY(

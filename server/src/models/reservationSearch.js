@@ -1,8 +1,7 @@
 import sql, { join } from 'sql-template-tag';
+import { parseReservationNumber } from '../rules/reservationNumbers.js';
 import { buildTextMatch } from './sqlFragments.js';
 import { buildPlateMatch } from './vehicles.js';
-
-const NUMBER_PATTERN = /^(?:r[-\s]?)?(\d{1,9})$/i;
 
 function findMatchingIds({ db, organization }, searchText) {
   return db.queryRow(sql`
@@ -23,7 +22,7 @@ function findMatchingIds({ db, organization }, searchText) {
  */
 export async function findSearchCondition(context, searchText) {
   const { clientIds, userIds, vehicleIds } = await findMatchingIds(context, searchText);
-  const number = NUMBER_PATTERN.exec(searchText)?.[1];
+  const number = parseReservationNumber(searchText);
 
   const conditions = [
     sql`reservations.search_words @@ build_search_query(${searchText})`,

@@ -78,6 +78,7 @@ describe('GET /reports', () => {
     ['the signature', () => 'reyes'],
     ["the author's name", () => 'driver'],
     ["the reservation's number", ({ reservation }) => `r-${reservation.number}`],
+    ["the reservation's number with a space", ({ reservation }) => `R ${reservation.number}`],
   ])('finds %s', async (_, getSearchText) => {
     const testOrganization = await createTwoReports();
 
