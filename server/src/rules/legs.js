@@ -1,6 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { estimateTravel } from './travel.js';
-
-const MS_PER_MINUTE = 60_000;
 
 /**
  * The empty drive from the end of one trip to the pickup of the next. Times are Dates or epoch milliseconds.
@@ -17,7 +16,7 @@ export function getLeg(previousTrip, trip, averageSpeedKmh) {
   return {
     emptyKm: isOriginUnknown ? (trip.fallbackApproachKm ?? 0) : distanceKm,
     travelMinutes: durationMinutes,
-    isReachable: durationMinutes * MS_PER_MINUTE <= trip.startAt - previousTrip.endAt,
+    isReachable: durationMinutes * millisecondsInMinute <= trip.startAt - previousTrip.endAt,
   };
 }
 

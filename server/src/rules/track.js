@@ -1,7 +1,7 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { getHaversineDistanceKm } from './travel.js';
 
 const MAX_PLAUSIBLE_SPEED_KMH = 250;
-const MILLISECONDS_PER_HOUR = 3_600_000;
 // Keeps the search linear. A longer run of outliers is bridged through the longest path so far.
 const MAX_PREDECESSOR_COUNT = 20;
 
@@ -18,7 +18,7 @@ function findBestPathTo(ping, candidatePaths) {
     if (pingCount < bestPath.pingCount) continue;
 
     const stepKm = getHaversineDistanceKm(previous.ping, ping);
-    const stepHours = (ping.recordedAt - previous.ping.recordedAt) / MILLISECONDS_PER_HOUR;
+    const stepHours = (ping.recordedAt - previous.ping.recordedAt) / millisecondsInHour;
     if (stepKm > MAX_PLAUSIBLE_SPEED_KMH * stepHours) continue;
 
     const path = { ping, previous, pingCount, distanceKm: previous.distanceKm + stepKm };

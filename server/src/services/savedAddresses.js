@@ -9,9 +9,8 @@ import {
   insertSavedAddress,
   updateSavedAddress,
 } from '../models/savedAddresses.js';
-import { hasAuditedChanges } from '../rules/auditedRecords.js';
 import { LIMITS } from '../schemas/limits.js';
-import { recordEvent } from './events.js';
+import { recordEvent, recordUpdateEvent } from './events.js';
 
 /** Orders an organization's writes, so that the limit holds and each event has the true previous values. */
 function lockSavedAddresses({ db, organization }) {
@@ -59,9 +58,7 @@ export async function editSavedAddress(context, savedAddressId, changes) {
   await updateSavedAddress(context.db, savedAddressId, changes);
 
   const newValues = await getSavedAddress(context, savedAddressId);
-  if (hasAuditedChanges('savedAddress', previousValues, newValues)) {
-    await recordEvent(context, 'savedAddress.updated', { previousValues, newValues });
-  }
+  await recordUpdateEvent(context, 'savedAddress', previousValues, newValues);
   return newValues;
 }
 
