@@ -54,3 +54,7 @@ export function postAction(caller, reservation, action, body) {
 export function reloadReservation(caller, reservation) {
   return requireSuccess(caller.get(`/reservations/${reservation.id}`));
 }
+
+export function editReservation(caller, reservation, changes) {
+  return caller.patch(`/reservations/${reservation.id}`, { version: reservation.version, ...changes });
+}
