@@ -14,3 +14,8 @@ body {
 div:has(> h1[aria-level]:only-child) + div:last-child > :last-child {
   margin-right: 16px;
 }
+
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}

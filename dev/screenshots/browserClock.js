@@ -1,8 +1,12 @@
 /** Runs in the page. */
 function shiftDate(startTimeMs) {
-  const offsetMs = startTimeMs - Date.now();
   const getNativeTimeMs = Date.now;
+  let offsetMs;
 
+  globalThis.restartClock = () => {
+    offsetMs = startTimeMs - getNativeTimeMs();
+  };
+  globalThis.restartClock();
   Date.now = () => getNativeTimeMs() + offsetMs;
   globalThis.Date = new Proxy(Date, {
     construct: (NativeDate, args, subclass) =>
@@ -10,7 +14,10 @@ function shiftDate(startTimeMs) {
   });
 }
 
-/** Starts each page's clock at `time`. Playwright's own clock breaks subclasses of Date, and so every time zone. */
+/**
+ * Starts each page's clock at `time`, to which the page's `restartClock()` sets it back.
+ * Playwright's own clock breaks subclasses of Date, and so every time zone.
+ */
 export function setBrowserTime(context, time) {
   return context.addInitScript(shiftDate, time.getTime());
 }

@@ -5,7 +5,7 @@ const isDriver = (user) => user.isDriver;
 const isDispatcherProfile = ({ name }) => name === 'Dispatcher';
 
 export const ADMINISTRATION_SCENES = [
-  { screen: 'UserList', variants: LIST_VARIANTS },
+  { screen: 'UserList', isPaged: true, variants: LIST_VARIANTS },
   {
     screen: 'UserDetail',
     getParams: createIdGetter('userId', '/users', isDriver),
@@ -30,10 +30,10 @@ export const ADMINISTRATION_SCENES = [
     getParams: createIdGetter('clientId', '/clients'),
     variants: buildVariants('loading', 'error'),
   },
-  { screen: 'Activity', variants: LIST_VARIANTS },
+  { screen: 'Activity', isPaged: true, variants: LIST_VARIANTS },
   {
     screen: 'Activity',
-    name: 'ActivityFilters',
-    interact: ({ t, tapControl }) => tapControl(t('filters.title')),
+    name: 'ActivityTypePicker',
+    interact: ({ t, tapControl }) => tapControl(t('activity.filters.recordType')),
   },
 ];

@@ -1,7 +1,9 @@
+import { subscribe } from 'node:diagnostics_channel';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { startPreview } from '../../environment/expoProcesses.js';
 import { startHttpServices } from '../../services/httpServices.js';
+import { CAPTURE_TIME } from '../backend.js';
 import { ACCOUNT_SCENES } from './accountScenes.js';
 import { ADMINISTRATION_SCENES } from './administrationScenes.js';
 import { capturePhoneScene } from './capture.js';
@@ -30,8 +32,14 @@ async function findFreePort() {
   return port;
 }
 
+/** The phone corrects its clock by the Date header, which Node fills with the real time. */
+function setDateHeader({ response }) {
+  response.setHeader('Date', CAPTURE_TIME.toUTCString());
+}
+
 async function servePreview({ origin, mailbox }) {
   assertEveryScreenHasScene(SCENES);
+  subscribe('http.server.request.start', setDateHeader);
   const services = await startHttpServices(0, mailbox);
   const port = await findFreePort();
   const stopPreview = await startPreview({

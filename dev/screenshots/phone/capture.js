@@ -45,7 +45,7 @@ async function openScene(preview, { sessions }, scene, variant) {
     await preview.page.context().setOffline(true);
     await preview.waitUntilLoaded();
   }
-  if (variant.state === 'filled' && !scene.interact) await preview.fitContent();
+  if (variant.state === 'filled' && !scene.interact && !scene.isPaged) await preview.fitContent();
 
   const screenName = await preview.getScreenName();
   if (screenName !== scene.screen)
@@ -60,6 +60,7 @@ async function openScene(preview, { sessions }, scene, variant) {
  * - `emptyLogin`, for the empty state: the administrator of a new organization by default;
  * - the route's `params`, or `getParams(tools)` when they depend on a record;
  * - `getReportEntries(tools)`, the unsent reports that the phone holds at launch;
+ * - `isPaged`, for a list that has no end to capture and shows its first screenful;
  * - `interact(tools)`, which leads from the screen to what is captured, such as a sheet.
  * `tools` is `{ api, page, t, waitUntilLoaded, tapControl, typeInto }`, where `api` is a client of the login.
  */

@@ -19,11 +19,11 @@ export const FLEET_SCENES = [
     name: 'LiveMapList',
     interact: ({ t, tapControl }) => tapControl(t('liveMap.showList')),
   },
-  { screen: 'VehicleList', variants: LIST_VARIANTS },
+  { screen: 'VehicleList', isPaged: true, variants: LIST_VARIANTS },
   { screen: 'VehicleDetail', getParams: getVehicleParams, variants: RECORD_VARIANTS },
   {
     screen: 'VehicleForm',
-    getParams: async ({ api }) => ({ vehicle: await findRecord(api, '/vehicles') }),
+    getParams: async ({ api }) => ({ vehicle: await findRecord(api, '/vehicles', isInUse) }),
     variants: FORM_VARIANTS,
   },
   { screen: 'Absences', variants: LIST_VARIANTS },
@@ -33,5 +33,5 @@ export const FLEET_SCENES = [
     screen: 'SavedAddressForm',
     getParams: async ({ api }) => ({ savedAddress: await findRecord(api, '/saved-addresses') }),
   },
-  { screen: 'AffectedTrips', getParams: getAffectedTripParams, variants: RECORD_VARIANTS },
+  { screen: 'AffectedTrips', isPaged: true, getParams: getAffectedTripParams, variants: RECORD_VARIANTS },
 ];

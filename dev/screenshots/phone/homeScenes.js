@@ -28,8 +28,14 @@ export const HOME_SCENES = [
   { screen: 'Home', name: 'SupervisorHome', login: supervisor },
   { screen: 'Home', name: 'AdministratorHome' },
   { screen: 'NeedsAttention', variants: LIST_VARIANTS },
-  { screen: 'Notifications', variants: LIST_VARIANTS },
-  { screen: 'MyTrips', login: driver, emptyLogin: DRIVER_WITHOUT_TRIPS, variants: LIST_VARIANTS },
+  { screen: 'Notifications', isPaged: true, variants: LIST_VARIANTS },
+  {
+    screen: 'MyTrips',
+    isPaged: true,
+    login: driver,
+    emptyLogin: DRIVER_WITHOUT_TRIPS,
+    variants: LIST_VARIANTS,
+  },
   { screen: 'ActiveTrip', login: DRIVER_ON_TRIP, getParams: getRunningTripParams, variants: RECORD_VARIANTS },
   {
     screen: 'ActiveTrip',

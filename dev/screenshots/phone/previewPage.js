@@ -1,11 +1,12 @@
 import { expect } from '@playwright/test';
+import { ORGANIZATION } from '../../organization/users.js';
 import { CAPTURE_TIME } from '../backend.js';
+import { setBrowserTime } from '../browserClock.js';
 import { collectProblems } from '../capture.js';
 import { failDataRequests, holdDataRequests, isDataUrl, trackRequests } from '../network.js';
 
 const BUNDLE_TIMEOUT_MS = 600_000;
-const ACTION_TIMEOUT_MS = 30_000;
-const MAX_HEIGHT = 2400;
+const ACTION_TIMEOUT_MS = 60_000;
 
 /** Runs in the page. */
 function measureOverflow() {
@@ -17,6 +18,7 @@ function measureOverflow() {
 
 /** Runs in the page. */
 function launchWithItems(storedItems) {
+  window.restartClock();
   localStorage.clear();
   for (const [key, value] of Object.entries(storedItems)) localStorage.setItem(key, value);
   window.preview.launchApp();
@@ -25,13 +27,14 @@ function launchWithItems(storedItems) {
 async function loadPreview({ browser, baseUrl }) {
   const context = await browser.newContext({
     deviceScaleFactor: 1.5,
+    timezoneId: ORGANIZATION.timeZone,
     reducedMotion: 'reduce',
     permissions: ['geolocation'],
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   // Without its sockets, the bundler cannot reload the page when a file changes.
   await context.routeWebSocket(/\/(hot|message)/, () => {});
-  await context.clock.setSystemTime(CAPTURE_TIME);
+  await setBrowserTime(context, CAPTURE_TIME);
   const page = await context.newPage();
   await page.goto(baseUrl, { timeout: BUNDLE_TIMEOUT_MS });
   return { context, page };
@@ -50,7 +53,6 @@ export async function openPreviewPage(environment) {
     await page.evaluate(() => window.preview.closeApp());
     await context.unrouteAll();
     await context.setOffline(false);
-    await context.clock.setSystemTime(CAPTURE_TIME);
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
     await page.mouse.move(0, 0);
@@ -64,13 +66,14 @@ export async function openPreviewPage(environment) {
   async function waitUntilLoaded() {
     if (!isHolding) await expect(skeletons).toHaveCount(0, { timeout: ACTION_TIMEOUT_MS });
     await waitForIdleNetwork();
+    await expect(page.locator('[aria-busy=true]:visible')).toHaveCount(0, { timeout: ACTION_TIMEOUT_MS });
   }
 
-  /** Makes the window as tall as the screen's content. A list longer than MAX_HEIGHT shows its first screenful. */
+  /** Makes the window as tall as the screen's content. */
   async function fitContent() {
     const { width, height } = page.viewportSize();
     const contentHeight = height + (await page.evaluate(measureOverflow));
-    if (contentHeight === height || contentHeight > MAX_HEIGHT) return;
+    if (contentHeight === height) return;
     await page.setViewportSize({ width, height: contentHeight });
     await waitForIdleNetwork();
   }

@@ -5,6 +5,18 @@ import { createIdGetter, findRecord } from './records.js';
 import { buildVariants, FORM_VARIANTS, LIST_VARIANTS, RECORD_VARIANTS } from './variants.js';
 
 const { technician } = DEMO_LOGINS;
+const VALUE_FIELDS = [
+  'type',
+  'title',
+  'body',
+  'startedAt',
+  'endedAt',
+  'mileageStartKm',
+  'mileageEndKm',
+  'photoIds',
+  'reservationId',
+  'signatureName',
+];
 const SAVED_AT_MS = CAPTURE_TIME.getTime();
 
 const hasPhotos = ({ photoIds }) => photoIds.length > 1;
@@ -26,9 +38,11 @@ function buildEntry(fields) {
 
 /** A conflict and a draft. The phone sends neither, so the server's reports stay as they are. */
 async function getUnsentEntries({ api }) {
-  const report = await api.get(`/reports/${(await findRecord(api, '/reports', wasEdited)).id}`);
+  const { id } = await findRecord(api, '/reports', wasEdited);
+  const report = await api.get(`/reports/${id}`);
+  const reportValues = Object.fromEntries(VALUE_FIELDS.map((field) => [field, report[field]]));
   const buildRevision = (values) => ({
-    values: { ...report, ...values },
+    values: { ...reportValues, ...values },
     reservation: report.reservation,
     savedAt: SAVED_AT_MS,
   });
@@ -45,7 +59,7 @@ async function getUnsentEntries({ api }) {
 
   return [
     buildEntry({
-      id: report.id,
+      id,
       baseVersion: report.version - 1,
       edits: [{ ...edit, idempotencyKey: randomUUID(), isSent: false }],
       serverReport: report,
@@ -64,7 +78,7 @@ async function saveReportOffline({ page, t, tapControl, typeInto, waitUntilLoade
 }
 
 export const REPORT_SCENES = [
-  { screen: 'ReportList', variants: LIST_VARIANTS },
+  { screen: 'ReportList', isPaged: true, variants: LIST_VARIANTS },
   {
     screen: 'ReportList',
     name: 'UnsentReports',

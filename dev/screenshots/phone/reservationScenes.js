@@ -29,7 +29,7 @@ async function openPinEditor({ t, tapControl }) {
 }
 
 const LIST_SCENES = [
-  { variants: LIST_VARIANTS },
+  { isPaged: true, variants: LIST_VARIANTS },
   { name: 'ReservationFilters', interact: ({ t, tapControl }) => tapControl(t('filters.title')) },
   { name: 'ReservationNoMatch', interact: ({ page }) => page.locator('input:visible').fill('Atlantis') },
 ].map((scene) => ({ screen: 'ReservationList', ...scene }));

@@ -5,7 +5,7 @@ import { Layer, Map, Source } from '@vis.gl/react-maplibre';
 import { Asset } from 'expo-asset';
 import * as maplibre from 'maplibre-gl';
 import { Protocol } from 'pmtiles';
-import { useImperativeHandle, useMemo, useRef } from 'react';
+import { useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../../src/components/Text';
 
@@ -58,6 +58,7 @@ export function MapView({
   children,
 }) {
   const mapRef = useRef(null);
+  const [isDrawn, setIsDrawn] = useState(false);
   const mapStyle = useMemo(() => buildStyle(theme), [theme]);
 
   useImperativeHandle(ref, () => ({
@@ -72,17 +73,19 @@ export function MapView({
   }
 
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <View aria-busy={!isDrawn} style={StyleSheet.absoluteFill}>
       <Map
         ref={mapRef}
         mapLib={maplibre}
         mapStyle={mapStyle}
         initialViewState={{ bounds: convertToArray(initialBounds ?? DEMO_TOWN_BOUNDS) }}
         interactive={isInteractive}
+        fadeDuration={0}
         dragRotate={false}
         attributionControl={false}
         style={{ isolation: 'isolate' }}
         onLoad={onReady}
+        onIdle={() => setIsDrawn(true)}
         onError={logMapError}
         onSourceData={({ tile, source }) => tile && source.type === 'vector' && onTilesLoad()}
         onClick={({ lngLat }) => onPress?.({ lat: lngLat.lat, lng: lngLat.lng })}
