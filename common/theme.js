@@ -13,7 +13,6 @@ const SHARED_COLORS = {
   destination: '#DC2626',
   track: '#2563EB',
   offlineIcon: '#FCD34D',
-  scrim: 'rgba(17, 24, 39, 0.55)',
   transparent: 'transparent',
 };
 
@@ -36,6 +35,7 @@ export const lightTheme = {
     textTertiary: '#6B7280',
     slate: '#1F2937',
     slateRaised: '#374151',
+    scrim: 'rgba(17, 24, 39, 0.55)',
   },
   tones: {
     warning: { fill: '#FEF3C7', text: '#92400E' },
@@ -69,6 +69,7 @@ export const darkTheme = {
     textTertiary: '#9CA3AF',
     slate: '#374151',
     slateRaised: '#4B5563',
+    scrim: 'rgba(0, 0, 0, 0.65)',
   },
   tones: {
     warning: { fill: '#4A3410', text: '#FDE68A' },

@@ -1,6 +1,7 @@
 import { TZDate } from '@date-fns/tz';
 import { addMonths } from 'date-fns/addMonths';
 import { getLocalDate } from './calendar';
+import { capitalizeText } from './names';
 
 // A "month" is a calendar month, YYYY-MM.
 
@@ -23,5 +24,5 @@ export function listMonths(firstMonth, lastMonth) {
 export function formatMonth({ formatInstant }, month) {
   // The middle of a month is in that month in every time zone.
   const text = formatInstant(`${month}-15T12:00Z`, 'LLLL yyyy');
-  return text[0].toUpperCase() + text.slice(1);
+  return capitalizeText(text);
 }

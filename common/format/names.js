@@ -47,3 +47,13 @@ export function formatActorName(t, { actorName, apiKeyName }) {
   if (apiKeyName) return t('activity.throughKey', { name: actorName, keyName: apiKeyName });
   return actorName ?? t('appName');
 }
+
+/** For a text that starts a line, such as a French day or "about 8 min". */
+export function capitalizeText(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** "Gare de Lyon → Tour Eiffel" */
+export function formatRoute({ pickupAddress, destAddress }) {
+  return omitSharedLocality([pickupAddress, destAddress]).join(' → ');
+}

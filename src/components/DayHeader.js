@@ -1,3 +1,4 @@
+import { capitalizeText } from '@redlane/common/format/names';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { SectionHeader } from './SectionHeader';
 
@@ -5,5 +6,5 @@ export function DayHeader({ date, aside }) {
   const { formatDay, formatRelativeDay } = useLocale();
   const title = formatRelativeDay(date);
   const day = formatDay(date);
-  return <SectionHeader title={title} detail={title === day ? null : day} aside={aside} />;
+  return <SectionHeader title={capitalizeText(title)} detail={title === day ? null : day} aside={aside} />;
 }

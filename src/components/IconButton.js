@@ -27,10 +27,15 @@ export function IconButton({
   );
 }
 
-const useStyles = createStyles(({ colors, shadow }) => ({
+const useStyles = createStyles(({ colors, shadow, isDark }) => ({
   button: { width: heights.control, height: heights.control, alignItems: 'center', justifyContent: 'center' },
   filled: { borderRadius: radii.pill, backgroundColor: colors.fill },
   outlined: { borderRadius: radii.input, borderWidth: 1, borderColor: colors.inputBorder },
-  floating: { borderRadius: radii.pill, backgroundColor: colors.card, boxShadow: shadow },
+  // The dark map's land has the card's colour.
+  floating: {
+    borderRadius: radii.pill,
+    backgroundColor: isDark ? colors.slate : colors.card,
+    boxShadow: shadow,
+  },
   disabled: { opacity: 0.35 },
 }));

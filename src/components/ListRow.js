@@ -34,7 +34,7 @@ const useStyles = createStyles(() => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: 10,
   },
   texts: { flex: 1 },
 }));

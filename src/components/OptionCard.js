@@ -4,14 +4,15 @@ import { createStyles } from '../theme/ThemeProvider';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function RadioMark({ isSelected }) {
+export function RadioMark({ isSelected, isNeutral }) {
   const styles = useStyles();
-  return <View style={[styles.mark, isSelected && styles.selectedMark]} />;
+  return <View style={[styles.mark, isSelected && (isNeutral ? styles.neutralMark : styles.selectedMark)]} />;
 }
 
-/** One choice among several, with a red border when selected. */
-export function OptionCard({ label, description, isSelected, isDisabled, onPress, style }) {
+/** One choice among several. Selected, it is red, or dark with `isNeutral`: in a form, a red border is an error. */
+export function OptionCard({ label, description, isSelected, isNeutral, isDisabled, onPress, style }) {
   const styles = useStyles();
+  const selectedStyle = isNeutral ? styles.neutralCard : styles.selectedCard;
 
   return (
     <Touchable
@@ -19,9 +20,9 @@ export function OptionCard({ label, description, isSelected, isDisabled, onPress
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.card, isSelected && styles.selectedCard, style]}
+      style={[styles.card, isSelected && selectedStyle, style]}
     >
-      <RadioMark isSelected={isSelected} />
+      <RadioMark isSelected={isSelected} isNeutral={isNeutral} />
       <View style={styles.texts}>
         <Text weight="semibold" color={isDisabled ? 'textTertiary' : 'text'}>
           {label}
@@ -54,6 +55,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.primaryTint,
     boxShadow: `inset 0 0 0 1px ${colors.primary}`,
   },
+  neutralCard: { borderColor: colors.text, boxShadow: `inset 0 0 0 1px ${colors.text}` },
   texts: { flex: 1 },
   mark: {
     width: 20,
@@ -63,4 +65,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.textTertiary,
   },
   selectedMark: { borderWidth: 6, borderColor: colors.primary, backgroundColor: colors.onSolid },
+  neutralMark: { borderWidth: 6, borderColor: colors.text },
 }));

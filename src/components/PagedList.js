@@ -56,7 +56,7 @@ export function PagedList({
       keyExtractor={(item) => String(item.id)}
       renderItem={renderRow}
       ListHeaderComponent={
-        <View style={styles.stack}>
+        <View style={[styles.stack, header && styles.header]}>
           {!query.isFetchNextPageError && errorNotice}
           {header}
         </View>
@@ -81,5 +81,6 @@ export function PagedList({
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.sm },
   stack: { gap: spacing.sm },
+  header: { paddingTop: spacing.xs },
   emptyList: { flexGrow: 1 },
 });

@@ -1,7 +1,7 @@
 import { QueryErrorNotice } from './QueryError';
-import { SkeletonCards } from './Skeleton';
+import { SkeletonRowsCard } from './Skeleton';
 
 /** In place of a card whose `query` has no data yet: its skeleton, or its failure. */
 export function PendingCard({ query }) {
-  return query.error ? <QueryErrorNotice query={query} /> : <SkeletonCards cardCount={1} lineCount={3} />;
+  return query.error ? <QueryErrorNotice query={query} /> : <SkeletonRowsCard />;
 }

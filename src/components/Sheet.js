@@ -55,7 +55,11 @@ export function Sheet({ title, subtitle, onClose, footer, isTall, children }) {
         <View
           aria-modal
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, isTall && styles.tall, !footer && { paddingBottom: insets.bottom }]}
+          style={[
+            styles.sheet,
+            isTall && styles.tall,
+            !footer && { paddingBottom: Math.max(insets.bottom, spacing.sm) },
+          ]}
         >
           <SheetHeader title={title} subtitle={!isKeyboardVisible && subtitle} onClose={onClose} />
           {children}

@@ -1,3 +1,4 @@
+import { capitalizeText } from '@redlane/common/format/names';
 import { describeTripProgress } from '@redlane/common/format/tripProgress';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { radii, spacing } from '@redlane/common/theme';
@@ -34,7 +35,7 @@ export function TripProgress({ reservation, isBarOnly }) {
       {!isBarOnly && (
         <Row isSpread style={styles.texts}>
           <Text variant="small" color="textTertiary" isTabular>
-            {distance}
+            {capitalizeText(distance)}
           </Text>
           <Text variant="small" weight="semibold" tone="info" isTabular>
             {arrival}

@@ -25,6 +25,7 @@ export function createScreenOptions(t, { colors }) {
       headerStyle: { backgroundColor: colors.card },
       headerTintColor: colors.text,
       headerShadowVisible: true,
+      contentStyle: { backgroundColor: colors.card },
       headerBackVisible: false,
       headerLeftBackgroundVisible: false,
       headerLeft: ({ canGoBack }) =>

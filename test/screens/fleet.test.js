@@ -58,7 +58,7 @@ describe('the vehicle detail', () => {
 
     await openVehicle(await createUser('Supervisor'));
 
-    expect(await screen.findAllByText(/Gare de Lyon → Tour Eiffel/)).toHaveLength(2);
+    expect(await screen.findAllByRole('button', { name: /Gare de Lyon.*Tour Eiffel/ })).toHaveLength(2);
     expect(screen.queryByRole('button', { name: /^(Edit|To maintenance|Retire)$/ })).toBeNull();
   });
 

@@ -21,6 +21,7 @@ export function RadioField({ name, label, hint, options, isHorizontal }) {
             label={option.label}
             description={option.description}
             isSelected={option.value === value}
+            isNeutral
             onPress={() => setValue(option.value)}
             style={isHorizontal && styles.horizontalOption}
           />

@@ -10,7 +10,7 @@ import { ListToolbar } from '../../components/ListToolbar';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { SkeletonCards } from '../../components/Skeleton';
+import { SkeletonRowCards } from '../../components/Skeleton';
 import { AbsenceCard } from './AbsenceCard';
 
 export function AbsenceListScreen({ navigation }) {
@@ -40,7 +40,7 @@ export function AbsenceListScreen({ navigation }) {
       <PagedList
         query={absencesQuery}
         renderItem={({ item }) => <AbsenceCard absence={item} />}
-        skeleton={<SkeletonCards lineCount={1} />}
+        skeleton={<SkeletonRowCards isRound />}
         emptyState={
           <EmptyState
             scene="people"

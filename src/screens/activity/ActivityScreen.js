@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { EmptyState, NoMatchState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
+import { SkeletonRowCards } from '../../components/Skeleton';
 import { ActivityFilters, NO_FILTERS } from './ActivityFilters';
 import { EventCard } from './EventCard';
 
@@ -20,6 +21,7 @@ export function ActivityScreen({ route }) {
       <ActivityFilters filters={filters} onChange={setFilters} />
       <PagedList
         query={eventsQuery}
+        skeleton={<SkeletonRowCards />}
         getItemDate={(event) => getDate(event.createdAt)}
         renderItem={({ item }) => <EventCard event={item} />}
         emptyState={

@@ -8,10 +8,12 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CarFront from 'lucide-react-native/icons/car-front';
 import FileText from 'lucide-react-native/icons/file-text';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Settings from 'lucide-react-native/icons/settings';
 import Shield from 'lucide-react-native/icons/shield';
 import Star from 'lucide-react-native/icons/star';
 import User from 'lucide-react-native/icons/user';
+import Webhook from 'lucide-react-native/icons/webhook';
 import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, CardSection } from '../../components/Card';
@@ -36,6 +38,8 @@ const RECORD_TYPES = {
   reservation: { icon: CalendarDays, screenName: 'ReservationDetail', idParam: 'reservationId' },
   report: { icon: FileText, screenName: 'ReportDetail', idParam: 'reportId' },
   savedAddress: { icon: Star, screenName: 'SavedAddressList' },
+  apiKey: { icon: KeyRound },
+  webhook: { icon: Webhook },
 };
 
 function ChangeLines({ lines }) {

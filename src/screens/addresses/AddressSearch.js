@@ -8,35 +8,18 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Signpost from 'lucide-react-native/icons/signpost';
 import Star from 'lucide-react-native/icons/star';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { Row } from '../../components/Row';
 import { SearchField } from '../../components/SearchField';
-import { SkeletonBlock } from '../../components/Skeleton';
+import { SkeletonRows } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { PointShortcuts } from './PointShortcuts';
 
 const RESULT_ICONS = { saved: Star, recent: Clock, address: MapPin, street: Signpost, town: Building2 };
-const SKELETON_WIDTHS = ['64%', '48%', '56%'];
-
-function ResultSkeleton() {
-  const { t } = useLocale();
-
-  return (
-    <View accessible role="progressbar" aria-label={t('states.loading')}>
-      {SKELETON_WIDTHS.map((width) => (
-        <Row key={width} gap={spacing.md} style={styles.skeletonRow}>
-          <SkeletonBlock width={36} height={36} />
-          <SkeletonBlock width={width} />
-        </Row>
-      ))}
-    </View>
-  );
-}
 
 function SearchResults({ query, searchedText, onSelect }) {
   const { t } = useLocale();
@@ -54,7 +37,7 @@ function SearchResults({ query, searchedText, onSelect }) {
       />
     );
   }
-  if (!results || (results.length === 0 && query.isPlaceholderData)) return <ResultSkeleton />;
+  if (!results || (results.length === 0 && query.isPlaceholderData)) return <SkeletonRows />;
   if (results.length === 0) {
     return (
       <Text color="textSecondary" style={styles.message}>
@@ -109,7 +92,6 @@ export function AddressSearch({ search, query, onSelect, onPoint, onChooseOnMap 
 const styles = StyleSheet.create({
   search: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
   list: { flex: 1 },
-  skeletonRow: { paddingHorizontal: spacing.lg, paddingVertical: 10 },
   notice: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
   message: { padding: spacing.xl, textAlign: 'center' },
 });

@@ -13,7 +13,7 @@ import { ListToolbar } from '../../components/ListToolbar';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { SkeletonCards } from '../../components/Skeleton';
+import { SkeletonRowCards } from '../../components/Skeleton';
 import { useSearchText } from '../../hooks/useSearchText';
 
 function SavedAddressCard({ savedAddress, onPress }) {
@@ -24,7 +24,7 @@ function SavedAddressCard({ savedAddress, onPress }) {
       <ListRow
         leading={<IconTile icon={Star} tone="warning" />}
         title={name}
-        subtitle={joinDetails(clientName, address)}
+        subtitle={joinDetails(address, clientName)}
         onPress={onPress}
       />
     </Card>
@@ -73,7 +73,7 @@ export function SavedAddressListScreen({ navigation }) {
       {!isEmpty && <ListToolbar search={search} searchPlaceholder={t('savedAddresses.searchPlaceholder')} />}
       <PagedList
         query={addressesQuery}
-        skeleton={<SkeletonCards lineCount={1} />}
+        skeleton={<SkeletonRowCards />}
         renderItem={({ item }) => (
           <SavedAddressCard savedAddress={item} onPress={() => navigateToForm(item)} />
         )}

@@ -4,6 +4,7 @@ import { useSchemaForm } from '@redlane/common/forms/useSchemaForm';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { createSignInFormSchema } from '@redlane/common/schemas/auth';
 import { radii, spacing } from '@redlane/common/theme';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -15,7 +16,7 @@ import { SubmitError } from '../../components/form/SubmitError';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useIsOffline, useRuntime } from '../../hooks/useRuntime';
 import { createStyles } from '../../theme/ThemeProvider';
 import { NewcomerLinks } from './NewcomerLinks';
 import { SignInHero } from './SignInHero';
@@ -25,6 +26,7 @@ export function SignInScreen({ navigation }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { apiClient, session, sessionStore } = useRuntime();
+  const isOffline = useIsOffline();
   const endReason = useStore(sessionStore, (state) => state.endReason);
   const schemaForm = useSchemaForm(createSignInFormSchema, { email: '', password: '' });
   const submission = useFormSubmit(schemaForm, async (credentials) => {
@@ -46,6 +48,9 @@ export function SignInScreen({ navigation }) {
             </Text>
           </View>
           {endReason && !submission.submitError && <Notice message={describeError(t, { code: endReason })} />}
+          {isOffline && !submission.submitError && (
+            <Notice icon={CloudOff} message={t('errors.network_error')} />
+          )}
           <EmailField
             name="email"
             label={t('signIn.email')}

@@ -8,6 +8,7 @@ import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { QueryState } from '../../components/QueryState';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { SkeletonFields } from '../../components/Skeleton';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useDevice } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
@@ -66,7 +67,11 @@ function ClientForm({ client }) {
 }
 
 function ExistingClientForm({ clientId }) {
-  return <QueryState query={useClient(clientId)}>{(client) => <ClientForm client={client} />}</QueryState>;
+  return (
+    <QueryState query={useClient(clientId)} skeleton={<SkeletonFields />}>
+      {(client) => <ClientForm client={client} />}
+    </QueryState>
+  );
 }
 
 /** Edits `route.params.clientId`, or adds a client without it. */

@@ -14,7 +14,7 @@ import { ListToolbar } from '../../components/ListToolbar';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { SkeletonCards } from '../../components/Skeleton';
+import { SkeletonRowCards } from '../../components/Skeleton';
 import { useSearchText } from '../../hooks/useSearchText';
 
 function ClientCard({ client, onPress }) {
@@ -75,7 +75,7 @@ export function ClientListScreen({ navigation }) {
       {!hasNoClients && <ListToolbar search={search} searchPlaceholder={t('clients.searchPlaceholder')} />}
       <PagedList
         query={clientsQuery}
-        skeleton={<SkeletonCards lineCount={1} />}
+        skeleton={<SkeletonRowCards />}
         renderItem={({ item }) => <ClientCard client={item} onPress={() => navigateToForm(item.id)} />}
         emptyState={
           hasNoClients ? (

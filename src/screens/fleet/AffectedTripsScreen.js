@@ -15,7 +15,7 @@ import { PagedList } from '../../components/PagedList';
 import { QueryErrorState } from '../../components/QueryError';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
-import { SkeletonCards } from '../../components/Skeleton';
+import { SkeletonTripCards } from '../../components/Skeleton';
 import { useDevice, useIsOffline } from '../../hooks/useRuntime';
 import { ReservationCard } from '../reservations/ReservationCard';
 import { ReassignmentResult } from './ReassignmentResult';
@@ -25,7 +25,7 @@ function NoAffectedTripState({ query }) {
   const { t } = useLocale();
   const navigation = useNavigation();
   if (query.error) return <QueryErrorState query={query} />;
-  if (!query.isFetchedAfterMount) return <SkeletonCards />;
+  if (!query.isFetchedAfterMount) return <SkeletonTripCards />;
 
   return (
     <EmptyState
@@ -51,6 +51,7 @@ function AffectedTripList({ resource, query }) {
   return (
     <PagedList
       query={query}
+      skeleton={<SkeletonTripCards />}
       header={
         query.data?.length > 0 && (
           <Notice

@@ -3,7 +3,7 @@ import { describeVehicleWarnings } from '@redlane/common/format/vehicles';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { spacing } from '@redlane/common/theme';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { StatusBadge } from '../../components/Badge';
 import { Card, CardSection } from '../../components/Card';
 import { PlateChip } from '../../components/PlateChip';
@@ -20,25 +20,27 @@ export const VehicleCard = memo(function VehicleCard({ vehicle, now, onPress }) 
     <Card>
       <CardSection onPress={() => onPress(vehicle)}>
         <Row>
-          <PlateChip plate={vehicle.plate} />
           <Text variant="heading" numberOfLines={2} style={styles.grow}>
             {formatVehicleName(vehicle)}
           </Text>
           <StatusBadge status={vehicle.status} />
         </Row>
-        <Row isSpread gap={spacing.xs} style={styles.wrap}>
-          <Text variant="small" color="textSecondary">
-            {joinDetails(
-              t('fleet.seatCount', { count: vehicle.seats }),
-              t(`fuel.${vehicle.fuel}`),
-              formatKilometers(vehicle.mileageKm),
-            )}
-          </Text>
-          <Text variant="small" color="textTertiary">
-            {vehicle.lastSeenAt
-              ? t('fleet.lastSeen', { age: formatAge(vehicle.lastSeenAt, now) })
-              : t('fleet.neverSeen')}
-          </Text>
+        <Row gap={spacing.md}>
+          <PlateChip plate={vehicle.plate} />
+          <View style={styles.grow}>
+            <Text variant="small" color="textSecondary">
+              {joinDetails(
+                t('fleet.seatCount', { count: vehicle.seats }),
+                t(`fuel.${vehicle.fuel}`),
+                formatKilometers(vehicle.mileageKm),
+              )}
+            </Text>
+            <Text variant="small" color="textTertiary">
+              {vehicle.lastSeenAt
+                ? t('fleet.lastSeen', { age: formatAge(vehicle.lastSeenAt, now) })
+                : t('fleet.neverSeen')}
+            </Text>
+          </View>
         </Row>
       </CardSection>
       {warnings.length > 0 && (
@@ -48,4 +50,4 @@ export const VehicleCard = memo(function VehicleCard({ vehicle, now, onPress }) 
   );
 });
 
-const styles = StyleSheet.create({ grow: { flex: 1 }, wrap: { flexWrap: 'wrap' } });
+const styles = StyleSheet.create({ grow: { flex: 1 } });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { getFirstName, joinDetails } from '@redlane/common/format/names';
+import { capitalizeText, getFirstName, joinDetails } from '@redlane/common/format/names';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { heights, radii, spacing } from '@redlane/common/theme';
 import Settings from 'lucide-react-native/icons/settings';
@@ -32,7 +32,7 @@ export function HomeHeader() {
           {formatGreeting(getFirstName(user.displayName), now)}
         </Text>
         <Text variant="small" weight="medium" {...textProps}>
-          {joinDetails(formatDay(getDate(now)), organization.name)}
+          {joinDetails(capitalizeText(formatDay(getDate(now))), organization.name)}
         </Text>
       </View>
       <NotificationBell />

@@ -7,7 +7,7 @@ import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { QueryErrorNotice } from '../../components/QueryError';
 import { Screen, ScrollContent } from '../../components/Screen';
-import { SkeletonCards } from '../../components/Skeleton';
+import { SkeletonRowsCard, SkeletonTripCards } from '../../components/Skeleton';
 import { useAccount } from '../../hooks/useAccount';
 import { useRefreshWhileVisible } from '../../hooks/useRefreshWhileVisible';
 import { ReminderOffer } from '../reminders/ReminderOffer';
@@ -33,12 +33,13 @@ function HomeCards({ dashboardQuery }) {
   return (
     <>
       <QueryErrorNotice query={dashboardQuery} />
+      {user.isDriver && isLoading && !nextTrip && <SkeletonTripCards cardCount={1} />}
       {(user.isDriver || nextTrip) && <DriverLeadCard nextTrip={nextTrip} isKnown={Boolean(dashboard)} />}
       {user.isDriver && nextTrip?.status === 'assigned' && <ReminderOffer />}
       <HomeTiles dashboard={dashboard} isLoading={isLoading} nextTrip={nextTrip} />
       {dashboard && isDispatcher && <FirstStepsCard vehicleCount={dashboard.fleetCounts?.total} />}
       <Shortcuts />
-      {isLoading && <SkeletonCards cardCount={2} lineCount={3} />}
+      {isLoading && !user.isDriver && <SkeletonRowsCard />}
       {dashboard && <AttentionCard needsAttention={dashboard.needsAttention} />}
       {dashboard?.fleetCounts?.total > 0 && <FleetChartCard fleetCounts={dashboard.fleetCounts} />}
       {!isRequester && laterTrips.length > 0 && <LaterTripsCard reservations={laterTrips} />}

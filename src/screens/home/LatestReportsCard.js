@@ -1,18 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
 import { joinDetails } from '@redlane/common/format/names';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import FileText from 'lucide-react-native/icons/file-text';
+import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { CardHeader } from '../../components/CardHeader';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
+import { SkeletonRows } from '../../components/Skeleton';
 import { useAccount } from '../../hooks/useAccount';
 import { useRefreshWhileVisible } from '../../hooks/useRefreshWhileVisible';
+import { useTheme } from '../../theme/ThemeProvider';
 import { ReportTypeTile } from '../reports/ReportTypeTile';
 import { SyncBadge } from '../reports/SyncBadge';
 import { useMergedReports, useOpenReport } from '../reports/usePhoneReports';
 
 const MAX_ROW_COUNT = 3;
+
+/** Only a report that still needs something gets a whole badge, which takes room from its title. */
+function SyncMark({ syncState }) {
+  const { t } = useLocale();
+  const { tones } = useTheme();
+  if (syncState !== 'synced') return <SyncBadge syncState={syncState} />;
+
+  return (
+    <View role="img" aria-label={t('status.synced')}>
+      <CloudCheck size={18} color={tones.success.text} />
+    </View>
+  );
+}
 
 /** The latest of the reports that the user may read: their own, or everyone's. */
 export function LatestReportsCard() {
@@ -21,6 +38,7 @@ export function LatestReportsCard() {
   const navigation = useNavigation();
   const openReport = useOpenReport();
   const { query, reports } = useMergedReports({}, useRefreshWhileVisible());
+  if (query.error && !query.data && reports.length === 0) return null;
 
   return (
     <Card>
@@ -38,10 +56,11 @@ export function LatestReportsCard() {
             formatDateTime(report.startedAt),
             report.authorId !== user.id && report.authorName,
           )}
-          trailing={<SyncBadge syncState={report.syncState} />}
+          trailing={report.authorId === user.id ? <SyncMark syncState={report.syncState} /> : undefined}
           onPress={() => openReport(report)}
         />
       ))}
+      {query.isPending && reports.length === 0 && <SkeletonRows rowCount={2} />}
       {query.data && reports.length === 0 && (
         <ListRow
           leading={<IconTile icon={FileText} />}

@@ -8,6 +8,7 @@ import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { ListToolbar } from '../../components/ListToolbar';
+import { SkeletonRowCards } from '../../components/Skeleton';
 import { useServerNow } from '../../hooks/useServerNow';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
@@ -59,6 +60,7 @@ export function NeedsAttentionScreen({ route }) {
       )}
       <PagedList
         query={query}
+        skeleton={<SkeletonRowCards />}
         renderItem={renderRow}
         emptyState={
           <EmptyState

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { omitSharedLocality } from '@redlane/common/format/names';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useReservations } from '@redlane/common/queries/reservations';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -47,11 +48,28 @@ function selectDistinctRoutes(reservations) {
   );
 }
 
+function BookAgainRow({ reservation }) {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const [pickupAddress, destAddress] = omitSharedLocality([
+    reservation.pickupAddress,
+    reservation.destAddress,
+  ]);
+
+  return (
+    <ListRow
+      leading={<IconTile icon={Repeat} />}
+      title={destAddress}
+      subtitle={t('home.bookAgain.from', { address: pickupAddress })}
+      onPress={() => navigation.navigate('ReservationForm', { template: reservation })}
+    />
+  );
+}
+
 /** The routes of the user's latest completed trips. Nothing without any. */
 export function BookAgainCard() {
   const { t } = useLocale();
   const { user } = useAccount();
-  const navigation = useNavigation();
   const { data: recentTrips = [] } = useReservations(
     { requesterId: user.id, status: 'completed', order: 'desc', limit: RECENT_TRIP_COUNT },
     { subscribed: useIsScreenVisible() },
@@ -64,13 +82,7 @@ export function BookAgainCard() {
       {selectDistinctRoutes(recentTrips)
         .slice(0, MAX_ROW_COUNT)
         .map((reservation) => (
-          <ListRow
-            key={reservation.id}
-            leading={<IconTile icon={Repeat} />}
-            title={reservation.destAddress}
-            subtitle={t('home.bookAgain.from', { address: reservation.pickupAddress })}
-            onPress={() => navigation.navigate('ReservationForm', { template: reservation })}
-          />
+          <BookAgainRow key={reservation.id} reservation={reservation} />
         ))}
     </Card>
   );

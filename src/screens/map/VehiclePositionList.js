@@ -9,6 +9,7 @@ import { useCallback, useMemo } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState, NoMatchState } from '../../components/EmptyState';
+import { SkeletonCards } from '../../components/Skeleton';
 import { useServerNow } from '../../hooks/useServerNow';
 import { Notice } from '../../components/Notice';
 import { PagedList } from '../../components/PagedList';
@@ -66,6 +67,7 @@ export function VehiclePositionList({ query, vehicles, header, hasMapFailed, onS
       <Screen query={query} style={styles.list}>
         <PagedList
           query={query}
+          skeleton={<SkeletonCards cardCount={7} lineCount={1} />}
           items={matchingVehicles}
           header={hasMapFailed && <Notice icon={MapPinOff} message={t('liveMap.mapUnavailable')} />}
           renderItem={({ item }) => <VehiclePositionCard vehicle={item} now={now} onPress={openVehicle} />}

@@ -17,6 +17,7 @@ import { ListToolbar } from '../../components/ListToolbar';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { SkeletonRowCards } from '../../components/Skeleton';
 import { useRefreshWhileVisible } from '../../hooks/useRefreshWhileVisible';
 import { useIsOffline } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
@@ -83,6 +84,7 @@ export function NotificationsScreen() {
       </ListToolbar>
       <PagedList
         query={query}
+        skeleton={<SkeletonRowCards />}
         getItemDate={({ createdAt }) => getDate(createdAt)}
         renderItem={({ item }) => <NotificationCard notification={item} />}
         emptyState={

@@ -5,6 +5,7 @@ import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { SkeletonFields } from '../../components/Skeleton';
 import { PrivilegeToggles } from './PrivilegeToggles';
 import { ProfileForm } from './ProfileForm';
 
@@ -26,7 +27,11 @@ function ExistingProfile({ profileId }) {
     );
   }
 
-  return <QueryState query={profileQuery}>{renderProfile}</QueryState>;
+  return (
+    <QueryState query={profileQuery} skeleton={<SkeletonFields />}>
+      {renderProfile}
+    </QueryState>
+  );
 }
 
 /** Opens `route.params.profileId`, or a new profile without it. */

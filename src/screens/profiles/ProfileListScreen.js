@@ -15,7 +15,7 @@ import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { SkeletonCards } from '../../components/Skeleton';
+import { SkeletonRowCards } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 
 function ProfileCard({ profile, onPress }) {
@@ -59,7 +59,7 @@ export function ProfileListScreen({ navigation }) {
             {t('profiles.introduction')}
           </Text>
         }
-        skeleton={<SkeletonCards cardCount={6} lineCount={1} />}
+        skeleton={<SkeletonRowCards />}
         renderItem={({ item }) => (
           <ProfileCard
             profile={item}

@@ -53,7 +53,7 @@ export function ComparedFields({ reportId, report, otherReport, fields }) {
 
 const useStyles = createStyles(({ tones }) => ({
   row: { flexDirection: 'row', gap: spacing.sm, paddingVertical: 2 },
-  label: { width: '32%', paddingTop: 1 },
+  label: { width: '27%', paddingTop: 1 },
   value: { flex: 1, gap: spacing.sm },
   mark: { backgroundColor: tones.warning.fill },
 }));

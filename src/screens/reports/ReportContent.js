@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatReservationNumber, joinDetails } from '@redlane/common/format/names';
+import { formatReservationNumber, formatRoute, joinDetails } from '@redlane/common/format/names';
 import { formatReportField, getReportFieldLabel } from '@redlane/common/format/reportDifferences';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useReservation } from '@redlane/common/queries/reservations';
@@ -35,7 +35,7 @@ function ReservationLink({ reservation }) {
     <ListRow
       leading={<IconTile icon={Route} />}
       title={joinDetails(formatReservationNumber(reservation), reservation.plate)}
-      subtitle={trip && `${trip.pickupAddress} → ${trip.destAddress}`}
+      subtitle={trip && formatRoute(trip)}
       onPress={trip && (() => navigation.navigate('ReservationDetail', { reservationId: trip.id }))}
     />
   );

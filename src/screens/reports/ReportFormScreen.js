@@ -4,6 +4,7 @@ import { startOfMinute } from 'date-fns/startOfMinute';
 import { useState } from 'react';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
+import { SkeletonFields } from '../../components/Skeleton';
 import { useAccount } from '../../hooks/useAccount';
 import { useRuntime } from '../../hooks/useRuntime';
 import { getExistingFormState, getNewFormState } from './initialFormState';
@@ -49,7 +50,9 @@ function ExistingReportForm({ reportId }) {
   }
   return (
     <Screen>
-      <QueryState query={query}>{() => null}</QueryState>
+      <QueryState query={query} skeleton={<SkeletonFields />}>
+        {() => null}
+      </QueryState>
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { ListToolbar } from '../../components/ListToolbar';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { SkeletonRowCards } from '../../components/Skeleton';
 import { useAccount, useSync } from '../../hooks/useAccount';
 import { useSearchText } from '../../hooks/useSearchText';
 import { ReportCard } from './ReportCard';
@@ -117,6 +118,7 @@ export function ReportListScreen({ navigation, route }) {
       )}
       <PagedList
         query={query}
+        skeleton={<SkeletonRowCards />}
         items={reports}
         header={<SyncNotice />}
         {...dayGroupProps}

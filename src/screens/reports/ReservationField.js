@@ -1,4 +1,4 @@
-import { formatReservationNumber, joinDetails } from '@redlane/common/format/names';
+import { formatReservationNumber, formatRoute, joinDetails } from '@redlane/common/format/names';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { SelectField } from '../../components/form/SelectField';
 import { useSearchText } from '../../hooks/useSearchText';
@@ -14,11 +14,11 @@ export function ReservationField({ initialReservation, onSelect }) {
     label: formatReservationNumber(reservation),
     description: [
       joinDetails(formatDateTime(reservation.startAt), reservation.vehicle?.plate),
-      `${reservation.pickupAddress} → ${reservation.destAddress}`,
+      formatRoute(reservation),
     ].join('\n'),
     reservation,
   }));
-  const noneOption = { value: null, label: t('form.none'), reservation: null };
+  const noneOption = { value: null, label: t('reportForm.noReservation'), reservation: null };
 
   return (
     <SelectField

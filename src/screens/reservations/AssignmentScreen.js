@@ -9,6 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { QueryState } from '../../components/QueryState';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { SheetHeader } from '../../components/Sheet';
+import { SkeletonRowCards } from '../../components/Skeleton';
 import { createStyles } from '../../theme/ThemeProvider';
 import { AssignmentForm } from './AssignmentForm';
 
@@ -47,7 +48,7 @@ function AssignmentContent({ reservation, onClose }) {
   }
 
   return (
-    <QueryState query={candidatesQuery}>
+    <QueryState query={candidatesQuery} skeleton={<SkeletonRowCards isRound />}>
       {(candidates) => <AssignmentForm reservation={reservation} candidates={candidates} />}
     </QueryState>
   );
@@ -61,7 +62,7 @@ export function AssignmentScreen({ navigation, route }) {
   return (
     <Screen offlineMessage={locale.t('assignmentSheet.needsConnection')} style={styles.sheet}>
       <SheetHeader {...describeHeader(locale, reservationQuery.data)} onClose={navigation.goBack} />
-      <QueryState query={reservationQuery}>
+      <QueryState query={reservationQuery} skeleton={<SkeletonRowCards isRound />}>
         {(reservation) => <AssignmentContent reservation={reservation} onClose={navigation.goBack} />}
       </QueryState>
     </Screen>

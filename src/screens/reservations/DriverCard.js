@@ -28,7 +28,7 @@ export function DriverCard({ reservation }) {
       <ContactRow contact={driver}>
         <Row style={styles.vehicle}>
           <PlateChip plate={vehicle.plate} />
-          <Text variant="small" color="textTertiary">
+          <Text variant="small" color="textTertiary" style={styles.vehicleName}>
             {formatVehicleName(vehicle)}
           </Text>
         </Row>
@@ -54,4 +54,7 @@ export function DriverCard({ reservation }) {
   );
 }
 
-const styles = StyleSheet.create({ vehicle: { flexWrap: 'wrap', rowGap: 2 } });
+const styles = StyleSheet.create({
+  vehicle: { flexWrap: 'wrap', rowGap: 2 },
+  vehicleName: { flexShrink: 1 },
+});

@@ -7,6 +7,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { StyleSheet } from 'react-native';
 import { ReservationMap } from '../../components/map/ReservationMap';
+import { SkeletonBlock, SkeletonCards, SkeletonTripCards } from '../../components/Skeleton';
 import { useServerNow } from '../../hooks/useServerNow';
 import { Notice } from '../../components/Notice';
 import { QueryErrorNotice } from '../../components/QueryError';
@@ -25,6 +26,7 @@ import { SummaryCard } from './SummaryCard';
 import { TimelineCard } from './TimelineCard';
 import { TrackingLinkCard } from './TrackingLinkCard';
 
+const MAP_HEIGHT = 204;
 const MAP_OVERLAP = spacing.lg;
 const MAP_PADDING = { top: 0, right: 0, bottom: MAP_OVERLAP, left: 0 };
 
@@ -63,12 +65,22 @@ function ReservationContent({ query, refetchInterval }) {
         <ReservationNotices reservation={reservation} now={now} />
         {reservation.vehicle && <DriverCard reservation={reservation} />}
         {reservation.series && <SeriesCard reservation={reservation} />}
-        <TrackingLinkCard reservation={reservation} refetchInterval={refetchInterval} />
         <TimelineCard reservation={reservation} refetchInterval={refetchInterval} />
+        <TrackingLinkCard reservation={reservation} refetchInterval={refetchInterval} />
         <FactsCard reservation={reservation} />
         <LinkedReports reservationId={reservation.id} />
       </ScrollContent>
       <MainActionBar reservation={reservation} />
+    </>
+  );
+}
+
+function ReservationSkeleton() {
+  return (
+    <>
+      <SkeletonBlock height={MAP_HEIGHT} style={[styles.map, styles.mapSkeleton]} />
+      <SkeletonTripCards cardCount={1} />
+      <SkeletonCards cardCount={1} lineCount={4} />
     </>
   );
 }
@@ -79,7 +91,7 @@ export function ReservationDetailScreen({ route }) {
 
   return (
     <Screen query={reservationQuery}>
-      <QueryState query={reservationQuery}>
+      <QueryState query={reservationQuery} skeleton={<ReservationSkeleton />}>
         {() => <ReservationContent query={reservationQuery} refetchInterval={refetchInterval} />}
       </QueryState>
     </Screen>
@@ -89,5 +101,6 @@ export function ReservationDetailScreen({ route }) {
 const styles = StyleSheet.create({
   content: { paddingTop: 0 },
   // The map reaches the screen's edges, and the first card overlaps it.
-  map: { height: 204, marginHorizontal: -spacing.lg, marginBottom: -MAP_OVERLAP - spacing.sm },
+  map: { height: MAP_HEIGHT, marginHorizontal: -spacing.lg, marginBottom: -MAP_OVERLAP - spacing.sm },
+  mapSkeleton: { marginTop: -spacing.md, borderRadius: 0 },
 });

@@ -10,6 +10,7 @@ import { ListToolbar } from '../../components/ListToolbar';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { SkeletonTripCards } from '../../components/Skeleton';
 import { useAccount } from '../../hooks/useAccount';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { REFRESH_INTERVAL_MS } from '../../hooks/useRefreshWhileVisible';
@@ -106,6 +107,7 @@ export function ReservationListScreen({ navigation, route }) {
       <ActiveFilters listFilters={listFilters} firstMatch={reservationsQuery.data?.[0]} />
       <PagedList
         query={reservationsQuery}
+        skeleton={<SkeletonTripCards />}
         getItemDate={(reservation) => getDate(reservation.startAt)}
         renderItem={({ item }) => <ReservationCard reservation={item} onPress={navigateToDetail} />}
         emptyState={

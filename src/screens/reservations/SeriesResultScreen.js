@@ -1,12 +1,15 @@
+import { capitalizeText } from '@redlane/common/format/names';
 import { describeUnassignedCause } from '@redlane/common/format/reservations';
 import { describeSeriesResult } from '@redlane/common/format/series';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { spacing } from '@redlane/common/theme';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Screen, useContentStyle } from '../../components/Screen';
@@ -32,7 +35,8 @@ export function SeriesResultScreen({ navigation, route }) {
     return (
       <Card>
         <ListRow
-          title={formatDay(date)}
+          leading={<IconTile icon={CalendarX} tone="warning" />}
+          title={capitalizeText(formatDay(date))}
           subtitle={describeUnassignedCause(locale, cause).detail}
           onPress={() => navigation.navigate('ReservationDetail', { reservationId })}
         />

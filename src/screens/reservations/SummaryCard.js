@@ -1,4 +1,4 @@
-import { joinDetails } from '@redlane/common/format/names';
+import { capitalizeText, joinDetails } from '@redlane/common/format/names';
 import { describeTripProgress } from '@redlane/common/format/tripProgress';
 import { describeStops } from '@redlane/common/format/trips';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
@@ -22,7 +22,7 @@ function describeHeadline(locale, { progress, passengers, startAt, endAt }, now)
     };
   }
   const { arrival, duration, distance } = describeTripProgress(locale, progress, now);
-  return { title: arrival, subtitle: joinDetails(duration, distance, passengerCount) };
+  return { title: arrival, subtitle: joinDetails(capitalizeText(duration), distance, passengerCount) };
 }
 
 /** When, in what state, and from where to where. */
@@ -47,7 +47,7 @@ export function SummaryCard({ reservation, now }) {
           </Text>
         </View>
         <TripProgress reservation={reservation} isBarOnly />
-        <RouteStops maxLines={3} {...describeStops(locale, reservation)} />
+        <RouteStops maxLines={8} {...describeStops(locale, reservation)} />
       </CardSection>
       {cancelReason && (
         <CardSection>

@@ -10,12 +10,25 @@ import { ReservationMap } from '../../components/map/ReservationMap';
 import { QueryErrorState } from '../../components/QueryError';
 import { Row } from '../../components/Row';
 import { ScrollContent } from '../../components/Screen';
-import { SkeletonCards } from '../../components/Skeleton';
+import { SkeletonBlock, SkeletonTripCards } from '../../components/Skeleton';
 import { createStyles } from '../../theme/ThemeProvider';
 import { RunningTripPanel } from './RunningTripPanel';
 import { SharingPill } from './SharingPill';
 import { TripSummaryPanel } from './TripSummaryPanel';
 import { useActiveTrip } from './useActiveTrip';
+
+/** The map's area above the panel. */
+function TripSkeleton() {
+  const styles = useStyles();
+
+  return (
+    <>
+      <SkeletonBlock style={styles.mapSkeleton} />
+      <SkeletonTripCards cardCount={1} />
+      <SkeletonBlock height={heights.control} />
+    </>
+  );
+}
 
 export function ActiveTripScreen({ navigation, route }) {
   const { t } = useLocale();
@@ -48,7 +61,7 @@ export function ActiveTripScreen({ navigation, route }) {
         </>
       ) : (
         <ScrollContent style={{ paddingTop: contentTop + spacing.md }}>
-          {query.error ? <QueryErrorState query={query} /> : <SkeletonCards cardCount={2} lineCount={4} />}
+          {query.error ? <QueryErrorState query={query} /> : <TripSkeleton />}
         </ScrollContent>
       )}
       <Row isSpread style={[styles.controls, { top: controlsTop }]}>
@@ -78,5 +91,6 @@ const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   // The map continues behind the panel's round corners.
   map: { flex: 1, marginBottom: -radii.sheet },
+  mapSkeleton: { flexGrow: 1 },
   controls: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'box-none' },
 }));

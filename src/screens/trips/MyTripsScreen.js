@@ -7,7 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListToolbar } from '../../components/ListToolbar';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { SkeletonCards } from '../../components/Skeleton';
+import { SkeletonTripCards } from '../../components/Skeleton';
 import { StorageNotice } from './StorageNotice';
 import { TripCard } from './TripCard';
 import { useOpenTrips, usePastTrips } from './useMyTrips';
@@ -47,7 +47,7 @@ export function MyTripsScreen() {
         renderItem={renderTrip}
         getItemDate={(reservation) => getDate(reservation.startAt)}
         header={<StorageNotice />}
-        skeleton={<SkeletonCards cardCount={4} lineCount={3} />}
+        skeleton={<SkeletonTripCards />}
         emptyState={
           <EmptyState
             scene="route"

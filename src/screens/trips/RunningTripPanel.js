@@ -1,4 +1,4 @@
-import { formatReservationNumber, joinDetails } from '@redlane/common/format/names';
+import { capitalizeText, formatReservationNumber, joinDetails } from '@redlane/common/format/names';
 import { describeTripProgress } from '@redlane/common/format/tripProgress';
 import { describePassengers } from '@redlane/common/format/trips';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
@@ -28,7 +28,7 @@ function describeHeadline(locale, reservation, now) {
     return { title: formatReservationNumber(reservation), detail };
   }
   const { duration, distance, arrival } = describeTripProgress(locale, reservation.progress, now);
-  return { title: duration, detail: joinDetails(distance, arrival) };
+  return { title: capitalizeText(duration), detail: capitalizeText(joinDetails(distance, arrival)) };
 }
 
 function TripHeadline({ reservation }) {

@@ -23,7 +23,7 @@ export const UserCard = memo(function UserCard({ user, isSelf, onPress }) {
               {user.displayName}
               {isSelf && <Text color="textTertiary"> · {t('user.you')}</Text>}
             </Text>
-            <StatusBadge status={getUserBadgeStatus(user)} />
+            {user.status !== 'active' && <StatusBadge status={getUserBadgeStatus(user)} />}
           </Row>
           <Text variant="small" color="textTertiary" numberOfLines={1}>
             {user.email}

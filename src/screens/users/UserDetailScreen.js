@@ -17,6 +17,7 @@ import { QueryErrorNotice } from '../../components/QueryError';
 import { QueryState } from '../../components/QueryState';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { SkeletonCards, SkeletonRowCards } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useAccount } from '../../hooks/useAccount';
 import { usePhoneCall } from '../../hooks/usePhoneCall';
@@ -74,6 +75,15 @@ function DetailsCard({ user }) {
   );
 }
 
+function UserSkeleton() {
+  return (
+    <>
+      <SkeletonRowCards cardCount={1} isRound />
+      <SkeletonCards cardCount={1} lineCount={5} />
+    </>
+  );
+}
+
 export function UserDetailScreen({ navigation, route }) {
   const { t } = useLocale();
   const userQuery = useUser(route.params.userId);
@@ -117,7 +127,9 @@ export function UserDetailScreen({ navigation, route }) {
           )
         }
       />
-      <QueryState query={userQuery}>{renderUser}</QueryState>
+      <QueryState query={userQuery} skeleton={<UserSkeleton />}>
+        {renderUser}
+      </QueryState>
     </Screen>
   );
 }

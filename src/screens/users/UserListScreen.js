@@ -11,6 +11,7 @@ import { ListToolbar } from '../../components/ListToolbar';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { SkeletonRowCards } from '../../components/Skeleton';
 import { useAccount } from '../../hooks/useAccount';
 import { useSearchText } from '../../hooks/useSearchText';
 import { UserCard } from './UserCard';
@@ -84,6 +85,7 @@ export function UserListScreen({ navigation }) {
       )}
       <PagedList
         query={usersQuery}
+        skeleton={<SkeletonRowCards isRound />}
         renderItem={renderUser}
         emptyState={<NoMatchState scene="people" onClearFilters={clearFilters} />}
       />

@@ -9,7 +9,7 @@ import { UserPills } from './UserPills';
 export function UserSummary({ user }) {
   return (
     <CardSection style={styles.summary}>
-      <Avatar name={user.displayName} size={64} variant="solid" />
+      <Avatar name={user.displayName} size={56} variant="solid" />
       <View style={styles.texts}>
         <Text role="heading" variant="title">
           {user.displayName}
@@ -24,6 +24,6 @@ export function UserSummary({ user }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.lg },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.lg },
   texts: { flex: 1, gap: 2 },
 });
