@@ -5,7 +5,7 @@ import { startHttpServices } from '../services/httpServices.js';
 import { startMailbox } from '../services/mailbox.js';
 import { startSimulator } from '../simulator/simulator.js';
 import { startApi } from './api.js';
-import { ensureDatabase, getDatabaseName } from './database.js';
+import { connectToDatabase, ensureDatabase, getDatabaseName } from './database.js';
 import { SetupError } from './SetupError.js';
 
 /** Fills the staging database at `databaseUrl` with the demo organization as it stands at `seedTime`. */
@@ -13,6 +13,7 @@ export async function seedDatabase(settings, databaseUrl, seedTime) {
   console.log(`Seeding ${getDatabaseName(settings.databaseUrl)}…`);
   const startTimeMs = performance.now();
   const clock = createSettableClock(seedTime);
+  const databaseClient = await connectToDatabase(databaseUrl);
   // A mailbox of its own keeps the seed's used invites out of the developer's.
   const mailbox = await startMailbox(0);
   const api = await startApi({
@@ -24,12 +25,12 @@ export async function seedDatabase(settings, databaseUrl, seedTime) {
     clock,
   });
   try {
-    const { tripCount, reportCount } = await seedOrganization(api, databaseUrl);
+    const { tripCount, reportCount } = await seedOrganization(api, databaseClient);
     const durationSeconds = ((performance.now() - startTimeMs) / 1000).toFixed(1);
     console.log(`Seeded ${tripCount} past trips and ${reportCount} reports in ${durationSeconds} s.`);
   } finally {
     await api.close();
-    await mailbox.close();
+    await Promise.all([mailbox.close(), databaseClient.end()]);
   }
 }
 

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { areIntervalsOverlapping } from 'date-fns';
 import { AUDITED_RECORDS, diffAuditedFields } from '../../server/src/rules/auditedRecords.js';
-import { connectToDatabase } from '../environment/database.js';
 import { DEACTIVATED_USER, DEMO_LOGINS, SIMULATED_DRIVERS } from '../organization/users.js';
 import { getArrivalTime, getDepartureTime } from '../simulator/driving.js';
 import { createRandom } from '../simulator/random.js';
@@ -97,13 +96,13 @@ function applyChanges(initialValues, changes) {
   return { trip, events };
 }
 
-function insertRows(client, tableName, records) {
+function insertRows({ databaseClient }, tableName, records) {
   const convertToColumn = (fieldName) => fieldName.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
   const rows = records.map((record) =>
     Object.fromEntries(Object.entries(record).map(([name, value]) => [convertToColumn(name), value])),
   );
   const columns = [...new Set(rows.flatMap(Object.keys))].join();
-  return client.query(
+  return databaseClient.query(
     `INSERT INTO ${tableName} (${columns}) SELECT ${columns} FROM json_populate_recordset(NULL::${tableName}, $1)`,
     [JSON.stringify(rows)],
   );
@@ -132,12 +131,7 @@ export async function seedArchivedTrips(context, requests) {
     .filter(({ driverId }) => driverId)
     .map(({ id, driverId }) => ({ reservationId: id, driverId }));
 
-  const client = await connectToDatabase(context.databaseUrl);
-  try {
-    await insertRows(client, 'reservations', trips);
-    await insertRows(client, 'reservation_drivers', tripDrivers);
-    await insertRows(client, 'events', events);
-  } finally {
-    await client.end();
-  }
+  await insertRows(context, 'reservations', trips);
+  await insertRows(context, 'reservation_drivers', tripDrivers);
+  await insertRows(context, 'events', events);
 }

@@ -5,6 +5,11 @@ import { getLocalTime, getRelativeDate } from '../simulator/timetable.js';
 import { inviteUser, seedAccounts } from './accounts.js';
 import { seedArchivedTrips } from './archivedTrips.js';
 import { moveVehicleToMaintenance, seedSavedAddresses, seedVehicles } from './fleet.js';
+import {
+  disableNotificationMails,
+  enableDemoDriverMails,
+  markOlderNotificationsRead,
+} from './notifications.js';
 import { listPastTripRequests, listTripSteps } from './pastTrips.js';
 import { renderPhotos } from './photos/renderPhotos.js';
 import { REPORTS } from './reportTexts.js';
@@ -42,7 +47,7 @@ function throwError(error) {
 }
 
 /** Replays the organization's last weeks through the API, moving `api.clock` from the founding to its initial time. */
-export async function seedOrganization(api, databaseUrl) {
+export async function seedOrganization(api, databaseClient) {
   const { sessions, ledger, clock } = api;
   const seedTime = clock.now();
   const historyEndTime = subMinutes(seedTime, SIMULATOR_HEAD_START_MINUTES);
@@ -52,12 +57,13 @@ export async function seedOrganization(api, databaseUrl) {
     ...(await seedAccounts(sessions)),
     sessions,
     ledger,
-    databaseUrl,
+    databaseClient,
     seedTime,
     historyEndTime,
     completedTrips: [],
     photoPromisesByName: renderPhotos(),
   };
+  await disableNotificationMails(context);
   context.vehicleIdsByPlate = await seedVehicles(context);
   await seedSavedAddresses(context);
 
@@ -76,5 +82,7 @@ export async function seedOrganization(api, databaseUrl) {
     { time: historyEndTime, run: () => runTick(api, throwError) },
     { time: seedTime, run: () => runTick(api, throwError) },
   ]);
+  await markOlderNotificationsRead(context);
+  await enableDemoDriverMails(context);
   return { tripCount: tripRequests.length, reportCount: REPORTS.length };
 }
