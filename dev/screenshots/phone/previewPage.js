@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { SetupError } from '../../environment/SetupError.js';
 import { ORGANIZATION } from '../../organization/users.js';
 import { CAPTURE_TIME } from '../backend.js';
 import { setBrowserTime } from '../browserClock.js';
@@ -37,6 +38,9 @@ async function loadPreview({ browser, baseUrl }) {
   await setBrowserTime(context, CAPTURE_TIME);
   const page = await context.newPage();
   await page.goto(baseUrl, { timeout: BUNDLE_TIMEOUT_MS });
+  if (!(await page.evaluate(() => 'preview' in window))) {
+    throw new SetupError('The preview did not start: see the output of its bundler above.');
+  }
   return { context, page };
 }
 
