@@ -52,8 +52,3 @@ export function formatActorName(t, { actorName, apiKeyName }) {
 export function capitalizeText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
-
-/** "Gare de Lyon → Tour Eiffel" */
-export function formatRoute({ pickupAddress, destAddress }) {
-  return omitSharedLocality([pickupAddress, destAddress]).join(' → ');
-}
