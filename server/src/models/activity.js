@@ -21,13 +21,11 @@ const EVENT_ABSENCE = sql`
   AS absences`;
 
 /**
- * Both forms select the same events. The array makes PostgreSQL start from the caller's few records,
- * where it would otherwise scan the whole log for them.
+ * A caller who reads every record of the type needs no lookup. For any other, the array makes PostgreSQL start from
+ * their few records, where it would otherwise scan the whole log for them.
  */
 function buildRecordCondition(selectIds, isScopeWide) {
-  return isScopeWide
-    ? sql`events.record_id IN (${selectIds})`
-    : sql`events.record_id = ANY(ARRAY(${selectIds}))`;
+  return isScopeWide || sql`events.record_id = ANY(ARRAY(${selectIds}))`;
 }
 
 /**
