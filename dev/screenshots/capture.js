@@ -36,10 +36,12 @@ async function openScene({ app, backend }, page, scene, variant) {
   async function waitUntilLoaded() {
     await waitForIdleNetwork();
     if (state === 'loading') return;
-    await expect(page.locator(BUSY_SELECTOR)).toHaveCount(0, {
-      timeout: ACTION_TIMEOUT_MS,
-    });
-    await waitForIdleNetwork();
+    const busyElements = page.locator(BUSY_SELECTOR);
+    // What has loaded can start to load something else, such as a panel's map.
+    while ((await busyElements.count()) > 0) {
+      await expect(busyElements).toHaveCount(0, { timeout: ACTION_TIMEOUT_MS });
+      await waitForIdleNetwork();
+    }
   }
 
   const api = sessions.getClient(login ?? DEMO_LOGINS.administrator);

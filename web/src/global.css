@@ -24,6 +24,7 @@ body {
 .mantine-Modal-title {
   font-size: var(--mantine-font-size-xl);
   font-weight: 700;
+  line-height: var(--mantine-line-height-xl);
 }
 
 /* Mantine's grey has a contrast of 3.3 on a toast. */
@@ -43,4 +44,13 @@ body {
 
 .mantine-Menu-dropdown .mantine-Menu-itemSection[data-position='left'] {
   margin-inline-end: 10px;
+}
+
+/* As high as the inputs beside it. */
+.mantine-SegmentedControl-root {
+  --sc-padding: 5px 10px !important;
+}
+
+.mantine-SegmentedControl-label {
+  line-height: 18px;
 }

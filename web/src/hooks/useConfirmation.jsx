@@ -16,6 +16,7 @@ export function useConfirmation() {
         children: <Text size="md">{message}</Text>,
         labels: { confirm: confirmLabel, cancel: cancelLabel },
         withCloseButton: false,
+        groupProps: { gap: 'sm', mt: 'xl' },
         zIndex: CONFIRMATION_Z_INDEX,
         onConfirm: () => resolve(true),
         // In a later task: otherwise the dialog below would act on the same Escape key event.

@@ -1,4 +1,4 @@
-import { Divider, Group, Menu, Text, Title, UnstyledButton, VisuallyHidden } from '@mantine/core';
+import { Divider, Menu, Text, Title, UnstyledButton, VisuallyHidden } from '@mantine/core';
 import { getFirstName } from '@redlane/common/format/names';
 import { useNow } from '@redlane/common/hooks/useNow';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
@@ -23,7 +23,7 @@ function AccountMenu({ now }) {
       <Menu.Target>
         <UnstyledButton className={classes.account}>
           <VisuallyHidden>{t('console.accountMenu')}</VisuallyHidden>
-          <Text span c="var(--color-text-secondary)" truncate visibleFrom="lg" maw={220}>
+          <Text span c="var(--color-text-secondary)" truncate visibleFrom="xl" maw={220}>
             {formatGreeting(getFirstName(user.displayName), now)}
           </Text>
           <UserAvatar name={user.displayName} variant="ringed" />
@@ -52,12 +52,10 @@ export function Header() {
   return (
     <header className={classes.header}>
       <title>{`${title} · ${t('appName')}`}</title>
-      <Group gap="md" align="baseline" wrap="nowrap" flex={1} miw={0}>
-        <Title className={classes.title}>{title}</Title>
-        <Text c="dimmed" truncate visibleFrom="md">
-          {formatInstant(now, 'EEEE d MMMM · HH:mm')}
-        </Text>
-      </Group>
+      <div className={classes.heading}>
+        <Title>{title}</Title>
+        <Text c="dimmed">{formatInstant(now, 'EEEE d MMMM · HH:mm')}</Text>
+      </div>
       <GlobalSearch />
       <NewReservationButton />
       <Divider orientation="vertical" my={18} color="var(--color-border)" />

@@ -9,7 +9,15 @@
   background: var(--color-card);
 }
 
-.title {
+/* A date that does not fit whole wraps out of view. */
+.heading {
+  display: flex;
+  flex: 1;
+  flex-wrap: wrap;
+  align-items: baseline;
+  column-gap: 12px;
+  height: 26px;
+  overflow: hidden;
   white-space: nowrap;
 }
 

@@ -2,6 +2,7 @@ import { describeError } from '@redlane/common/format/errors';
 import { LocaleProvider, useLocale } from '@redlane/common/locales/LocaleProvider';
 import { useTrackedTrip } from '@redlane/common/queries/tracking';
 import { CloudOff, Link2Off } from 'lucide-react';
+import inverseLogoUrl from '../../../assets/logo-inverse.svg';
 import logoUrl from '../../../assets/logo.svg';
 import classes from './TrackingPage.module.css';
 import { LoadingView, TripView } from './TripView';
@@ -70,7 +71,7 @@ export function TrackingPage({ token }) {
     <div className={classes.page}>
       <title>{`${t('trackingPage.title')} · ${t('appName')}`}</title>
       <header className={classes.header}>
-        <img src={logoUrl} alt="" width={28} height={28} />
+        <img src={isDark ? logoUrl : inverseLogoUrl} alt="" width={28} height={28} />
         <strong>{t('appName')}</strong>
         <span>{t('trackingPage.title')}</span>
       </header>

@@ -63,7 +63,7 @@ export function TripView({ trip, error, isDark }) {
         </div>
         <div className={classes.map}>
           <ErrorBoundary fallback={<MapUnavailable />}>
-            <Suspense>
+            <Suspense fallback={<div aria-busy />}>
               <TripMap trip={trip} isStale={isStale} isDark={isDark} />
             </Suspense>
           </ErrorBoundary>

@@ -33,7 +33,7 @@ export function MapFrame({ height, overlay, fallbackMessage, ...canvasProps }) {
     <div className={classes.frame} style={height ? { height } : { flex: 1 }}>
       {overlay}
       <ErrorBoundary fallback={<MapUnavailable message={fallbackMessage} />}>
-        <Suspense>
+        <Suspense fallback={<div aria-busy />}>
           {basemapQuery.isFetched && <MapCanvas coverage={basemapQuery.data?.bounds} {...canvasProps} />}
         </Suspense>
       </ErrorBoundary>
