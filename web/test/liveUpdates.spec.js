@@ -59,3 +59,19 @@ test('a deactivated user is signed out of the open console', async ({ page }) =>
 
   await expect(page).toHaveURL('/sign-in');
 });
+
+test('a page that is first opened offline says so, and offers no reload', async ({
+  page,
+  context,
+  expectedConsoleErrors,
+}) => {
+  const { administrator } = await createTestOrganization();
+  expectedConsoleErrors.push(/ERR_INTERNET_DISCONNECTED|dynamically imported module|Unable to preload/);
+  await openLiveFleet(page, administrator);
+  await context.setOffline(true);
+
+  await page.getByRole('link', { name: 'Planner' }).click();
+
+  await expect(page.getByText('This page needs a connection')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Reload' })).toBeHidden();
+});

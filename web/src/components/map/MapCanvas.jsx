@@ -81,7 +81,7 @@ export function MapCanvas({ coverage, label, hasScrollZoom = false, onClick, onF
           attributionControl={false}
           onMoveStart={({ originalEvent }) => originalEvent && stopFollowing()}
           onClick={handleClick}
-          onLoad={() => setIsLoaded(true)}
+          onIdle={() => setIsLoaded(true)}
           onError={handleError}
         >
           {children}
