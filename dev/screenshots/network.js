@@ -38,7 +38,12 @@ export function trackRequests(page, isHeldUrl) {
     if (pendingRequests.delete(request)) lastActivityTimeMs = performance.now();
   }
 
-  function isIdle() {
+  async function isIdle() {
+    // A page that is running scripts has yet to send its next requests.
+    await page.evaluate(
+      (timeout) => new Promise((resolve) => requestIdleCallback(() => resolve(), { timeout })),
+      IDLE_DURATION_MS,
+    );
     return pendingRequests.size === 0 && performance.now() - lastActivityTimeMs > IDLE_DURATION_MS;
   }
 
