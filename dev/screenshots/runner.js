@@ -2,6 +2,7 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { chromium } from '@playwright/test';
 import { getChromiumLaunchOptions } from '../environment/chromium.js';
+import { SetupError } from '../environment/SetupError.js';
 import { startScreenshotBackend } from './backend.js';
 import { captureScene } from './capture.js';
 import { CONSOLE_APP } from './console/app.js';
@@ -76,7 +77,8 @@ export async function captureScreenshots(settings, args) {
   // An interruption lets the running captures end, so that the temporary database is dropped.
   const abortController = new AbortController();
   const { signal } = abortController;
-  for (const signalName of ['SIGINT', 'SIGTERM']) process.on(signalName, () => abortController.abort());
+  for (const signalName of ['SIGINT', 'SIGTERM'])
+    process.on(signalName, () => abortController.abort(new SetupError('Interrupted.')));
   await using browser = await chromium.launch({
     ...getChromiumLaunchOptions(),
     handleSIGINT: false,
