@@ -54,3 +54,9 @@ export function describeProblems(locale, reservation, now) {
   if (unassignedCause) return [describeUnassignedCause(locale, unassignedCause)];
   return alerts.map((alert) => describeAlert(locale, reservation, alert, now));
 }
+
+/** As describeProblems, except that a client's `user` is not told why the fleet had nothing free. */
+export function describeProblemsForUser(locale, reservation, user, now) {
+  if (user.clientId && reservation.status === 'requested') return [];
+  return describeProblems(locale, reservation, now);
+}

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createDispatchOrganization, listReservations } from '../support/dispatchOrganization';
 import { pickTime, selectOption, tapControl, typeInto } from '../support/gestures';
+import { createTestOrganization } from '../support/organization';
 import { createReservation, DESTINATION, PICKUP } from '../support/reservations';
 import {
   openFilledReservationForm,
@@ -9,6 +10,16 @@ import {
 } from '../support/reservationScreens';
 
 const CREATE_REQUEST = /^POST \/api\/reservations$/;
+
+/** Its client has both stops as saved addresses, and its organization has no vehicle. */
+async function createClientRequester() {
+  const { administrator, createUser } = await createTestOrganization({ mode: 'b2b' });
+  const client = await administrator.api.post('/clients', { name: 'Andina Labs' });
+  for (const stop of [PICKUP, DESTINATION]) {
+    await administrator.api.post('/saved-addresses', { name: stop.address, ...stop, clientId: client.id });
+  }
+  return createUser('Requester', { clientId: client.id });
+}
 
 async function submitAndWaitForDetail(submitLabel = 'Create reservation') {
   await tapControl(submitLabel);
@@ -157,5 +168,22 @@ describe('the reservation form', () => {
 
     await screen.findByText('R-1002 created');
     expect((await listReservations(dispatcher))[0]).toMatchObject({ number: 1002, clientId: null });
+  });
+});
+
+describe("A client's user", () => {
+  it('is offered no assignment mode', async () => {
+    await openFilledReservationForm(await createClientRequester());
+
+    expect(screen.queryByText('Assignment')).toBeNull();
+  });
+
+  it('waits for a dispatcher when no vehicle is free', async () => {
+    await openFilledReservationForm(await createClientRequester());
+
+    await submitAndWaitForDetail();
+
+    expect(screen.getByText('Waiting for a dispatcher to assign a vehicle.')).toBeVisible();
+    expect(screen.queryByText('No vehicle free')).toBeNull();
   });
 });

@@ -5,12 +5,14 @@ import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { Card, CardSection } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { Text } from '../../components/Text';
+import { useAccount } from '../../hooks/useAccount';
 import { ContactRow } from './ContactRow';
 
 /** The requester, the notes, and how the trip was booked and driven. */
 export function FactsCard({ reservation }) {
   const locale = useLocale();
   const { t, formatKilometers, formatTimeRange } = locale;
+  const isStaff = !useAccount().user.clientId;
   const { requester, clientName, notes, assignMode, startedAt, completedAt, distanceKm } = reservation;
 
   return (
@@ -40,7 +42,9 @@ export function FactsCard({ reservation }) {
         {distanceKm !== null && (
           <DetailRow label={t('reservationDetail.distance')} value={formatKilometers(distanceKm)} />
         )}
-        <DetailRow label={t('reservation.fields.assignMode')} value={t(`assignModes.${assignMode}`)} />
+        {isStaff && (
+          <DetailRow label={t('reservation.fields.assignMode')} value={t(`assignModes.${assignMode}`)} />
+        )}
       </CardSection>
     </Card>
   );

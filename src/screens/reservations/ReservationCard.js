@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatReservationNumber } from '@redlane/common/format/names';
-import { describeProblems } from '@redlane/common/format/reservations';
+import { describeProblemsForUser } from '@redlane/common/format/reservations';
 import { describeTripProgress } from '@redlane/common/format/tripProgress';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { spacing } from '@redlane/common/theme';
@@ -17,6 +17,7 @@ import { PlateChip } from '../../components/PlateChip';
 import { RouteStops } from '../../components/RouteStops';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { useAccount } from '../../hooks/useAccount';
 import { useReservationWithQueuedActions } from '../../hooks/useReservationWithQueuedActions';
 import { useTheme } from '../../theme/ThemeProvider';
 import { WarningStrip } from './WarningStrip';
@@ -117,7 +118,8 @@ export const ReservationCard = memo(function ReservationCard({ reservation: cach
   const locale = useLocale();
   const { formatTimeRange } = locale;
   const { status, allowedActions } = reservation;
-  const [problem] = describeProblems(locale, reservation);
+  const { user } = useAccount();
+  const [problem] = describeProblemsForUser(locale, reservation, user);
   const openReservation = () => onPress(reservation);
 
   return (

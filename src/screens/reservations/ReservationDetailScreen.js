@@ -1,4 +1,4 @@
-import { describeProblems } from '@redlane/common/format/reservations';
+import { describeProblemsForUser } from '@redlane/common/format/reservations';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { POSITION_POLL_INTERVAL_MS } from '@redlane/common/queries/positions';
 import { useReservation } from '@redlane/common/queries/reservations';
@@ -13,6 +13,7 @@ import { Notice } from '../../components/Notice';
 import { QueryErrorNotice } from '../../components/QueryError';
 import { QueryState } from '../../components/QueryState';
 import { Screen, ScrollContent } from '../../components/Screen';
+import { useAccount } from '../../hooks/useAccount';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useReservationWithQueuedActions } from '../../hooks/useReservationWithQueuedActions';
 import { useIsOffline } from '../../hooks/useRuntime';
@@ -34,7 +35,8 @@ function ReservationNotices({ reservation, now }) {
   const locale = useLocale();
   const { t } = locale;
   const isOffline = useIsOffline();
-  const problems = describeProblems(locale, reservation, now);
+  const { user } = useAccount();
+  const problems = describeProblemsForUser(locale, reservation, user, now);
 
   return (
     <>

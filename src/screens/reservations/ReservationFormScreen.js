@@ -117,7 +117,7 @@ export function ReservationFormScreen({ navigation, route }) {
         min={1}
         max={LIMITS.maxSeats - 1}
       />
-      <AssignModeField canAssign={canAssign} />
+      {!user.clientId && <AssignModeField canAssign={canAssign} />}
       <TextField
         name="notes"
         label={t('reservation.fields.notes')}

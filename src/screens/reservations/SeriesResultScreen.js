@@ -13,12 +13,14 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Screen, useContentStyle } from '../../components/Screen';
+import { useAccount } from '../../hooks/useAccount';
 
 /** The dates of `route.params.seriesResult` that got no vehicle, after a creation (`isNew`) or an edit. */
 export function SeriesResultScreen({ navigation, route }) {
   const { seriesResult, isNew } = route.params;
   const locale = useLocale();
   const { t, formatDay } = locale;
+  const isStaff = !useAccount().user.clientId;
   const { title, detail } = describeSeriesResult(locale, seriesResult, isNew);
 
   const header = (
@@ -37,7 +39,7 @@ export function SeriesResultScreen({ navigation, route }) {
         <ListRow
           leading={<IconTile icon={CalendarX} tone="warning" />}
           title={capitalizeText(formatDay(date))}
-          subtitle={describeUnassignedCause(locale, cause).detail}
+          subtitle={isStaff ? describeUnassignedCause(locale, cause).detail : undefined}
           onPress={() => navigation.navigate('ReservationDetail', { reservationId })}
         />
       </Card>
