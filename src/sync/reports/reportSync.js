@@ -70,7 +70,7 @@ async function restorePickedPhotos(importer, store, saveDraft) {
   await saveDraft(reportId, { values, reservation: draft.reservation, baseReport: null });
 }
 
-/** One user's report queue. docs/reports.md describes its states and its stored format. */
+/** One user's report queue. docs/rules/reports.md describes its states and its stored format. */
 export async function createReportSync(dependencies) {
   const { userId, device, queryClient, sessionStore, entryStorage, requestSync } = dependencies;
   const { createId } = device;
