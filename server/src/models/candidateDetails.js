@@ -32,7 +32,8 @@ export function findVehicleDetails(context, reservation, vehicleIds) {
 
 export function findDriverDetails(context, reservation, driverIds) {
   return context.db.queryRows(sql`
-    SELECT id, display_name, ${buildAdjacentTripColumns(context, reservation, raw('driver_id'), raw('users.id'))}
+    SELECT id, display_name, password_hash IS NOT NULL AS has_joined,
+      ${buildAdjacentTripColumns(context, reservation, raw('driver_id'), raw('users.id'))}
     FROM users WHERE id = ANY(${driverIds})`);
 }
 

@@ -6,6 +6,7 @@ export const CANDIDATE_WARNINGS = [
   'finished_early',
   'previous_trip_too_far',
   'next_trip_too_far',
+  'not_joined',
   ...DUE_DATE_WARNINGS,
 ];
 

@@ -57,8 +57,10 @@ async function presentVehicleCandidates(context, reservation, candidates) {
 async function presentDriverCandidates(context, reservation, candidates) {
   const drivers = await addDetails(context, reservation, candidates, findDriverDetails);
   return drivers.map((driver) => {
-    const { displayName, bookedMinutes, absentUntil } = driver;
-    return { ...presentAvailability(context, reservation, driver), displayName, bookedMinutes, absentUntil };
+    const { displayName, bookedMinutes, absentUntil, hasJoined } = driver;
+    const availability = presentAvailability(context, reservation, driver);
+    const warnings = hasJoined ? availability.warnings : [...availability.warnings, 'not_joined'];
+    return { ...availability, warnings, displayName, bookedMinutes, absentUntil };
   });
 }
 

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { buildUser } from '../accounts/fixtures.js';
 import { requireSuccess } from '../support/apiClient.js';
 import {
   bookReservation,
@@ -108,6 +109,13 @@ describe('GET /reservations/:id/candidates', () => {
     });
 
     expect((await listCandidatesFor(dispatcher)).vehicles[0].warnings).toEqual(['next_trip_too_far']);
+  });
+
+  it('warns of a driver who has not accepted their invite', async () => {
+    const { administrator, dispatcher, profileIds } = await createTestOrganization();
+    await administrator.post('/users', { ...buildUser(profileIds.Driver), isDriver: true });
+
+    expect((await listCandidatesFor(dispatcher)).drivers).toMatchObject([{ warnings: ['not_joined'] }]);
   });
 
   it('warns of an insurance that expires before the trip', async () => {
