@@ -52,3 +52,8 @@ export function formatActorName(t, { actorName, apiKeyName }) {
 export function capitalizeText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** Keeps a figure and its unit on one line. */
+export function preventLineBreaks(text) {
+  return text.replaceAll(' ', '\u00A0');
+}

@@ -6,7 +6,7 @@ import { startHttpServices } from '../../services/httpServices.js';
 import { CAPTURE_TIME } from '../backend.js';
 import { ACCOUNT_SCENES } from './accountScenes.js';
 import { ADMINISTRATION_SCENES } from './administrationScenes.js';
-import { capturePhoneScene } from './capture.js';
+import { capturePhoneScene, closePreviewPages } from './capture.js';
 import { assertEveryScreenHasScene } from './coverage.js';
 import { FLEET_SCENES } from './fleetScenes.js';
 import { HOME_SCENES } from './homeScenes.js';
@@ -46,7 +46,10 @@ async function servePreview({ origin, mailbox }) {
     ports: { preview: port },
     urls: { api: `${origin}/api`, services: `http://127.0.0.1:${services.port}` },
   });
-  return { baseUrl: `http://localhost:${port}`, stop: () => Promise.all([stopPreview(), services.close()]) };
+  return {
+    baseUrl: `http://localhost:${port}`,
+    stop: () => Promise.all([closePreviewPages(), stopPreview(), services.close()]),
+  };
 }
 
 export const PHONE_APP = {

@@ -7,6 +7,11 @@ import { buildStoredItems } from './storedItems.js';
 // A page load costs several times more than a launch of the app, so each worker's page serves the next capture.
 const idlePreviews = [];
 
+/** An open page keeps connections that would delay the server's shutdown. */
+export function closePreviewPages() {
+  return Promise.all(idlePreviews.splice(0).map(({ page }) => page.context().close()));
+}
+
 function selectLogin(
   { login = DEMO_LOGINS.administrator, emptyLogin = EMPTY_ORGANIZATION_LOGIN },
   { state },

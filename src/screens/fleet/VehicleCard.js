@@ -1,7 +1,6 @@
-import { formatVehicleName, joinDetails } from '@redlane/common/format/names';
+import { formatVehicleName, joinDetails, preventLineBreaks } from '@redlane/common/format/names';
 import { describeVehicleWarnings } from '@redlane/common/format/vehicles';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
-import { spacing } from '@redlane/common/theme';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StatusBadge } from '../../components/Badge';
@@ -25,14 +24,14 @@ export const VehicleCard = memo(function VehicleCard({ vehicle, now, onPress }) 
           </Text>
           <StatusBadge status={vehicle.status} />
         </Row>
-        <Row gap={spacing.md}>
+        <Row>
           <PlateChip plate={vehicle.plate} />
           <View style={styles.grow}>
             <Text variant="small" color="textSecondary">
               {joinDetails(
                 t('fleet.seatCount', { count: vehicle.seats }),
                 t(`fuel.${vehicle.fuel}`),
-                formatKilometers(vehicle.mileageKm),
+                preventLineBreaks(formatKilometers(vehicle.mileageKm)),
               )}
             </Text>
             <Text variant="small" color="textTertiary">

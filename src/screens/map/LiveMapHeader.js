@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { preventLineBreaks } from '@redlane/common/format/names';
 import { useLocale } from '@redlane/common/locales/LocaleProvider';
 import { countByStatus } from '@redlane/common/map/clusters';
 import { radii, spacing } from '@redlane/common/theme';
@@ -31,7 +32,7 @@ function UpdateAge({ query }) {
           maxFontSizeMultiplier={1.3}
           style={styles.ageText}
         >
-          {t('liveMap.updated', { age: formatAge(query.dataUpdatedAt, now) })}
+          {t('liveMap.updated', { age: preventLineBreaks(formatAge(query.dataUpdatedAt, now)) })}
         </Text>
       )}
     </View>

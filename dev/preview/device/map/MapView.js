@@ -11,16 +11,18 @@ import { Text } from '../../../../src/components/Text';
 
 const SERVICES_URL = process.env.EXPO_PUBLIC_DEV_SERVICES_URL;
 const DEMO_TOWN_BOUNDS = { west: -56.22, south: -34.93, east: -56.12, north: -34.86 };
-// The demo file ends 3 km off the coast. This continues its sea to the south.
+// The demo file ends 3 km off the coast. This continues its sea to the south and the west.
 const OPEN_SEA = {
   type: 'Polygon',
   coordinates: [
     [
-      [-58, -34.957],
+      [-58, -34.9],
+      [-56.249, -34.9],
+      [-56.249, -34.957],
       [-54, -34.957],
       [-54, -37],
       [-58, -37],
-      [-58, -34.957],
+      [-58, -34.9],
     ],
   ],
 };
