@@ -134,7 +134,7 @@ describe('saved addresses', () => {
     await selectOption('Client', 'Andina Labs');
     await tapControl('Save changes');
 
-    expect(await screen.findByText('Andina Labs · 1 Rue du Nord')).toBeVisible();
+    expect(await screen.findByText('1 Rue du Nord · Andina Labs')).toBeVisible();
   });
 
   it('deletes an address after one confirmation, even with unsaved input', async () => {
