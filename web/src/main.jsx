@@ -8,10 +8,13 @@ import { createRoot } from 'react-dom/client';
 import { App } from './App';
 import { createRuntime } from './runtime/runtime';
 
-const runtime = await createRuntime();
+function renderApp(runtime) {
+  createRoot(document.getElementById('root')).render(
+    <StrictMode>
+      <App runtime={runtime} />
+    </StrictMode>,
+  );
+}
 
-createRoot(document.getElementById('root')).render(
-  <StrictMode>
-    <App runtime={runtime} />
-  </StrictMode>,
-);
+// With a top-level await, the bundler splits the entry into some 70 chunks.
+createRuntime().then(renderApp);

@@ -41,7 +41,7 @@
 .list {
   display: grid;
   grid-template-columns: minmax(88px, auto) minmax(58%, 1fr);
-  gap: 8px;
+  gap: 8px 12px;
   margin: 0;
 }
 

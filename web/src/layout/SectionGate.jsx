@@ -3,10 +3,22 @@ import { Lock } from 'lucide-react';
 import { Suspense } from 'react';
 import { Navigate, Outlet } from 'react-router';
 import { EmptyState } from '../components/EmptyState';
+import { Page } from '../components/Page';
+import { Panel } from '../components/Panel';
 import { SkeletonRows } from '../components/QueryState';
 import { useAccount } from '../hooks/useAccount';
 import { listAllowedSections } from '../sections';
 import { BackButton } from './ErrorPages';
+
+function PageSkeleton() {
+  return (
+    <Page>
+      <Panel>
+        <SkeletonRows />
+      </Panel>
+    </Page>
+  );
+}
 
 export function SectionGate({ section }) {
   const { t } = useLocale();
@@ -14,7 +26,7 @@ export function SectionGate({ section }) {
 
   if (section.isAllowed(account)) {
     return (
-      <Suspense fallback={<SkeletonRows />}>
+      <Suspense fallback={<PageSkeleton />}>
         <Outlet />
       </Suspense>
     );

@@ -24,16 +24,20 @@ const apiClient = createApiClient({ baseUrl: '/api', getToken: () => null });
 const queryClient = createQueryClient();
 // The trip loads while the texts do.
 if (token) queryClient.prefetchQuery(buildTrackedTripQuery(apiClient, token));
-const t = await loadTrackingPageTranslator(language);
 
-createRoot(document.getElementById('root')).render(
-  <StrictMode>
-    <ApiClientContext value={apiClient}>
-      <QueryClientProvider client={queryClient}>
-        <LocaleProvider t={t} language={language} timeZone="UTC">
-          <TrackingPage token={token} />
-        </LocaleProvider>
-      </QueryClientProvider>
-    </ApiClientContext>
-  </StrictMode>,
-);
+function renderPage(t) {
+  createRoot(document.getElementById('root')).render(
+    <StrictMode>
+      <ApiClientContext value={apiClient}>
+        <QueryClientProvider client={queryClient}>
+          <LocaleProvider t={t} language={language} timeZone="UTC">
+            <TrackingPage token={token} />
+          </LocaleProvider>
+        </QueryClientProvider>
+      </ApiClientContext>
+    </StrictMode>,
+  );
+}
+
+// With a top-level await, the bundler splits the entry into some 70 chunks.
+loadTrackingPageTranslator(language).then(renderPage);
