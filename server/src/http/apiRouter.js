@@ -36,6 +36,7 @@ function callHandler(context, route, request, input) {
 async function sendResult(response, route, result, logger) {
   response.status(route.status).set('Cache-Control', 'no-store');
   if (route.fileResponse) await sendFile(response, result, logger);
+  else if (route.response && typeof result === 'string') response.type('json').send(result);
   else if (route.response) response.json(result);
   else response.end();
 }

@@ -17,7 +17,8 @@ const ACCESS_LEVELS = ['public', 'account', 'member'];
  * @property {import('zod').ZodObject} [query]
  * @property {import('zod').ZodType} [body]
  * @property {{ contentType: string, maxBytes: number }} [fileBody] In place of `body`: the handler gets a Buffer.
- * @property {import('zod').ZodType} [response] Without any kind of response, the route answers 204.
+ * @property {import('zod').ZodType} [response] The handler returns its value, or that value's JSON text. Without
+ *   any kind of response, the route answers 204.
  * @property {{ contentType: string | string[] }} [fileResponse] The handler returns `{ content, headers }`, where
  *   `content` is a Buffer or a Readable.
  * @property {import('zod').ZodType} [streamResponse] The schema of its server-sent events. The handler gets

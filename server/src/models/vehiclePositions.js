@@ -2,23 +2,38 @@ import sql from 'sql-template-tag';
 import { buildReservationScope } from './reservations.js';
 import { buildVehicleScope, VEHICLE_STATUS, VEHICLE_TABLES } from './vehicles.js';
 
+function buildTripColumn(context) {
+  return sql`(
+    SELECT row_to_json(trip) FROM (
+      SELECT
+        (SELECT id FROM (SELECT active_trips.*) AS reservations WHERE ${buildReservationScope(context)})
+          AS "reservationId",
+        drivers.display_name AS "driverName", active_trips.position_shared AS "positionShared",
+        trip_positions.speed_kmh AS "speedKmh", trip_positions.heading_degrees AS "headingDegrees"
+    ) AS trip
+    WHERE active_trips.id IS NOT NULL)`;
+}
+
 /**
- * Every vehicle of the organization, by plate, with its trip in progress.
- * `lastSeenAt` is ISO text: parsing and serializing a Date for each row would cost a third of the request.
+ * Every vehicle of the organization, by plate, with its trip in progress, as the text of a JSON array.
+ * Turning 10,000 rows into objects and back would hold up every other request of the process.
  */
-export function findVehiclePositions(context) {
-  return context.db.queryRows(sql`
-    SELECT
-      vehicles.id, vehicles.plate, vehicles.make, vehicles.model, ${VEHICLE_STATUS} AS status,
-      vehicle_positions.lat AS last_lat, vehicle_positions.lng AS last_lng,
-      to_char(vehicle_positions.recorded_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS last_seen_at,
-      (SELECT id FROM (SELECT active_trips.*) AS reservations WHERE ${buildReservationScope(context)})
-        AS reservation_id,
-      drivers.display_name AS driver_name, active_trips.position_shared,
-      trip_positions.speed_kmh, trip_positions.heading_degrees
-    FROM ${VEHICLE_TABLES}
-    LEFT JOIN users AS drivers ON drivers.id = active_trips.driver_id
-    LEFT JOIN trip_positions ON trip_positions.reservation_id = active_trips.id
-    WHERE ${buildVehicleScope(context)}
-    ORDER BY vehicles.plate_key`);
+export async function findVehiclePositionsJson(context) {
+  const { json } = await context.db.queryRow(sql`
+    SELECT array_to_json(ARRAY(
+      SELECT vehicle
+      FROM ${VEHICLE_TABLES}
+      LEFT JOIN users AS drivers ON drivers.id = active_trips.driver_id
+      LEFT JOIN trip_positions ON trip_positions.reservation_id = active_trips.id
+      CROSS JOIN LATERAL (
+        SELECT
+          vehicles.id, vehicles.plate, vehicles.make, vehicles.model, ${VEHICLE_STATUS} AS status,
+          vehicle_positions.lat AS "lastLat", vehicle_positions.lng AS "lastLng",
+          to_char(vehicle_positions.recorded_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "lastSeenAt",
+          ${buildTripColumn(context)} AS trip
+      ) AS vehicle
+      WHERE ${buildVehicleScope(context)}
+      ORDER BY vehicles.plate_key
+    ))::text AS json`);
+  return json;
 }

@@ -1,5 +1,5 @@
 import { insertPingBatch } from '../models/pingBatches.js';
-import { findVehiclePositions } from '../models/vehiclePositions.js';
+import { findVehiclePositionsJson } from '../models/vehiclePositions.js';
 import { storeTripDistance } from './tracks.js';
 
 function listReservationIds(outcomes) {
@@ -41,15 +41,7 @@ export async function storePings(context, pings) {
   };
 }
 
-function presentVehiclePosition(row) {
-  const { id, plate, make, model, status, lastLat, lastLng, lastSeenAt } = row;
-  const { reservationId, driverName, positionShared, speedKmh, headingDegrees } = row;
-  const trip =
-    status === 'in_use' ? { reservationId, driverName, positionShared, speedKmh, headingDegrees } : null;
-  return { id, plate, make, model, status, lastLat, lastLng, lastSeenAt, trip };
-}
-
+/** Resolves to JSON text. */
 export async function listVehiclePositions(context) {
-  const rows = await findVehiclePositions(context);
-  return { items: rows.map(presentVehiclePosition) };
+  return `{"items":${await findVehiclePositionsJson(context)}}`;
 }
