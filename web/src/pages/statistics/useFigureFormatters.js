@@ -4,9 +4,20 @@ import { useLocale } from '@redlane/common/locales/LocaleProvider';
 export const RATIO_FIGURES = ['onTimeRatio', 'utilization'];
 
 export function useFigureFormatters() {
-  const { t, timeZone, formatNumber, formatKilometers, formatInstant, formatDate, formatDay } = useLocale();
+  const {
+    t,
+    timeZone,
+    formatNumber,
+    formatKilometers,
+    formatDuration,
+    formatInstant,
+    formatDate,
+    formatDay,
+  } = useLocale();
 
   const formatRatio = (ratio) => t('home.fleet.percentage', { value: formatNumber(100 * ratio) });
+  const formatHours = (hours) =>
+    hours < 1 ? formatDuration(hours * 60) : t('units.hours', { hours: formatNumber(hours) });
   const formatCalendarDate = (date, pattern) => formatInstant(getNoonOfDate(date, timeZone), pattern);
 
   /** `name` is a field of the API's figures. An unknown value stays null. */
@@ -14,7 +25,7 @@ export function useFigureFormatters() {
     if (value === null) return null;
     if (RATIO_FIGURES.includes(name)) return formatRatio(value);
     if (name === 'distanceKm') return formatKilometers(value);
-    return name === 'tripHours' ? t('units.hours', { hours: formatNumber(value) }) : formatNumber(value);
+    return name === 'tripHours' ? formatHours(value) : formatNumber(value);
   }
 
   /** 4 Jan – 10 Jan 2027 */
