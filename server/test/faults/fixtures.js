@@ -20,7 +20,11 @@ export function pollValue(getValue) {
 
 /** A server process that is killed after the test. `createCaller` takes a user of the test organization. */
 export async function startProcess(environment) {
-  const server = await startServerProcess({ PGAPPNAME: 'redlane server', ...environment });
+  // The faults are deliberate, and graphile-worker prints a stack trace for each lost connection.
+  const server = await startServerProcess(
+    { PGAPPNAME: 'redlane server', ...environment },
+    { stderr: 'ignore' },
+  );
   onTestFinished(() => server.stop('SIGKILL'));
   return { ...server, createCaller: ({ token } = {}) => createApiClient(server.origin, token) };
 }

@@ -16,10 +16,10 @@ function waitForPort(child) {
 }
 
 /** Runs the production entry point on a free loopback port. `stop` resolves to its exit code. */
-export async function startServerProcess(environment) {
+export async function startServerProcess(environment, { stderr = 'inherit' } = {}) {
   const child = spawn(process.execPath, [MAIN_FILE], {
     env: buildEnvironment({ HOST: '127.0.0.1', PORT: '0', ...environment }),
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'pipe', stderr],
   });
   const exitPromise = once(child, 'exit');
   const port = await waitForPort(child);
