@@ -1,11 +1,11 @@
-import { formatReservationNumber, joinDetails, omitSharedLocality } from '@redlane/common/format/names';
+import { formatReservationNumber, formatRoute, joinDetails } from '@redlane/common/format/names';
 import { describePassengers } from '@redlane/common/format/trips';
 
 const LEAD_TIME_MS = 30 * 60_000;
 
 function buildReminder({ t, formatTime }, reservation, clockOffsetMs) {
-  const { id, startAt, pickupAddress, destAddress, vehicle } = reservation;
-  const route = omitSharedLocality([pickupAddress, destAddress]).join(' → ');
+  const { id, startAt, vehicle } = reservation;
+  const route = formatRoute(reservation);
 
   return {
     // With the time in the id, a moved trip also withdraws a reminder that is already shown.
