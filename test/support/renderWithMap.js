@@ -15,13 +15,14 @@ const FOCUSED_NAVIGATION = { isFocused: () => true, addListener: () => () => {} 
 export async function renderWithMap(element, { map = createMapAdapters().map, api } = {}) {
   const runtime = { device: { map }, connectionStore: createConnectionStore() };
   const queryClient = createQueryClient({ gcTime: Infinity });
+  const t = createTranslator('en');
 
   function Providers({ children }) {
     return (
       <RuntimeContext value={runtime}>
         <ApiClientContext value={api}>
           <QueryClientProvider client={queryClient}>
-            <LocaleProvider t={createTranslator('en')} language="en" timeZone="Europe/Paris">
+            <LocaleProvider t={t} language="en" timeZone="Europe/Paris">
               <NavigationContext value={FOCUSED_NAVIGATION}>{children}</NavigationContext>
             </LocaleProvider>
           </QueryClientProvider>
