@@ -6,7 +6,7 @@ export default defineConfig({
   outputDir: '../test-results',
   globalSetup: './test/support/globalSetup.js',
   forbidOnly: true,
-  workers: 2,
+  workers: 3,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },
