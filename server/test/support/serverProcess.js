@@ -5,6 +5,8 @@ import { createInterface } from 'node:readline';
 import { buildEnvironment } from './environment.js';
 
 export const MAIN_FILE = path.join(import.meta.dirname, '../../src/main.js');
+// As in the `start` script.
+const NODE_ARGUMENTS = ['--max-semi-space-size=16'];
 
 function waitForPort(child) {
   return new Promise((resolve, reject) => {
@@ -17,7 +19,7 @@ function waitForPort(child) {
 
 /** Runs the production entry point on a free loopback port. `stop` resolves to its exit code. */
 export async function startServerProcess(environment, { stderr = 'inherit' } = {}) {
-  const child = spawn(process.execPath, [MAIN_FILE], {
+  const child = spawn(process.execPath, [...NODE_ARGUMENTS, MAIN_FILE], {
     env: buildEnvironment({ HOST: '127.0.0.1', PORT: '0', ...environment }),
     stdio: ['ignore', 'pipe', stderr],
   });
