@@ -36,6 +36,7 @@ export const HOME_SCENES = [
     emptyLogin: DRIVER_WITHOUT_TRIPS,
     variants: LIST_VARIANTS,
   },
+  { screen: 'MyTrips', name: 'MyTripsDuringTrip', isPaged: true, login: DRIVER_ON_TRIP },
   { screen: 'ActiveTrip', login: DRIVER_ON_TRIP, getParams: getRunningTripParams, variants: RECORD_VARIANTS },
   {
     screen: 'ActiveTrip',
