@@ -1,3 +1,5 @@
+import pg from 'pg';
+
 // SQLSTATE 08: connection exception. 53300: too many connections. 57P: shutdown, crash or start-up.
 // 25006: read-only transaction, which a former primary answers after a failover.
 const SQLSTATE_PATTERN = /^(08(?!P01)...|53300|57P0.|25006)$/;
@@ -27,4 +29,9 @@ export function isConnectionError({ code, message }) {
   return (
     SQLSTATE_PATTERN.test(code) || SOCKET_ERROR_CODES.includes(code) || DRIVER_MESSAGES.includes(message)
   );
+}
+
+/** Whether PostgreSQL refused a statement, such as one that breaks a constraint, over a connection that still works. */
+export function isStatementError(error) {
+  return error instanceof pg.DatabaseError && !isConnectionError(error);
 }

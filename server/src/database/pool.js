@@ -28,6 +28,8 @@ export function createPool(databaseUrl, logger, { size = DEFAULT_POOL_SIZE, quer
     max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: queryTimeoutMs,
+    // A connection sends each statement at once, without waiting for the result of the previous one.
+    pipeline: true,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types: typeParsers,

@@ -6,6 +6,7 @@ import { createRateLimiter } from '../middleware/rateLimit.js';
 import { parseRequestInput } from '../middleware/validation.js';
 import { LIMITS } from '../schemas/limits.js';
 import { runIdempotently } from '../services/idempotency.js';
+import { runSharedScheduleTransaction } from '../services/sharedTransactions.js';
 import { runScheduleTransaction, runWriteTransaction } from '../services/transactions.js';
 import { startEventStream } from './eventStream.js';
 import { sendFile } from './fileResponse.js';
@@ -14,6 +15,7 @@ const TRANSACTION_RUNNERS = {
   none: (context, callback) => callback(context),
   write: runWriteTransaction,
   schedule: runScheduleTransaction,
+  sharedSchedule: runSharedScheduleTransaction,
 };
 
 // The route decides how a body is read, so a missing or wrong Content-Type never empties it silently.

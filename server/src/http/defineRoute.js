@@ -24,8 +24,8 @@ const ACCESS_LEVELS = ['public', 'account', 'member'];
  * @property {import('zod').ZodType} [streamResponse] The schema of its server-sent events. The handler gets
  *   `startStream`, which sends the response's head.
  * @property {number} [status] The status of a success; 200 by default.
- * @property {'none' | 'write' | 'schedule'} [transaction] 'none' for GET, else 'write'. 'schedule' also holds the
- *   organization's schedule lock.
+ * @property {'none' | 'write' | 'schedule' | 'sharedSchedule'} [transaction] 'none' for GET, else 'write'. 'schedule'
+ *   also holds the organization's schedule lock. With 'sharedSchedule', the requests that wait for it share one.
  * @property {'expiring' | 'permanent'} [idempotencyKeys] Accepts Idempotency-Key and keeps the keys this long.
  * @property {{ counts: 'failures' | 'requests', getAccountKey: (context, input) => string }} [rateLimit] Limits
  *   attempts per account and IP address, and per IP address.

@@ -7,7 +7,7 @@ import { buildVehicleScope, buildVehicleSearchCondition } from './vehicles.js';
 /** `previous_trip` and `next_trip`, within a day of `reservation`, of the vehicle or driver `resourceId`. */
 function buildAdjacentTripColumns(context, reservation, column, resourceId) {
   const { startAt, endAt } = reservation;
-  const ownBookings = sql`${column} = ${resourceId} AND ${buildOtherBookingsCondition(context, reservation)}`;
+  const ownBookings = sql`${column} = ${resourceId} AND ${buildOtherBookingsCondition(context, reservation.id)}`;
   return sql`
     (
       SELECT json_build_object('endAt', coalesce(completed_at, end_at), 'destLat', dest_lat, 'destLng', dest_lng)
@@ -25,7 +25,7 @@ function buildAdjacentTripColumns(context, reservation, column, resourceId) {
 
 export function findVehicleDetails(context, reservation, vehicleIds) {
   return context.db.queryRows(sql`
-    SELECT id, plate, make, model, fuel, insurance_expiry,
+    SELECT id, plate, make, model, seats, fuel, base_status, next_service_date, insurance_expiry,
       ${buildAdjacentTripColumns(context, reservation, raw('vehicle_id'), raw('vehicles.id'))}
     FROM vehicles WHERE id = ANY(${vehicleIds})`);
 }

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
-import { buildOverlapCondition, getOverrunEndAt, MAX_WINDOW_INTERVAL } from './reservationWindows.js';
+import { getOverrunEndAt } from '../rules/occupancy.js';
+import { buildOverlapCondition, MAX_WINDOW_INTERVAL } from './reservationWindows.js';
 
 // `bounds` are the instants `{ startAt, endAt }` of the planned date.
 

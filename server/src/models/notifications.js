@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 import { IS_USER_ACTIVE } from './users.js';
 
@@ -30,20 +31,23 @@ export function findNotificationRecipient(db, notificationId) {
   );
 }
 
-/** Returns the `id` and `userId` of each. */
-export function insertNotifications({ db, now, actor, organization }, messages) {
-  return db.queryRows(
-    sql`
-      INSERT INTO notifications (
-        org_id, actor_id, created_at,
-        user_id, client_id, audience, type, counts, items, record_type, record_id, list_filters)
-      SELECT ${organization.id}, ${actor?.userId ?? null}, ${now}, messages.*
-      FROM json_to_recordset(${JSON.stringify(messages)}) AS messages (
-        "userId" uuid, "clientId" uuid, audience text, type text, counts jsonb, items jsonb,
-        "recordType" text, "recordId" uuid, "listFilters" jsonb)
-      RETURNING id, user_id`,
-    { prepare: true },
-  );
+function buildNotificationInsert(notifications) {
+  return sql`
+    INSERT INTO notifications (
+      id, org_id, actor_id, created_at,
+      user_id, client_id, audience, type, counts, items, record_type, record_id, list_filters)
+    SELECT * FROM json_to_recordset(${JSON.stringify(notifications)}) AS notifications (
+      id uuid, "orgId" uuid, "actorId" uuid, "createdAt" timestamptz,
+      "userId" uuid, "clientId" uuid, audience text, type text, counts jsonb, items jsonb,
+      "recordType" text, "recordId" uuid, "listFilters" jsonb)`;
+}
+
+/** Returns the notifications, each with its new `id`. */
+export function insertNotificationsAtCommit({ db, now, actor, organization }, messages) {
+  const origin = { orgId: organization.id, actorId: actor?.userId, createdAt: now };
+  const notifications = messages.map((message) => ({ id: randomUUID(), ...origin, ...message }));
+  db.deferInsert(buildNotificationInsert, notifications);
+  return notifications;
 }
 
 /** Returns the keys that were new. It waits for a concurrent insert of the same key; the order prevents a deadlock. */

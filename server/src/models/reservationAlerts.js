@@ -2,8 +2,9 @@ import { addHours } from 'date-fns/addHours';
 import { subMinutes } from 'date-fns/subMinutes';
 import sql, { join, raw } from 'sql-template-tag';
 import { getLocalDate } from '../rules/calendar.js';
+import { getOverrunEndAt } from '../rules/occupancy.js';
 import { canViewAllReservations, OPEN_STATUSES } from '../rules/reservationTransitions.js';
-import { buildEndsAfterCondition, buildOverlapCondition, getOverrunEndAt } from './reservationWindows.js';
+import { buildEndsAfterCondition, buildOverlapCondition } from './reservationWindows.js';
 
 const ASSIGNMENT_DUE_HOURS = 2;
 export const LATE_START_MINUTES = 10;

@@ -1,8 +1,5 @@
-import { addMinutes } from 'date-fns/addMinutes';
 import sql, { raw } from 'sql-template-tag';
 import { LIMITS } from '../schemas/limits.js';
-
-const OVERRUN_MARGIN_MINUTES = 15;
 
 export const MAX_WINDOW_INTERVAL = raw(`interval '${LIMITS.maxReservationHours} hours'`);
 
@@ -16,9 +13,4 @@ export function buildEndsAfterCondition(instant) {
   return sql`
     reservations.end_at > ${instant}
     AND reservations.start_at > ${instant}::timestamptz - ${MAX_WINDOW_INTERVAL}`;
-}
-
-/** Until when a trip that runs past its end occupies its vehicle and driver. */
-export function getOverrunEndAt(now) {
-  return addMinutes(now, OVERRUN_MARGIN_MINUTES);
 }

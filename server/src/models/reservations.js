@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { canViewAllReservations } from '../rules/reservationTransitions.js';
 import { buildAlertsColumn } from './reservationAlerts.js';
-import { buildAssignments, buildInsertValues, joinConditions } from './sqlFragments.js';
+import { buildAssignments, joinConditions } from './sqlFragments.js';
 import { TRIP_POSITION_COLUMNS, TRIP_POSITION_JOIN } from './tripPositions.js';
 
 const FIRST_RESERVATION_NUMBER = 1001;
@@ -101,22 +101,39 @@ async function insertReservationDriver(db, reservationId, driverId) {
   );
 }
 
-/** Needs the schedule lock, which keeps the numbers distinct. */
-export async function insertReservation(context, values) {
+/** Numbers the new reservations and returns them, both in the order given. The schedule lock keeps the numbers distinct. */
+export function insertReservations(context, reservations) {
   const { db, now, organization } = context;
-  const number = sql`(
+  const rows = reservations.map((reservation, index) => ({ index, ...reservation }));
+  const firstNumber = sql`(
     SELECT coalesce(max(number) + 1, ${FIRST_RESERVATION_NUMBER}) FROM reservations WHERE org_id = ${organization.id})`;
-  const row = { ...values, orgId: organization.id, number, createdAt: now, updatedAt: now };
-
-  return db.queryRow(
+  return db.queryRows(
     sql`
       WITH
-        new_reservations AS (INSERT INTO reservations ${buildInsertValues(row)} RETURNING *),
+        new_reservations AS (
+          INSERT INTO reservations (
+            org_id, created_at, updated_at, number, notes, series_id, client_id, requester_id, purpose,
+            pickup_address, pickup_lat, pickup_lng, dest_address, dest_lat, dest_lng, start_at, end_at, passengers,
+            assign_mode, status, vehicle_id, driver_id, unassigned_cause)
+          SELECT
+            ${organization.id}, ${now}, ${now}, ${firstNumber} + index, coalesce(notes, ''),
+            "seriesId", "clientId", "requesterId", purpose,
+            "pickupAddress", "pickupLat", "pickupLng", "destAddress", "destLat", "destLng", "startAt", "endAt", passengers,
+            "assignMode", status, "vehicleId", "driverId", "unassignedCause"
+          FROM json_to_recordset(${JSON.stringify(rows)}) AS bookings (
+            index integer, notes text, "seriesId" uuid, "clientId" uuid, "requesterId" uuid, purpose text,
+            "pickupAddress" text, "pickupLat" float8, "pickupLng" float8,
+            "destAddress" text, "destLat" float8, "destLng" float8,
+            "startAt" timestamptz, "endAt" timestamptz, passengers integer,
+            "assignMode" text, status text, "vehicleId" uuid, "driverId" uuid, "unassignedCause" text)
+          RETURNING *
+        ),
         new_drivers AS (
           INSERT INTO reservation_drivers (reservation_id, driver_id)
           SELECT id, driver_id FROM new_reservations WHERE driver_id IS NOT NULL
         )
-      ${buildReservationSelect(context, sql`new_reservations`)}`,
+      ${buildReservationSelect(context, sql`new_reservations`)}
+      ORDER BY reservations.number`,
     { prepare: true },
   );
 }

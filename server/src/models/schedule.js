@@ -1,8 +1,9 @@
 import { subHours } from 'date-fns/subHours';
 import sql from 'sql-template-tag';
 import { getLocalDate } from '../rules/calendar.js';
+import { getOverrunEndAt } from '../rules/occupancy.js';
 import { LIMITS } from '../schemas/limits.js';
-import { buildOverlapCondition, getOverrunEndAt } from './reservationWindows.js';
+import { buildOverlapCondition } from './reservationWindows.js';
 import { VEHICLE_STATUS, VEHICLE_TABLES } from './vehicles.js';
 
 // The extra row tells the service that the limit is exceeded.

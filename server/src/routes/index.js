@@ -30,8 +30,9 @@ import { userRoutes } from './userRoutes.js';
 import { vehicleRoutes } from './vehicleRoutes.js';
 import { webhookRoutes } from './webhookRoutes.js';
 
-// Express matches in this order: /vehicles/positions must precede /vehicles/:id.
+// Express tries them in this order: pings are the most frequent, and /vehicles/positions must precede /vehicles/:id.
 export const routes = [
+  ...positionRoutes,
   ...healthRoutes,
   ...authRoutes,
   ...organizationRoutes,
@@ -44,7 +45,6 @@ export const routes = [
   ...notificationRoutes,
   ...dashboardRoutes,
   ...statisticsRoutes,
-  ...positionRoutes,
   ...vehicleRoutes,
   ...importRoutes,
   ...absenceRoutes,

@@ -1,4 +1,4 @@
-import { getWindowDates } from './reservationWindow.js';
+import { NO_OCCUPANCY } from './occupancy.js';
 import { getHaversineDistanceKm } from './travel.js';
 
 /** In the order of the assignment sheet: the reason that is most likely to pass comes first. */
@@ -69,28 +69,42 @@ function compareDrivers(first, second) {
   );
 }
 
-/** Adds `unavailableReason` and `distanceKm`, and sorts by distance, then mileage. Ties keep their order. */
-export function rankVehicles(vehicles, reservation, timeZone) {
+/** Sorts the vehicles as candidates by availability, distance, then mileage. Ties keep their order. */
+export function rankVehicles(vehicles, reservation, { windowDates, occupancies }) {
   const pickup = { lat: reservation.pickupLat, lng: reservation.pickupLng };
-  const windowDates = getWindowDates(reservation, timeZone);
-  return vehicles
-    .map((vehicle) => ({
-      ...vehicle,
-      unavailableReason: getVehicleUnavailableReason(vehicle, reservation.passengers, windowDates),
+
+  function buildCandidate(vehicle) {
+    const { id, seats, mileageKm, baseStatus, nextServiceDate } = vehicle;
+    const { bookedUntil, hasFinishedEarly } = occupancies.get(id) ?? NO_OCCUPANCY;
+    const state = { seats, baseStatus, nextServiceDate, bookedUntil };
+    return {
+      id,
+      mileageKm,
+      bookedUntil,
+      hasFinishedEarly,
+      unavailableReason: getVehicleUnavailableReason(state, reservation.passengers, windowDates),
       distanceKm: vehicle.lat === null ? null : getHaversineDistanceKm(vehicle, pickup),
-    }))
-    .sort(compareVehicles);
+    };
+  }
+  return vehicles.map(buildCandidate).sort(compareVehicles);
 }
 
-/** Adds `unavailableReason`, and sorts the requester of a mission first, then by booked minutes. */
-export function rankDrivers(drivers, reservation) {
-  return drivers
-    .map((driver) => ({
-      ...driver,
-      unavailableReason: getDriverUnavailableReason(driver),
-      isMissionRequester: reservation.purpose === 'mission' && driver.id === reservation.requesterId,
-    }))
-    .sort(compareDrivers);
+/** Sorts the drivers as candidates by availability, with the requester of a mission first, then by booked minutes. */
+export function rankDrivers(drivers, reservation, { occupancies, absenceEndDates, bookedMinutes }) {
+  function buildCandidate({ id, isActiveDriver }) {
+    const { bookedUntil, hasFinishedEarly } = occupancies.get(id) ?? NO_OCCUPANCY;
+    const absentUntil = absenceEndDates.get(id) ?? null;
+    return {
+      id,
+      bookedUntil,
+      hasFinishedEarly,
+      absentUntil,
+      bookedMinutes: Math.round(bookedMinutes.get(id) ?? 0),
+      unavailableReason: getDriverUnavailableReason({ isActiveDriver, absentUntil, bookedUntil }),
+      isMissionRequester: reservation.purpose === 'mission' && id === reservation.requesterId,
+    };
+  }
+  return drivers.map(buildCandidate).sort(compareDrivers);
 }
 
 function isFree(candidate) {

@@ -30,7 +30,9 @@ function parseUtcDate(date) {
 
 /** The calendar date (YYYY-MM-DD) of an instant in `timeZone`. */
 export function getLocalDate(instant, timeZone) {
-  return formatISO(new TZDate(instant, timeZone), { representation: 'date' });
+  const instantMs = new Date(instant).getTime();
+  // TZDate's constructor would look up the offset several times.
+  return new Date(instantMs + getOffsetMs(instantMs, timeZone)).toISOString().split('T')[0];
 }
 
 export function addDaysToDate(date, dayCount) {

@@ -10,7 +10,7 @@ export async function createAbsence(context, values) {
   const absence = await insertAbsence(context, values);
   if (!absence)
     throw new InvalidFieldError('driverId', 'unknown_driver', `No driver with id ${values.driverId}`);
-  await recordEvent(context, 'absence.created', { newValues: absence });
+  recordEvent(context, 'absence.created', { newValues: absence });
   return absence;
 }
 
@@ -18,5 +18,5 @@ export async function removeAbsence(context, absenceId) {
   const absence = await findAbsence(context, absenceId);
   if (!absence) throw new NotFoundError('absence', absenceId);
   await deleteAbsence(context.db, absenceId);
-  await recordEvent(context, 'absence.deleted', { previousValues: absence });
+  recordEvent(context, 'absence.deleted', { previousValues: absence });
 }

@@ -52,7 +52,7 @@ export async function createApiKey(context, { name, profileId }) {
     createdAt: now,
   });
   const apiKey = await getApiKey(context, apiKeyId);
-  await recordEvent(context, 'apiKey.created', { newValues: apiKey });
+  recordEvent(context, 'apiKey.created', { newValues: apiKey });
   return { ...apiKey, token };
 }
 
@@ -60,7 +60,7 @@ async function revokeApiKeys(context, apiKeys) {
   const { db, organization, now } = context;
   const apiKeyIds = apiKeys.map(({ id }) => id);
   await markApiKeysRevoked(db, apiKeyIds, now);
-  await recordEvents(
+  recordEvents(
     context,
     apiKeys.map((apiKey) => ({ type: 'apiKey.revoked', previousValues: apiKey, newValues: apiKey })),
   );

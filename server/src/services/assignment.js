@@ -1,31 +1,40 @@
 import { ApiError, InvalidFieldError } from '../errors/ApiError.js';
-import { findDriverCandidates, findVehicleCandidates } from '../models/candidates.js';
 import { findAffectedReservations } from '../models/reservationLists.js';
 import { findManagedUser } from '../models/users.js';
 import { findVehicle } from '../models/vehicles.js';
-import {
-  buildAssignedValues,
-  buildUnassignedValues,
-  rankDrivers,
-  rankVehicles,
-  selectAssignment,
-} from '../rules/assignment.js';
+import { buildAssignedValues, buildUnassignedValues, selectAssignment } from '../rules/assignment.js';
+import { rankFleet } from '../rules/timetable.js';
 import { changeReservation, lockReservationForAction, presentReservation } from './reservationAccess.js';
+import { loadFleet, loadTimetable } from './timetables.js';
 
-export async function findRankedVehicles(context, reservation, vehicleId) {
-  const vehicles = await findVehicleCandidates(context, reservation, vehicleId);
-  return rankVehicles(vehicles, reservation, context.organization.timeZone);
+/** The `vehicles` and `drivers` for a stored reservation, best first. A `vehicleId` or `driverId` is ranked alone. */
+export async function findRankedCandidates(context, reservation, { vehicleId, driverId } = {}) {
+  const [fleet, timetable] = await Promise.all([
+    loadFleet(context, { vehicleId, driverId }),
+    loadTimetable(context, [reservation], { reservationId: reservation.id, vehicleId, driverId }),
+  ]);
+  return rankFleet(fleet, timetable, reservation);
 }
 
-export async function findRankedDrivers(context, reservation, driverId) {
-  return rankDrivers(await findDriverCandidates(context, reservation, driverId), reservation);
+/**
+ * Returns a function that finds the status, vehicle, driver and cause that automatic assignment gives a stored
+ * reservation. It stores nothing, and reads the fleet once however many reservations of the transaction it gets.
+ */
+export function createAssignmentFinder(context) {
+  let fleet;
+  return async function findAssignment(reservation) {
+    fleet ??= await loadFleet(context);
+    const timetable = await loadTimetable(context, [reservation], { reservationId: reservation.id });
+    return selectAssignment(rankFleet(fleet, timetable, reservation), reservation);
+  };
 }
 
-/** The status, vehicle, driver and cause that automatic assignment gives `reservation`. Stores nothing. */
-export async function findAutomaticAssignment(context, reservation) {
-  const vehicles = await findRankedVehicles(context, reservation);
-  const drivers = await findRankedDrivers(context, reservation);
-  return selectAssignment({ vehicles, drivers }, reservation);
+/** What automatic assignment changed, as one change for recordEvents or none. */
+export function listAssignmentChanges(previousValues, newValues) {
+  if (previousValues.vehicleId === newValues.vehicleId && previousValues.driverId === newValues.driverId)
+    return [];
+  const type = newValues.status === 'assigned' ? 'reservation.assigned' : 'reservation.unassigned';
+  return [{ type, previousValues, newValues, isAutomatic: true }];
 }
 
 function createUnknownResourceError(resourceType, resourceId) {
@@ -50,10 +59,10 @@ export function assertCandidateAvailable(resourceType, resourceId, candidate) {
 
 /** Throws the reason for which the reservation's vehicle or driver cannot take it. */
 export async function assertAssignmentFits(context, reservation) {
-  const [vehicle] = await findRankedVehicles(context, reservation, reservation.vehicleId);
-  assertCandidateAvailable('vehicle', reservation.vehicleId, vehicle);
-  const [driver] = await findRankedDrivers(context, reservation, reservation.driverId);
-  assertCandidateAvailable('driver', reservation.driverId, driver);
+  const { vehicleId, driverId } = reservation;
+  const { vehicles, drivers } = await findRankedCandidates(context, reservation, { vehicleId, driverId });
+  assertCandidateAvailable('vehicle', vehicleId, vehicles[0]);
+  assertCandidateAvailable('driver', driverId, drivers[0]);
 }
 
 export async function assignReservation(context, reservationId, { version, vehicleId, driverId }) {
@@ -81,10 +90,11 @@ async function assertResourceExists(context, { vehicleId, driverId }) {
 /** Replaces an unavailable vehicle or driver, earliest trip first. A trip that finds nothing stays as it is. */
 export async function reassignReservations(context, resource) {
   await assertResourceExists(context, resource);
+  const findAssignment = createAssignmentFinder(context);
   const reassigned = [];
   const unresolved = [];
   for (const reservation of await findAffectedReservations(context, resource)) {
-    const assignment = await findAutomaticAssignment(context, reservation);
+    const assignment = await findAssignment(reservation);
     if (assignment.status === 'assigned') {
       reassigned.push(await changeReservation(context, reservation, 'reservation.assigned', assignment));
     } else {

@@ -53,6 +53,6 @@ export async function getAccount({ db, actor, organization }) {
 export async function editAccount(context, changes) {
   const user = await findUser(context.db, context.actor.userId);
   const updatedUser = await updateUser(context.db, user.id, changes);
-  if (context.organization) await recordUpdateEvent(context, 'user', user, updatedUser);
+  if (context.organization) recordUpdateEvent(context, 'user', user, updatedUser);
   return getAccount(context);
 }

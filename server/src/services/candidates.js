@@ -8,7 +8,7 @@ import { selectAssignment } from '../rules/assignment.js';
 import { listScheduleWarnings } from '../rules/candidateWarnings.js';
 import { assertActionAllowed } from '../rules/reservationTransitions.js';
 import { getDueDateBounds, listDueDateWarnings } from '../rules/vehicleDueDates.js';
-import { findRankedDrivers, findRankedVehicles } from './assignment.js';
+import { findRankedCandidates } from './assignment.js';
 import { findVisibleReservation } from './reservationAccess.js';
 
 function presentAvailability({ organization }, reservation, candidate) {
@@ -79,9 +79,8 @@ export async function listCandidates(context, reservationId, { q, limit }) {
   const reservation = await findVisibleReservation(context, reservationId);
   assertActionAllowed(reservation, 'assign', context);
 
-  const [rankedVehicles, rankedDrivers, matchingIds] = await Promise.all([
-    findRankedVehicles(context, reservation),
-    findRankedDrivers(context, reservation),
+  const [{ vehicles: rankedVehicles, drivers: rankedDrivers }, matchingIds] = await Promise.all([
+    findRankedCandidates(context, reservation),
     q ? findMatchingCandidateIds(context, q) : null,
   ]);
   const { unassignedCause } = selectAssignment({ vehicles: rankedVehicles, drivers: rankedDrivers });

@@ -24,7 +24,7 @@ export async function createClient(context, values) {
   await assertB2bMode(context);
 
   const client = await insertClient(context.db, { ...values, orgId: context.organization.id });
-  await recordEvent(context, 'client.created', { newValues: client });
+  recordEvent(context, 'client.created', { newValues: client });
   return client;
 }
 
@@ -34,6 +34,6 @@ export async function editClient(context, clientId, changes) {
 
   const updatedClient = await updateClient(context.db, clientId, changes);
   if (!client.active && updatedClient.active) await deleteClientSessions(context.db, clientId);
-  await recordUpdateEvent(context, 'client', client, updatedClient);
+  recordUpdateEvent(context, 'client', client, updatedClient);
   return updatedClient;
 }

@@ -29,7 +29,7 @@ async function storeChanges(context, preview) {
   await updateAssignments(context, listUpdates(preview));
   const updatedReservations = await findReservationsByIds(context, reservationIds);
 
-  await recordEvents(
+  recordEvents(
     context,
     updatedReservations.map((newValues, index) => ({
       type: newValues.status === 'assigned' ? 'reservation.assigned' : 'reservation.unassigned',

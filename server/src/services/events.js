@@ -1,4 +1,4 @@
-import { insertEvents } from '../models/events.js';
+import { insertEventsAtCommit } from '../models/events.js';
 import { AUDITED_RECORDS, diffAuditedFields, hasAuditedChanges } from '../rules/auditedRecords.js';
 
 function buildEvent({ actor, organization }, { type, previousValues, newValues, isAutomatic }) {
@@ -33,18 +33,18 @@ function buildStoredEvent({ author, type, recordType, recordId, previousValues, 
  *   record type and a past participle, such as `vehicle.updated`. The values are the whole record before and after.
  *   An automatic change names no actor.
  */
-export async function recordEvents(context, changes) {
+export function recordEvents(context, changes) {
   const events = changes.map((change) => buildEvent(context, change));
-  await insertEvents(context, events.map(buildStoredEvent));
+  insertEventsAtCommit(context, events.map(buildStoredEvent));
   for (const event of events) context.recordedEvents.push(event);
 }
 
 export function recordEvent(context, type, { previousValues, newValues }) {
-  return recordEvents(context, [{ type, previousValues, newValues }]);
+  recordEvents(context, [{ type, previousValues, newValues }]);
 }
 
 /** Records `<recordType>.updated`, unless no audited field differs. */
-export async function recordUpdateEvent(context, recordType, previousValues, newValues) {
+export function recordUpdateEvent(context, recordType, previousValues, newValues) {
   if (!hasAuditedChanges(recordType, previousValues, newValues)) return;
-  await recordEvent(context, `${recordType}.updated`, { previousValues, newValues });
+  recordEvent(context, `${recordType}.updated`, { previousValues, newValues });
 }

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
 import { ApiError } from '../errors/ApiError.js';
-import { findIdempotentResponse, insertIdempotentResponse } from '../models/idempotencyKeys.js';
+import { findIdempotentResponse, insertIdempotentResponseAtCommit } from '../models/idempotencyKeys.js';
 
 const KEY_LIFETIME_DAYS = 30;
 
@@ -15,13 +15,13 @@ export async function runIdempotently(context, { key, path, body, retention }, r
   const { userId, apiKeyId } = context.actor;
   // An API key is a caller of its own: it must not get a response that was stored for its creator or another key.
   const keyIdentity = { userId, path: apiKeyId ? `${path}#${apiKeyId}` : path, key };
-  const requestHash = hash('sha256', JSON.stringify(body ?? null), 'buffer');
+  const requestHash = hash('sha256', JSON.stringify(body ?? null));
   const expiresAt = retention === 'permanent' ? null : addDays(context.now, KEY_LIFETIME_DAYS);
 
   try {
     return await runTransaction(async (transactionContext) => {
       const response = await callback(transactionContext);
-      await insertIdempotentResponse(transactionContext.db, {
+      insertIdempotentResponseAtCommit(transactionContext.db, {
         ...keyIdentity,
         requestHash,
         expiresAt,
@@ -32,7 +32,7 @@ export async function runIdempotently(context, { key, path, body, retention }, r
   } catch (error) {
     const firstRequest = await findIdempotentResponse(context.db, keyIdentity);
     if (!firstRequest) throw error;
-    if (!firstRequest.requestHash.equals(requestHash)) {
+    if (firstRequest.requestHash !== requestHash) {
       throw new ApiError('idempotency_key_reused', `Idempotency-Key "${key}" was used with another body`);
     }
     return firstRequest.response;

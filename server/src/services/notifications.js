@@ -4,7 +4,7 @@ import {
   deleteNotificationsBefore,
   findRecipients,
   insertNotificationKeys,
-  insertNotifications,
+  insertNotificationsAtCommit,
 } from '../models/notifications.js';
 import { STAFF_AUDIENCES } from '../rules/notifications/audiences.js';
 import { buildMessages } from '../rules/notifications/messages.js';
@@ -50,7 +50,7 @@ async function sendNotices(context, allNotices) {
   const messages = buildMessages(notices, recipients, context.organization.timeZone);
   if (messages.length === 0) return;
 
-  const notifications = await insertNotifications(context, messages);
+  const notifications = insertNotificationsAtCommit(context, messages);
   await queueMails(context.db, notifications, recipients);
   announceInboxChanges(
     context,

@@ -31,7 +31,7 @@ export async function createOrganization(context, values) {
   const profiles = await createDefaultProfiles(db, organization.id, founder.language);
   const administratorProfile = profiles.find((profile) => profile.isAdministrator);
   await updateUser(db, founder.id, { orgId: organization.id, profileId: administratorProfile.id });
-  await recordEvent({ ...context, organization }, 'organization.created', { newValues: organization });
+  recordEvent({ ...context, organization }, 'organization.created', { newValues: organization });
   return organization;
 }
 
@@ -47,6 +47,6 @@ export async function editOrganization(context, organizationId, changes) {
   const organization = await findOrganization(db, organizationId);
   const timeZone = changes.timeZone && (await resolveTimeZone(context, changes.timeZone));
   const updatedOrganization = await updateOrganization(db, organizationId, { ...changes, timeZone });
-  await recordUpdateEvent(context, 'organization', organization, updatedOrganization);
+  recordUpdateEvent(context, 'organization', organization, updatedOrganization);
   return updatedOrganization;
 }

@@ -21,7 +21,7 @@ async function replacePassword(context, userId, password, eventType) {
 
   if (user.orgId) {
     const eventContext = { ...context, actor: { userId }, organization: { id: user.orgId } };
-    await recordEvent(eventContext, eventType, { previousValues: user, newValues: user });
+    recordEvent(eventContext, eventType, { previousValues: user, newValues: user });
   }
   return user;
 }

@@ -54,7 +54,7 @@ export async function createProfile(context, values) {
   assertEveryPrivilege(context.actor, privileges);
 
   const profile = await insertProfile(context.db, { ...values, privileges, orgId: context.organization.id });
-  await recordEvent(context, 'profile.created', { newValues: profile });
+  recordEvent(context, 'profile.created', { newValues: profile });
   return presentProfile(context, profile);
 }
 
@@ -66,7 +66,7 @@ export async function editProfile(context, profileId, changes) {
 
   const updatedProfile = await updateProfile(context.db, profileId, { ...changes, privileges });
   await assertAdministratorRemains(context);
-  await recordUpdateEvent(context, 'profile', profile, updatedProfile);
+  recordUpdateEvent(context, 'profile', profile, updatedProfile);
   return presentProfile(context, updatedProfile);
 }
 
@@ -83,5 +83,5 @@ export async function removeProfile(context, profileId) {
   }
 
   await deleteProfile(context.db, profileId);
-  await recordEvent(context, 'profile.deleted', { previousValues: profile });
+  recordEvent(context, 'profile.deleted', { previousValues: profile });
 }

@@ -35,7 +35,7 @@ export async function raiseVehicleMileage(context, { reservationId, mileageEndKm
   if (increaseKm <= 0 || increaseKm > MAX_MILEAGE_INCREASE_KM) return;
 
   await updateVehicle(context.db, vehicle.id, { mileageKm: mileageEndKm });
-  await recordEvent(context, 'vehicle.updated', {
+  recordEvent(context, 'vehicle.updated', {
     previousValues: vehicle,
     newValues: { ...vehicle, mileageKm: mileageEndKm },
   });

@@ -67,7 +67,7 @@ async function createReport(context, reportId, content) {
   assertAnyPrivilege(actor, ['reports.write']);
   await assertReservationLinkable(context, content.reservationId, actor.userId);
 
-  await recordEvent(context, 'report.created', { newValues: report });
+  recordEvent(context, 'report.created', { newValues: report });
   await raiseVehicleMileage(context, report);
   return report;
 }
@@ -89,7 +89,7 @@ async function editReport(context, reportId, version, content) {
     editorId: actor.userId,
     updatedAt: now,
   });
-  await recordEvent(context, 'report.updated', { previousValues: report, newValues: updatedReport });
+  recordEvent(context, 'report.updated', { previousValues: report, newValues: updatedReport });
   // Applying an unchanged reading again would undo a later correction of the vehicle.
   if (isReservationChanged || content.mileageEndKm !== report.mileageEndKm) {
     await raiseVehicleMileage(context, updatedReport);
@@ -118,6 +118,6 @@ export async function approveReport(context, reportId, { version }) {
     approverId: context.actor.userId,
     approvedAt: context.now,
   });
-  await recordEvent(context, 'report.approved', { previousValues: report, newValues: approvedReport });
+  recordEvent(context, 'report.approved', { previousValues: report, newValues: approvedReport });
   return presentReport(context, approvedReport);
 }

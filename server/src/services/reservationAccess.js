@@ -57,6 +57,6 @@ export async function lockReservationForAction(context, reservationId, action, v
 /** Stores `changes`, records them as an event of `eventType` and returns the API's Reservation. */
 export async function changeReservation(context, reservation, eventType, changes) {
   const updatedReservation = await updateReservation(context, reservation, changes);
-  await recordEvent(context, eventType, { previousValues: reservation, newValues: updatedReservation });
+  recordEvent(context, eventType, { previousValues: reservation, newValues: updatedReservation });
   return presentReservation(context, updatedReservation);
 }

@@ -9,9 +9,10 @@ import {
 } from '../rules/recurrence.js';
 import { assertActionAllowed, listAllowedActions } from '../rules/reservationTransitions.js';
 import { assertValidWindow } from '../rules/reservationWindow.js';
-import { createAssignmentFinder } from './batchAssignment.js';
+import { createAssignmentFinder } from './assignment.js';
+import { createReservation } from './bookings.js';
 import { lockReservationForAction } from './reservationAccess.js';
-import { applyCancellation, applyEdit, createReservation } from './reservations.js';
+import { applyCancellation, applyEdit } from './reservations.js';
 
 function getStartDate({ organization }, { startAt }) {
   return getLocalDate(startAt, organization.timeZone);
@@ -40,13 +41,12 @@ export async function createSeries(context, { weekdays, endDate, ...values }) {
   assertValidEndDate(firstDate, endDate);
   const series = await insertSeries(context, { weekdays, endDate });
 
-  const findAssignment = createAssignmentFinder();
-  const occurrences = [];
-  for (const date of listOccurrenceDates(firstDate, { weekdays, endDate })) {
-    const window = moveWindowToDate(values, date, context.organization.timeZone);
-    const occurrenceValues = { ...values, ...window, seriesId: series.id };
-    occurrences.push(await createReservation(context, occurrenceValues, findAssignment));
-  }
+  const occurrences = await Promise.all(
+    listOccurrenceDates(firstDate, { weekdays, endDate }).map((date) => {
+      const window = moveWindowToDate(values, date, context.organization.timeZone);
+      return createReservation(context, { ...values, ...window, seriesId: series.id });
+    }),
+  );
   return presentSeriesResult(context, occurrences[0], occurrences);
 }
 
@@ -92,7 +92,7 @@ export async function editFollowingOccurrences(context, reservationId, { version
 
   // When long trips move later, each would overlap the next one's old window unless that one moves first.
   const editOrder = changes.startAt > chosen.startAt ? occurrences.toReversed() : occurrences;
-  const findAssignment = createAssignmentFinder();
+  const findAssignment = createAssignmentFinder(context);
   const editedById = new Map();
   for (const occurrence of editOrder) {
     editedById.set(occurrence.id, await editOccurrence(context, occurrence, changes, findAssignment));

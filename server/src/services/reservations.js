@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import { findTimelinePage } from '../models/reservationTimeline.js';
-import { insertReservation, updateReservation } from '../models/reservations.js';
-import { buildUnassignedValues, hasEnoughSeats } from '../rules/assignment.js';
+import { updateReservation } from '../models/reservations.js';
+import { hasEnoughSeats } from '../rules/assignment.js';
 import { assertStartNotPast, assertValidWindow } from '../rules/reservationWindow.js';
-import { assertAssignmentFits, findAutomaticAssignment } from './assignment.js';
+import { assertAssignmentFits, createAssignmentFinder, listAssignmentChanges } from './assignment.js';
 import { recordEvents } from './events.js';
 import {
   changeReservation,
@@ -21,32 +21,8 @@ function hasChanges(reservation, changes, fields = Object.keys(changes)) {
   return fields.some((field) => field in changes && !isDeepStrictEqual(reservation[field], changes[field]));
 }
 
-/** What automatic assignment changed, as one change for recordEvents or none. */
-function listAssignmentChanges(previousValues, newValues) {
-  if (previousValues.vehicleId === newValues.vehicleId && previousValues.driverId === newValues.driverId)
-    return [];
-  const type = newValues.status === 'assigned' ? 'reservation.assigned' : 'reservation.unassigned';
-  return [{ type, previousValues, newValues, isAutomatic: true }];
-}
-
 export async function getReservation(context, reservationId) {
   return presentReservation(context, await findVisibleReservation(context, reservationId));
-}
-
-export async function createReservation(context, values, findAssignment = findAutomaticAssignment) {
-  assertValidWindow(values);
-  assertStartNotPast(values.startAt, context.now);
-
-  const request = { ...values, ...(await resolveParties(context, values)), ...buildUnassignedValues(null) };
-  const assignment = values.assignMode === 'auto' ? await findAssignment(context, request) : {};
-  const reservation = await insertReservation(context, { ...request, ...assignment });
-
-  const requestedReservation = { ...reservation, ...request };
-  await recordEvents(context, [
-    { type: 'reservation.created', newValues: requestedReservation },
-    ...listAssignmentChanges(requestedReservation, reservation),
-  ]);
-  return presentReservation(context, reservation);
 }
 
 /** The assignment values that an edit changes. An edit that leaves the fit as it is changes none. */
@@ -55,18 +31,23 @@ async function findAssignmentAfterEdit(context, reservation, changes, findAssign
   if (reservation.status === 'requested') {
     if (edited.assignMode === 'manual') return { unassignedCause: null };
     const needsRetry = hasChanges(reservation, changes, ASSIGNMENT_INPUT_FIELDS);
-    return needsRetry ? findAssignment(context, edited) : {};
+    return needsRetry ? findAssignment(edited) : {};
   }
 
   const isWindowChanged = hasChanges(reservation, changes, WINDOW_FIELDS);
   if (!isWindowChanged && hasEnoughSeats(reservation.vehicle, edited.passengers)) return {};
-  if (edited.assignMode === 'auto') return findAssignment(context, edited);
+  if (edited.assignMode === 'auto') return findAssignment(edited);
   await assertAssignmentFits(context, edited);
   return {};
 }
 
 /** Edits a reservation that is locked, and that the caller may edit. */
-export async function applyEdit(context, reservation, values, findAssignment = findAutomaticAssignment) {
+export async function applyEdit(
+  context,
+  reservation,
+  values,
+  findAssignment = createAssignmentFinder(context),
+) {
   assertValidWindow({ ...reservation, ...values });
   if (hasChanges(reservation, values, ['startAt'])) assertStartNotPast(values.startAt, context.now);
 
@@ -77,7 +58,7 @@ export async function applyEdit(context, reservation, values, findAssignment = f
   const updatedReservation = await updateReservation(context, reservation, { ...changes, ...assignment });
 
   const editedReservation = { ...reservation, ...changes };
-  await recordEvents(context, [
+  recordEvents(context, [
     { type: 'reservation.updated', previousValues: reservation, newValues: editedReservation },
     ...listAssignmentChanges(editedReservation, updatedReservation),
   ]);

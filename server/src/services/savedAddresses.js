@@ -47,7 +47,7 @@ export async function createSavedAddress(context, values) {
   const savedAddressId = await insertSavedAddress(context.db, { ...values, orgId: context.organization.id });
 
   const savedAddress = await getSavedAddress(context, savedAddressId);
-  await recordEvent(context, 'savedAddress.created', { newValues: savedAddress });
+  recordEvent(context, 'savedAddress.created', { newValues: savedAddress });
   return savedAddress;
 }
 
@@ -58,7 +58,7 @@ export async function editSavedAddress(context, savedAddressId, changes) {
   await updateSavedAddress(context.db, savedAddressId, changes);
 
   const newValues = await getSavedAddress(context, savedAddressId);
-  await recordUpdateEvent(context, 'savedAddress', previousValues, newValues);
+  recordUpdateEvent(context, 'savedAddress', previousValues, newValues);
   return newValues;
 }
 
@@ -66,5 +66,5 @@ export async function removeSavedAddress(context, savedAddressId) {
   await lockSavedAddresses(context);
   const savedAddress = await getSavedAddress(context, savedAddressId);
   await deleteSavedAddress(context.db, savedAddressId);
-  await recordEvent(context, 'savedAddress.deleted', { previousValues: savedAddress });
+  recordEvent(context, 'savedAddress.deleted', { previousValues: savedAddress });
 }

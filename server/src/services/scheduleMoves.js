@@ -3,20 +3,12 @@ import { ApiError } from '../errors/ApiError.js';
 import { updateReservation } from '../models/reservations.js';
 import { buildAssignedValues, selectCandidate } from '../rules/assignment.js';
 import { assertStartNotPast } from '../rules/reservationWindow.js';
-import { assertCandidateAvailable, findRankedDrivers, findRankedVehicles } from './assignment.js';
+import { assertCandidateAvailable, findRankedCandidates } from './assignment.js';
 import { recordEvent } from './events.js';
 import { lockReservationForAction, presentReservation } from './reservationAccess.js';
 
-const RANKINGS = { vehicle: findRankedVehicles, driver: findRankedDrivers };
-
-async function assertResourceFits(context, reservation, resourceType, resourceId) {
-  const [candidate] = await RANKINGS[resourceType](context, reservation, resourceId);
-  assertCandidateAvailable(resourceType, resourceId, candidate);
-}
-
 /** The id of the current vehicle or driver if it still fits, else of the best free one. */
-async function findFittingResourceId(context, reservation, resourceType) {
-  const candidates = await RANKINGS[resourceType](context, reservation);
+function selectFittingResourceId(reservation, resourceType, candidates) {
   const candidate = selectCandidate(candidates, reservation[`${resourceType}Id`], 'manual');
   if (candidate) return candidate.id;
   const message = `No ${resourceType} is free at startAt ${reservation.startAt.toISOString()}`;
@@ -25,11 +17,12 @@ async function findFittingResourceId(context, reservation, resourceType) {
 
 /** The named vehicle and driver are checked first, so that a refusal is about what the caller chose. */
 async function findAssignment(context, reservation, { vehicleId, driverId }) {
-  if (vehicleId) await assertResourceFits(context, reservation, 'vehicle', vehicleId);
-  if (driverId) await assertResourceFits(context, reservation, 'driver', driverId);
+  const { vehicles, drivers } = await findRankedCandidates(context, reservation, { vehicleId, driverId });
+  if (vehicleId) assertCandidateAvailable('vehicle', vehicleId, vehicles[0]);
+  if (driverId) assertCandidateAvailable('driver', driverId, drivers[0]);
   return buildAssignedValues(
-    vehicleId ?? (await findFittingResourceId(context, reservation, 'vehicle')),
-    driverId ?? (await findFittingResourceId(context, reservation, 'driver')),
+    vehicleId ?? selectFittingResourceId(reservation, 'vehicle', vehicles),
+    driverId ?? selectFittingResourceId(reservation, 'driver', drivers),
   );
 }
 
@@ -48,12 +41,12 @@ export async function moveReservation(context, reservationId, { version, startAt
   const moved = await updateReservation(context, reservation, { ...changes, ...assignment });
 
   if (shiftMs !== 0) {
-    await recordEvent(context, 'reservation.updated', { previousValues: reservation, newValues: shifted });
+    recordEvent(context, 'reservation.updated', { previousValues: reservation, newValues: shifted });
   }
   const isReassigned = moved.vehicleId !== reservation.vehicleId || moved.driverId !== reservation.driverId;
   if (isReassigned || shiftMs === 0) {
     const previousValues = shiftMs === 0 ? reservation : shifted;
-    await recordEvent(context, 'reservation.assigned', { previousValues, newValues: moved });
+    recordEvent(context, 'reservation.assigned', { previousValues, newValues: moved });
   }
   return presentReservation(context, moved);
 }

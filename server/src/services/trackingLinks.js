@@ -26,14 +26,14 @@ async function lockManagedReservation(context, reservationId) {
 
 function recordLinkEvents(context, type, reservations) {
   const changes = reservations.map((values) => ({ type, previousValues: values, newValues: values }));
-  return recordEvents(context, changes);
+  recordEvents(context, changes);
 }
 
 async function revokeLinks(context, reservations) {
   const reservationIds = reservations.map(({ id }) => id);
   const sharedIds = await deleteTrackingLinks(context.db, reservationIds);
   const sharedReservations = reservations.filter(({ id }) => sharedIds.has(id));
-  if (sharedIds.size > 0) await recordLinkEvents(context, 'reservation.linksRevoked', sharedReservations);
+  if (sharedIds.size > 0) recordLinkEvents(context, 'reservation.linksRevoked', sharedReservations);
 }
 
 export async function getTrackingLinkStatus(context, reservationId) {
@@ -65,7 +65,7 @@ export async function createTrackingLink(context, reservationId) {
 
   const token = generateToken();
   await insertTrackingLink(db, { tokenHash: hashSecret(token), reservationId, createdAt: now });
-  await recordLinkEvents(context, 'reservation.linkCreated', [reservation]);
+  recordLinkEvents(context, 'reservation.linkCreated', [reservation]);
   // A browser sends no fragment, so the page's request reveals the token to no log and no link preview.
   return { token, url: `${config.publicUrl}/track#${token}`, createdAt: now };
 }

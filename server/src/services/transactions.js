@@ -2,14 +2,12 @@ import PQueue from 'p-queue';
 import { acquireTransactionLock } from '../models/locks.js';
 import { runEventConsumers } from './eventConsumers.js';
 
-// One write runs while the next has begun and waits for the lock, so that no round trip lies between them.
-const SCHEDULE_QUEUE_CONCURRENCY = 2;
-
 const scheduleQueuesByOrganizationId = new Map();
 
-function getScheduleQueue(organizationId) {
+/** The advisory lock orders the writes of all processes. The queue keeps this one's waiters from holding connections. */
+export function getScheduleQueue(organizationId) {
   if (!scheduleQueuesByOrganizationId.has(organizationId)) {
-    const queue = new PQueue({ concurrency: SCHEDULE_QUEUE_CONCURRENCY });
+    const queue = new PQueue({ concurrency: 1 });
     queue.addEventListener('idle', () => scheduleQueuesByOrganizationId.delete(organizationId));
     scheduleQueuesByOrganizationId.set(organizationId, queue);
   }
@@ -17,33 +15,37 @@ function getScheduleQueue(organizationId) {
 }
 
 /**
- * The events that `callback` records go to their consumers before the commit, and to the open streams after it.
- * `streamOnlyEvents` takes what the streams alone need to hear, in the same shape.
+ * Runs `callback` in the transaction `db`. The events that it records go to their consumers before the commit, and to
+ * the open streams after it. `streamOnlyEvents` takes what the streams alone need to hear, in the same shape.
  */
-export async function runWriteTransaction(context, callback) {
+async function runWrite(db, { context, callback }) {
   const recordedEvents = [];
   const streamOnlyEvents = [];
-  const result = await context.db.runTransaction(async (db) => {
-    const transactionContext = { ...context, db, recordedEvents, streamOnlyEvents };
-    const callbackResult = await callback(transactionContext);
-    if (recordedEvents.length > 0) await runEventConsumers(transactionContext, recordedEvents);
-    return callbackResult;
-  });
+  const writeContext = { ...context, db, recordedEvents, streamOnlyEvents };
+  const result = await callback(writeContext);
+  if (recordedEvents.length > 0) await runEventConsumers(writeContext, recordedEvents);
+
   const events = [...streamOnlyEvents, ...recordedEvents];
-  if (events.length > 0) context.liveUpdates.publishEvents(events);
+  if (events.length > 0) db.onCommit(() => context.liveUpdates.publishEvents(events));
   return result;
 }
 
-/**
- * Runs a write that reads or changes who is free when, one at a time per organization.
- * The advisory lock orders the writes; the queue keeps the other waiters of this process from holding connections.
- */
-export function runScheduleTransaction(context, callback) {
-  const organizationId = context.organization.id;
-  return getScheduleQueue(organizationId).add(() =>
-    runWriteTransaction(context, async (transactionContext) => {
-      await acquireTransactionLock(transactionContext.db, `schedule:${organizationId}`);
-      return callback(transactionContext);
-    }),
-  );
+export function runWriteTransaction(context, callback) {
+  return context.db.runTransaction((db) => runWrite(db, { context, callback }));
+}
+
+/** Runs `writes`, which are `{ context, callback }` of one organization, in one transaction under its schedule lock. */
+export function runUnderScheduleLock(writes) {
+  const [{ context }] = writes;
+  return context.db.runTransaction(async (db) => {
+    await acquireTransactionLock(db, `schedule:${context.organization.id}`);
+    return Promise.all(writes.map((write) => runWrite(db, write)));
+  });
+}
+
+/** Runs a write that reads or changes who is free when, one at a time per organization. */
+export async function runScheduleTransaction(context, callback) {
+  const queue = getScheduleQueue(context.organization.id);
+  const [result] = await queue.add(() => runUnderScheduleLock([{ context, callback }]));
+  return result;
 }

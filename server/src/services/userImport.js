@@ -104,7 +104,7 @@ async function saveUsers(context, rows, invitedRows) {
     context,
     [...invitedRows].map((row) => getUser(row).id),
   );
-  await recordEvents(
+  recordEvents(
     context,
     savedRows.flatMap((row) => listRowEvents(row, getUser(row), invitedRows.has(row))),
   );

@@ -78,7 +78,7 @@ export async function inviteUser(context, values) {
     createdAt: now,
   });
   await queueInviteMail(context, user.id);
-  await recordEvent(context, 'user.invited', { newValues: user });
+  recordEvent(context, 'user.invited', { newValues: user });
   return getUser(context, user.id);
 }
 
@@ -94,7 +94,7 @@ export async function renewInvite(context, userId) {
   await queueInviteMail(context, userId);
   const invitedUser = await updateUser(context.db, userId, { isInviteDeferred: false });
   const eventType = user.isInviteDeferred ? 'user.invited' : 'user.reinvited';
-  await recordEvent(context, eventType, { previousValues: user, newValues: invitedUser });
+  recordEvent(context, eventType, { previousValues: user, newValues: invitedUser });
   return issuePasswordCode(context, userId, 'invite');
 }
 
@@ -116,6 +116,6 @@ export async function editUser(context, userId, changes) {
     if (updatedUser.status === 'invited' && !updatedUser.isInviteDeferred)
       await queueInviteMail(context, userId);
   }
-  await recordUpdateEvent(context, 'user', user, updatedUser);
+  recordUpdateEvent(context, 'user', user, updatedUser);
   return getUser(context, userId);
 }

@@ -47,7 +47,7 @@ async function saveVehicles(context, rows) {
     context,
     savedRows.map(({ key }) => key),
   );
-  await recordEvents(
+  recordEvents(
     context,
     savedRows.map(({ key, record }) => ({
       type: record ? 'vehicle.updated' : 'vehicle.created',

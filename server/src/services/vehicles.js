@@ -44,7 +44,7 @@ export async function createVehicle(context, { status = 'available', lastLat, la
   await saveParkedPosition(context, vehicleId, lastLat, lastLng);
 
   const vehicle = await getVehicle(context, vehicleId);
-  await recordEvent(context, 'vehicle.created', { newValues: vehicle });
+  recordEvent(context, 'vehicle.created', { newValues: vehicle });
   return vehicle;
 }
 
@@ -54,6 +54,6 @@ export async function editVehicle(context, vehicleId, { status, lastLat, lastLng
   await saveParkedPosition(context, vehicleId, lastLat, lastLng);
 
   const updatedVehicle = await getVehicle(context, vehicleId);
-  await recordUpdateEvent(context, 'vehicle', vehicle, updatedVehicle);
+  recordUpdateEvent(context, 'vehicle', vehicle, updatedVehicle);
   return updatedVehicle;
 }

@@ -57,7 +57,7 @@ export async function createWebhook(context, values) {
   const secret = generateWebhookSecret();
   const webhook = await insertWebhook(db, { ...values, secret, orgId: organization.id, createdAt: now });
   await refreshSubscribedEventTypes(context);
-  await recordEvent(context, 'webhook.created', { newValues: webhook });
+  recordEvent(context, 'webhook.created', { newValues: webhook });
   return { ...webhook, secret };
 }
 
@@ -67,7 +67,7 @@ export async function editWebhook(context, webhookId, changes) {
   const updatedWebhook = await updateWebhook(context.db, webhookId, changes);
   await refreshSubscribedEventTypes(context);
   if (updatedWebhook.active && !webhook.active) await enqueueBatchJob(context, webhookId);
-  await recordUpdateEvent(context, 'webhook', webhook, updatedWebhook);
+  recordUpdateEvent(context, 'webhook', webhook, updatedWebhook);
   return updatedWebhook;
 }
 
@@ -76,7 +76,7 @@ export async function removeWebhook(context, webhookId) {
 
   await deleteWebhook(context.db, webhookId);
   await refreshSubscribedEventTypes(context);
-  await recordEvent(context, 'webhook.deleted', { previousValues: webhook });
+  recordEvent(context, 'webhook.deleted', { previousValues: webhook });
 }
 
 export async function listDeliveries(context, webhookId, query) {

@@ -41,6 +41,18 @@ describe('a request', () => {
     expect([response.status, response.body.code]).toEqual([404, 'not_found']);
   });
 
+  it('gets a response that a browser neither sniffs, runs nor frames', async () => {
+    const { anonymous } = await createTestApp();
+
+    const { headers } = await anonymous.get('/vehicles');
+
+    expect(headers).toMatchObject({
+      'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+      'strict-transport-security': expect.stringContaining('max-age='),
+      'x-content-type-options': 'nosniff',
+    });
+  });
+
   it('is logged by route, without its token, password or query', async () => {
     const logLines = [];
     const logger = createLogger('debug', { write: (line) => logLines.push(line) });
