@@ -10,6 +10,7 @@ import { runSharedScheduleTransaction } from '../services/sharedTransactions.js'
 import { runScheduleTransaction, runWriteTransaction } from '../services/transactions.js';
 import { startEventStream } from './eventStream.js';
 import { sendFile } from './fileResponse.js';
+import { sendJson } from './jsonResponse.js';
 
 const TRANSACTION_RUNNERS = {
   none: (context, callback) => callback(context),
@@ -38,8 +39,7 @@ function callHandler(context, route, request, input) {
 async function sendResult(response, route, result, logger) {
   response.status(route.status).set('Cache-Control', 'no-store');
   if (route.fileResponse) await sendFile(response, result, logger);
-  else if (route.response && typeof result === 'string') response.type('json').send(result);
-  else if (route.response) response.json(result);
+  else if (route.response) sendJson(response, result);
   else response.end();
 }
 

@@ -2,16 +2,13 @@ import sql from 'sql-template-tag';
 import { buildReservationScope } from './reservations.js';
 import { buildVehicleScope, VEHICLE_STATUS, VEHICLE_TABLES } from './vehicles.js';
 
-function buildTripColumn(context) {
-  return sql`(
-    SELECT row_to_json(trip) FROM (
-      SELECT
-        (SELECT id FROM (SELECT active_trips.*) AS reservations WHERE ${buildReservationScope(context)})
-          AS "reservationId",
-        drivers.display_name AS "driverName", active_trips.position_shared AS "positionShared",
-        trip_positions.speed_kmh AS "speedKmh", trip_positions.heading_degrees AS "headingDegrees"
-    ) AS trip
-    WHERE active_trips.id IS NOT NULL)`;
+function buildTripSelect(context) {
+  return sql`
+    SELECT
+      CASE WHEN ${buildReservationScope(context)} THEN reservations.id END AS "reservationId",
+      drivers.display_name AS "driverName", reservations.position_shared AS "positionShared",
+      trip_positions.speed_kmh AS "speedKmh", trip_positions.heading_degrees AS "headingDegrees"
+    FROM (SELECT active_trips.*) AS reservations`;
 }
 
 /**
@@ -25,12 +22,13 @@ export async function findVehiclePositionsJson(context) {
       FROM ${VEHICLE_TABLES}
       LEFT JOIN users AS drivers ON drivers.id = active_trips.driver_id
       LEFT JOIN trip_positions ON trip_positions.reservation_id = active_trips.id
+      CROSS JOIN LATERAL (${buildTripSelect(context)}) AS trip
       CROSS JOIN LATERAL (
         SELECT
           vehicles.id, vehicles.plate, vehicles.make, vehicles.model, ${VEHICLE_STATUS} AS status,
           vehicle_positions.lat AS "lastLat", vehicle_positions.lng AS "lastLng",
-          to_char(vehicle_positions.recorded_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "lastSeenAt",
-          ${buildTripColumn(context)} AS trip
+          to_char(vehicle_positions.recorded_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "lastSeenAt",
+          CASE WHEN active_trips.id IS NOT NULL THEN trip END AS trip
       ) AS vehicle
       WHERE ${buildVehicleScope(context)}
       ORDER BY vehicles.plate_key
