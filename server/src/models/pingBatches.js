@@ -39,15 +39,20 @@ const INSERT_PINGS = sql`
   SELECT reservation_id, vehicle_id, driver_id, lat, lng, speed_kmh, recorded_at FROM accepted
   ON CONFLICT DO NOTHING`;
 
+const SELECT_LAST_PINGS = sql`
+  SELECT DISTINCT ON (reservation_id)
+    *, lead(lat) OVER newest_first AS previous_lat, lead(lng) OVER newest_first AS previous_lng
+  FROM accepted
+  WINDOW newest_first AS (PARTITION BY reservation_id ORDER BY recorded_at DESC)
+  ORDER BY reservation_id, recorded_at DESC`;
+
 // The heading comes from the batch's last two pings, else from the stored position, else it stays as it is.
 const UPSERT_TRIP_POSITIONS = sql`
   INSERT INTO trip_positions AS stored (reservation_id, lat, lng, speed_kmh, recorded_at, heading_degrees)
-  SELECT DISTINCT ON (reservation_id)
+  SELECT
     reservation_id, lat, lng, speed_kmh, recorded_at,
-    calculate_heading(calculate_offset_m(lead(lat) OVER newest_first, lead(lng) OVER newest_first, lat, lng))
-  FROM accepted
-  WINDOW newest_first AS (PARTITION BY reservation_id ORDER BY recorded_at DESC)
-  ORDER BY reservation_id, recorded_at DESC
+    calculate_heading(calculate_offset_m(previous_lat, previous_lng, lat, lng))
+  FROM last_pings
   ON CONFLICT (reservation_id) DO UPDATE
   SET lat = excluded.lat, lng = excluded.lng, speed_kmh = excluded.speed_kmh, recorded_at = excluded.recorded_at,
     heading_degrees = coalesce(
@@ -60,13 +65,13 @@ const UPSERT_TRIP_POSITIONS = sql`
 const UPSERT_VEHICLE_POSITIONS = sql`
   INSERT INTO vehicle_positions AS stored (vehicle_id, lat, lng, speed_kmh, recorded_at, source)
   SELECT DISTINCT ON (vehicle_id) vehicle_id, lat, lng, speed_kmh, recorded_at, 'ping'
-  FROM accepted
+  FROM last_pings
   ORDER BY vehicle_id, recorded_at DESC
   ON CONFLICT (vehicle_id) DO UPDATE
   SET lat = excluded.lat, lng = excluded.lng, speed_kmh = excluded.speed_kmh, recorded_at = excluded.recorded_at,
     source = excluded.source
   WHERE excluded.recorded_at > stored.recorded_at
-    OR (stored.source = 'manual' AND stored.vehicle_id IN (SELECT vehicle_id FROM accepted WHERE ended_at IS NULL))`;
+    OR (stored.source = 'manual' AND stored.vehicle_id IN (SELECT vehicle_id FROM last_pings WHERE ended_at IS NULL))`;
 
 const UPDATE_PICKUP_TIMES = sql`
   UPDATE reservations SET pickup_reached_at = arrivals.reached_at
@@ -79,6 +84,11 @@ const UPDATE_PICKUP_TIMES = sql`
   WHERE reservations.id = arrivals.reservation_id
     AND arrivals.reached_at < coalesce(reservations.pickup_reached_at, 'infinity')`;
 
+// A Date is much slower to serialize than a number.
+function buildPingRow({ index, reservationId, lat, lng, speedKmh, recordedAt }) {
+  return { index, trip: reservationId, lat, lng, speed: speedKmh, time: recordedAt.getTime() / 1000 };
+}
+
 // One JSON value, because PostgreSQL would plan the statement again for each length of an array parameter.
 function buildBatchSelect(requests) {
   const requestsJson = JSON.stringify(
@@ -86,20 +96,18 @@ function buildBatchSelect(requests) {
       requestIndex,
       driverId,
       receivedAt: now,
-      // A Date is much slower to serialize than a number.
-      pings: pings.map((ping) => ({ ...ping, recordedAt: ping.recordedAt.getTime() / 1000 })),
+      pings: pings.map(buildPingRow),
     })),
   );
   return sql`
     SELECT
       "requestIndex" AS request_index, "driverId" AS driver_id, "receivedAt" AS received_at, index,
-      "reservationId" AS reservation_id, lat, lng, "speedKmh" AS speed_kmh,
-      to_timestamp("recordedAt")::timestamptz(3) AS recorded_at
+      trip AS reservation_id, lat, lng, speed AS speed_kmh, to_timestamp(time)::timestamptz(3) AS recorded_at
     FROM
       jsonb_to_recordset(${requestsJson}) AS requests (
         "requestIndex" integer, "driverId" uuid, "receivedAt" timestamptz, pings jsonb),
       jsonb_to_recordset(requests.pings) AS pings (
-        index integer, "reservationId" uuid, lat float8, lng float8, "speedKmh" real, "recordedAt" float8)`;
+        index integer, trip uuid, lat float8, lng float8, speed real, time float8)`;
 }
 
 async function insertPingsOfRequests(db, requests) {
@@ -111,6 +119,7 @@ async function insertPingsOfRequests(db, requests) {
         checked AS (${CHECK_PINGS}),
         accepted AS (SELECT * FROM checked WHERE rejection_code IS NULL),
         inserted_pings AS (${INSERT_PINGS}),
+        last_pings AS (${SELECT_LAST_PINGS}),
         moved_trips AS (${UPSERT_TRIP_POSITIONS}),
         moved_vehicles AS (${UPSERT_VEHICLE_POSITIONS}),
         reached_pickups AS (${UPDATE_PICKUP_TIMES})

@@ -21,7 +21,7 @@ function publishAcceptedPings({ liveUpdates, organization }, pings, outcomes) {
 
 /** @param {(object | null)[]} pings Null stands for a malformed ping. */
 export async function storePings(context, pings) {
-  const validPings = pings.flatMap((ping, index) => (ping ? [{ ...ping, index }] : []));
+  const validPings = pings.map((ping, index) => ping && { index, ...ping }).filter(Boolean);
   const invalidOutcomes = pings.flatMap((ping, index) =>
     ping ? [] : [{ index, rejectionCode: 'invalid_ping' }],
   );
