@@ -1,5 +1,4 @@
 import path from 'node:path';
-import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
@@ -7,6 +6,7 @@ import { createApiDocsRouter } from './http/apiDocsRouter.js';
 import { createApiRouter } from './http/apiRouter.js';
 import { createBasemapFileHandler } from './http/basemapFile.js';
 import { createConsoleRouter } from './http/consoleRouter.js';
+import { createCompressor } from './middleware/compression.js';
 import { handleError, handleUnknownRoute } from './middleware/errorHandler.js';
 import { createRequestLogger } from './middleware/requestLogger.js';
 import { routes } from './routes/index.js';
@@ -31,7 +31,7 @@ export function createApp(dependencies) {
   app.disable('x-powered-by');
 
   app.use(createRequestLogger(dependencies.logger));
-  app.use(compression());
+  app.use(createCompressor());
   app.use('/api', DATA_SECURITY_HEADERS);
   // Any origin may call the API: it uses bearer tokens and no cookies. Apps read Date to correct their clock.
   app.use('/api', cors({ exposedHeaders: ['Date', 'Retry-After'], maxAge: PREFLIGHT_MAX_AGE_SECONDS }));

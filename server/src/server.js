@@ -6,7 +6,7 @@ import { systemClock } from './clock.js';
 import { isConnectionError } from './database/connectionErrors.js';
 import { createDatabase } from './database/database.js';
 import { applyMigrations } from './database/migrations.js';
-import { createPool, QUERY_TIMEOUT_MS } from './database/pool.js';
+import { createPool, DATABASE_TIMEOUT_MS } from './database/pool.js';
 import { createIndexGeocoder } from './geocoder/indexGeocoder.js';
 import { startTownLoader } from './geocoder/townLoader.js';
 import { startJobRunner } from './jobs/runner.js';
@@ -45,7 +45,7 @@ export async function startServer({
   clock = systemClock,
   createGeocoder = (indexGeocoder) => indexGeocoder,
 }) {
-  const pool = createPool(config.databaseUrl, logger, { queryTimeoutMs: QUERY_TIMEOUT_MS });
+  const pool = createPool(config.databaseUrl, logger, { socketTimeoutMs: DATABASE_TIMEOUT_MS });
   await waitForDatabase(pool, logger);
   await applyMigrations(config.databaseUrl, logger);
 

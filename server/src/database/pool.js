@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import pg from 'pg';
 
 const DEFAULT_POOL_SIZE = 10;
@@ -5,7 +6,7 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 
 /** For the pools of a server process. Without it, a connection that the network drops silently is never replaced. */
-export const QUERY_TIMEOUT_MS = 30_000;
+export const DATABASE_TIMEOUT_MS = 30_000;
 
 const SESSION_SETTINGS = [
   // JIT compilation costs more than the short statements that it would speed up.
@@ -25,11 +26,25 @@ typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
 // Three times faster than pg's parser, and the same for the years that the API accepts.
 typeParsers.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text));
 
-export function createPool(databaseUrl, logger, { size = DEFAULT_POOL_SIZE, queryTimeoutMs } = {}) {
+function createSocket(timeoutMs) {
+  const socket = new Socket();
+  return socket.setTimeout(timeoutMs, () => {
+    const error = new Error(`The connection to PostgreSQL carried no data for ${timeoutMs} ms`);
+    socket.destroy(Object.assign(error, { code: 'ETIMEDOUT' }));
+  });
+}
+
+/**
+ * `socketTimeoutMs` ends a connection that carries no data. `queryTimeoutMs` is for a pool with a connection that only
+ * listens: with it, pg keeps each result in memory until a full garbage collection, which costs 80 MB under many pings.
+ */
+export function createPool(databaseUrl, logger, options = {}) {
+  const { size = DEFAULT_POOL_SIZE, socketTimeoutMs = 0, queryTimeoutMs } = options;
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    stream: () => createSocket(socketTimeoutMs),
     query_timeout: queryTimeoutMs,
     // A connection sends each statement at once, without waiting for the result of the previous one.
     pipeline: true,

@@ -12,7 +12,7 @@ function memoizeText(convertText) {
 const convertToCamelCase = memoizeText((name) =>
   name.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase()),
 );
-const getStatementName = memoizeText((text) => hash('sha1', text));
+const getPreparedStatement = memoizeText((text) => ({ name: hash('sha1', text), text }));
 
 function convertToRecords({ fields, rows }) {
   const fieldNames = fields.map((field) => convertToCamelCase(field.name));
@@ -32,9 +32,9 @@ function convertToRecords({ fields, rows }) {
  * `{ prepare: true }` caches the statement's plan: use it on hot paths whose best plan is independent of the values.
  */
 export function createQueryMethods(queryable) {
-  function sendQuery({ text, values }, { prepare = false } = {}) {
-    const name = prepare ? getStatementName(text) : undefined;
-    return queryable.query({ name, text, values, rowMode: 'array' });
+  function sendQuery(statement, { prepare = false } = {}) {
+    const { name, text } = prepare ? getPreparedStatement(statement.text) : statement;
+    return queryable.query({ name, text, values: statement.values, rowMode: 'array' });
   }
 
   async function queryRows(statement, options) {

@@ -1,11 +1,11 @@
 import { EventEmitter, once } from 'node:events';
 import { run } from 'graphile-worker';
-import { createPool, QUERY_TIMEOUT_MS } from '../database/pool.js';
+import { createPool, DATABASE_TIMEOUT_MS } from '../database/pool.js';
 import { createJobLogger } from './jobLogger.js';
 import { startLoop } from './loop.js';
 
 // One connection listens for new jobs, and one fetches and completes them. Handlers use the requests' pool.
-const POOL_OPTIONS = { size: 2, queryTimeoutMs: QUERY_TIMEOUT_MS };
+const POOL_OPTIONS = { size: 2, queryTimeoutMs: DATABASE_TIMEOUT_MS };
 const RESTART_DELAY_MS = 2000;
 const FAILURE_EVENT_NAMES = ['worker:getJob:error', 'pool:fatalError'];
 // Unbatched, a job's outcome that cannot be stored is an unhandled rejection, which ends the process.

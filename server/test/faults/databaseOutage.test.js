@@ -52,7 +52,7 @@ describe('a request', SUITE_OPTIONS, () => {
   });
 
   it('gets 503 when an open connection passes no more data', async () => {
-    const { proxy, caller } = await createProxiedApp({ queryTimeoutMs: 1000 });
+    const { proxy, caller } = await createProxiedApp({ socketTimeoutMs: 1000 });
     await waitForStatus(caller, '/me', 200);
     proxy.setMode('stall');
 
