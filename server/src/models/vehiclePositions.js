@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { buildReservationScope } from './reservations.js';
+import { joinConditions } from './sqlFragments.js';
 import { buildVehicleScope, VEHICLE_STATUS, VEHICLE_TABLES } from './vehicles.js';
 
 function buildTripSelect(context) {
@@ -12,10 +13,14 @@ function buildTripSelect(context) {
 }
 
 /**
- * Every vehicle of the organization, by plate, with its trip in progress, as the text of a JSON array.
+ * Every vehicle of the organization, or those among `vehicleIds`, by plate and with its trip in progress, as JSON text.
  * Turning 10,000 rows into objects and back would hold up every other request of the process.
  */
-export async function findVehiclePositionsJson(context) {
+export async function findVehiclePositionsJson(context, vehicleIds) {
+  const conditions = joinConditions([
+    buildVehicleScope(context),
+    vehicleIds && sql`vehicles.id = ANY(${vehicleIds})`,
+  ]);
   const { json } = await context.db.queryRow(sql`
     SELECT array_to_json(ARRAY(
       SELECT vehicle
@@ -30,7 +35,7 @@ export async function findVehiclePositionsJson(context) {
           to_char(vehicle_positions.recorded_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "lastSeenAt",
           CASE WHEN active_trips.id IS NOT NULL THEN trip END AS trip
       ) AS vehicle
-      WHERE ${buildVehicleScope(context)}
+      WHERE ${conditions}
       ORDER BY vehicles.plate_key
     ))::text AS json`);
   return json;

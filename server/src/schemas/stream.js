@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from './common.js';
+import { vehiclePositionListSchema } from './positions.js';
 import { headingSchema } from './tripProgress.js';
 
 const livePositionSchema = z
@@ -35,6 +36,11 @@ export const streamEventSchema = z
       'record.updated',
       recordUpdateSchema,
       'A record that the caller may or could read changed',
+    ),
+    createEventSchema(
+      'vehicles.updated',
+      vehiclePositionListSchema,
+      'With fleet.track: the vehicles that changed, or whose trip started, changed or ended',
     ),
     createEventSchema('positions.updated', z.object({ items: z.array(livePositionSchema) }), 'Trips moved'),
   ])

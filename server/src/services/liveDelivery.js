@@ -3,6 +3,7 @@ import PQueue from 'p-queue';
 import { ApiError } from '../errors/ApiError.js';
 import { findRecordAccess, findTripPositions, groupSubscribersByScope } from '../models/liveScopes.js';
 import { hasPrivilege } from '../rules/privileges.js';
+import { listVehiclePositions } from './positions.js';
 import { authenticateTokenHash } from './sessions.js';
 
 // A subscriber is `{ actor, organization, stream }`, with the actor as it was when the stream opened.
@@ -49,6 +50,18 @@ async function deliverRecords({ db }, messages, subscribers) {
   }
 }
 
+/** Spares each live map the whole fleet's fetch. The scope of reservations decides whether an item names its trip. */
+async function deliverVehicles(context, messages, subscribers) {
+  const vehicleIds = messages.flatMap(({ mapVehicleId }) => mapVehicleId ?? []);
+  if (vehicleIds.length === 0) return;
+  const trackers = subscribers.filter(({ actor }) => hasPrivilege(actor, 'fleet.track'));
+  for (const { subscribers: readers } of groupSubscribersByScope(trackers, 'reservation')) {
+    const [{ actor, organization }] = readers;
+    const json = await listVehiclePositions({ ...context, actor, organization }, vehicleIds);
+    for (const { stream } of readers) stream.sendEvent('vehicles.updated', json);
+  }
+}
+
 function listVisiblePositions(rows, groupIndex, canTrackFleet) {
   return rows
     .filter((row) => canTrackFleet || row.accessByGroup[groupIndex])
@@ -78,6 +91,9 @@ export async function deliverMessages(context, messages, subscribers) {
   const messagesByKind = Object.groupBy(messages, (message) => message.kind);
   if (messagesByKind.accessCheck) await endOutdatedStreams(context, subscribers);
   if (messagesByKind.bulkChange) broadcastEvent(subscribers, 'ready', {});
-  if (messagesByKind.record) await deliverRecords(context, messagesByKind.record, subscribers);
+  if (messagesByKind.record) {
+    await deliverVehicles(context, messagesByKind.record, subscribers);
+    await deliverRecords(context, messagesByKind.record, subscribers);
+  }
   if (messagesByKind.positions) await deliverPositions(context, messagesByKind.positions, subscribers);
 }

@@ -16,9 +16,16 @@ function buildPositionMessages(orgId, reservationIds) {
   }));
 }
 
-function buildRecordMessage({ orgId, type, recordId, previousValues, newValues }) {
-  const states = [previousValues, newValues].filter(Boolean).map(pickScopeFields);
-  return { kind: 'record', orgId, type, recordId, states };
+/** The vehicle whose item of GET /vehicles/positions may have changed: the record itself, or that of a running trip. */
+function getMapVehicleId(recordType, recordId, states) {
+  if (recordType === 'vehicle') return recordId;
+  return states.find(({ status }) => status === 'in_progress')?.vehicleId;
+}
+
+function buildRecordMessage({ orgId, type, recordType, recordId, previousValues, newValues }) {
+  const states = [previousValues, newValues].filter(Boolean);
+  const mapVehicleId = getMapVehicleId(recordType, recordId, states);
+  return { kind: 'record', orgId, type, recordId, states: states.map(pickScopeFields), mapVehicleId };
 }
 
 /** One event for each row of a large import would overflow every stream, so its readers fetch everything again. */

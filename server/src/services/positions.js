@@ -41,7 +41,7 @@ export async function storePings(context, pings) {
   };
 }
 
-/** Resolves to JSON text. */
-export async function listVehiclePositions(context) {
-  return `{"items":${await findVehiclePositionsJson(context)}}`;
+/** Resolves to JSON text. Without `vehicleIds`, it lists the whole fleet. */
+export async function listVehiclePositions(context, vehicleIds) {
+  return `{"items":${await findVehiclePositionsJson(context, vehicleIds)}}`;
 }

@@ -128,8 +128,8 @@ describe('record.updated', () => {
   it('is not sent for a change that is rolled back', async () => {
     const fixture = await createTestOrganization();
     const context = { ...createContext(fixture.dependencies), organization: fixture.organization };
-    async function recordAndFail(transactionContext) {
-      await recordEvent(transactionContext, 'vehicle.created', {
+    function recordAndFail(transactionContext) {
+      recordEvent(transactionContext, 'vehicle.created', {
         newValues: { id: randomUUID(), plate: 'AB 1' },
       });
       throw new Error('Rolled back');

@@ -1,3 +1,4 @@
+import { patchFleet } from './fleetPatcher';
 import { createPositionPatcher } from './positionPatcher';
 import { createQueryInvalidator } from './queryInvalidator';
 import { connectStream } from './streamConnection';
@@ -33,6 +34,10 @@ export function startLiveUpdates({ queryClient, session }, token, onConnectionCh
     invalidator.invalidateRecord(update);
   }
 
+  function handleVehicleUpdate({ items }) {
+    if (!patchFleet(queryClient, items)) invalidator.invalidateNames(['vehiclePositions']);
+  }
+
   // The server ends a stream when its user's access changes. The account then shows it, or signs the user out.
   function handleDisconnect() {
     onConnectionChange(false);
@@ -44,6 +49,7 @@ export function startLiveUpdates({ queryClient, session }, token, onConnectionCh
     handlers: {
       ready: handleReady,
       'record.updated': handleRecordUpdate,
+      'vehicles.updated': handleVehicleUpdate,
       'positions.updated': patcher.addPositions,
     },
     onDisconnect: handleDisconnect,

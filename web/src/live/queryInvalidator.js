@@ -15,7 +15,7 @@ const QUERY_NAMES_BY_RECORD_TYPE = {
   },
   vehicle: {
     own: ['vehicles'],
-    related: ['vehiclePositions', 'reservations', 'candidates', 'dashboard', 'schedule'],
+    related: ['reservations', 'candidates', 'dashboard', 'schedule'],
   },
   absence: { own: ['absences'], related: ['reservations', 'candidates', 'dashboard', 'schedule'] },
   report: { own: ['reports'], related: ['timeline'] },
@@ -31,14 +31,13 @@ const QUERY_NAMES_BY_RECORD_TYPE = {
   savedAddress: { own: ['savedAddresses'], related: [] },
 };
 
-// These can change a vehicle's status, or whether its trip shares a position.
+// These can change a vehicle's status.
 const TRIP_EVENT_TYPES = [
   'reservation.started',
   'reservation.completed',
   'reservation.cancelled',
   'reservation.updated',
 ];
-const TRIP_QUERY_NAMES = ['vehicles', 'vehiclePositions'];
 
 function waitForDelay(delayMs) {
   return new Promise((resolve) => setTimeout(resolve, delayMs));
@@ -115,7 +114,7 @@ export function createQueryInvalidator(queryClient) {
     invalidateNames([
       'events',
       ...queryNames.related,
-      ...(TRIP_EVENT_TYPES.includes(type) ? TRIP_QUERY_NAMES : []),
+      ...(TRIP_EVENT_TYPES.includes(type) ? ['vehicles'] : []),
     ]);
     for (const name of queryNames.own) pendingTargets.ownNames.add(name);
     pendingTargets.recordIds.add(id);

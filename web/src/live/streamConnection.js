@@ -4,7 +4,7 @@ import { EventSource } from 'eventsource';
 const SILENCE_TIMEOUT_MS = 2.5 * LIMITS.streamHeartbeatSeconds * 1000;
 const MIN_RETRY_DELAY_MS = 500;
 const MAX_RETRY_DELAY_MS = 10_000;
-const EVENT_NAMES = ['ready', 'heartbeat', 'record.updated', 'positions.updated'];
+const EVENT_NAMES = ['ready', 'heartbeat', 'record.updated', 'vehicles.updated', 'positions.updated'];
 
 /** The jitter spreads the consoles' return after a restart of the server. */
 function getRetryDelayMs(failureCount) {
