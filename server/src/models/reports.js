@@ -12,6 +12,10 @@ import {
   joinConditions,
 } from './sqlFragments.js';
 
+const SHORT_LATIN_WORD_PATTERN = /^[0-9a-zà-öø-ÿ]{1,2}$/i;
+// The start of the text, white space or ASCII punctuation. The index cannot use \m or a named class.
+const WORD_START_PATTERN = '(^|[\t\n -/:-@[-`{-~])';
+
 const VERSIONED_COLUMNS = sql`
   version, editor_id, updated_at, reservation_id, title, type, body, started_at, ended_at,
   mileage_start_km, mileage_end_km, photo_ids, signature_name`;
@@ -50,6 +54,13 @@ export function buildReportScope({ actor, organization }) {
   ]);
 }
 
+/** The trigram index finds one or two characters only at the start of a word. */
+function buildTextCondition(searchText) {
+  return SHORT_LATIN_WORD_PATTERN.test(searchText)
+    ? sql`reports.search_text ~ (${WORD_START_PATTERN} || normalize_search_text(${searchText}))`
+    : sql`reports.search_text LIKE normalize_search_text(${buildContainsPattern(searchText)})`;
+}
+
 /**
  * Each alternative tests one indexed column of reports, so that PostgreSQL can combine the indexes. The authors and the
  * reservation are resolved first: from their ids the planner can tell a rare match from a frequent one.
@@ -63,7 +74,7 @@ async function findSearchCondition({ db, organization }, searchText) {
       ) AS author_ids,
       (SELECT id FROM reservations WHERE org_id = ${organization.id} AND number = ${reservationNumber}) AS reservation_id`);
   const conditions = [
-    sql`reports.search_text LIKE normalize_search_text(${buildContainsPattern(searchText)})`,
+    buildTextCondition(searchText),
     authorIds.length > 0 && sql`reports.author_id = ANY(${authorIds})`,
     reservationId && sql`reports.reservation_id = ${reservationId}`,
   ];

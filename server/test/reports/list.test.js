@@ -75,6 +75,8 @@ describe('GET /reports', () => {
     ['the title', () => 'SCRAT'],
     ['the body, without accents', () => 'pres du depot'],
     ['a literal percent sign', () => '%'],
+    ['two letters that start the title', () => 'sc'],
+    ['two letters that start a word, without accents', () => 'DÉ'],
     ['the signature', () => 'reyes'],
     ["the author's name", () => 'driver'],
     ["the reservation's number", ({ reservation }) => `r-${reservation.number}`],
@@ -85,6 +87,23 @@ describe('GET /reports', () => {
     const titles = await listTitles(testOrganization.supervisor, { q: getSearchText(testOrganization) });
 
     expect(titles).toEqual(['Scratch']);
+  });
+
+  it('does not find two letters inside a word', async () => {
+    const { supervisor } = await createTwoReports();
+
+    expect(await listTitles(supervisor, { q: 'tc' })).toEqual([]);
+  });
+
+  it.each([
+    ['after punctuation', "Fuite d'eau", 'ea'],
+    ['on a new line', 'Seal\nOK', 'ok'],
+    ['inside a word of a script without spaces', '更换水泵密封', '水泵'],
+  ])('finds two letters %s', async (_, body, q) => {
+    const { technician } = await createTestOrganization();
+    await createReport(technician, { title: 'Pump', body });
+
+    expect(await listTitles(technician, { q })).toEqual(['Pump']);
   });
 
   it("searches only within the caller's scope", async () => {
