@@ -42,12 +42,13 @@ function createTransaction(connection) {
     onCommit: (listener) => commitListeners.push(listener),
   };
 
+  /** When the deferred insert fails, PostgreSQL turns the COMMIT behind it into a rollback. */
   async function commit() {
-    if (deferredRowListsByBuilder.size > 0) {
-      await db.executeStatement(buildDeferredInsert(deferredRowListsByBuilder), { prepare: true });
-    }
+    const insertPromise =
+      deferredRowListsByBuilder.size > 0 &&
+      db.executeStatement(buildDeferredInsert(deferredRowListsByBuilder), { prepare: true });
     isOpen = false;
-    await connection.query('COMMIT');
+    await Promise.all([insertPromise, connection.query('COMMIT')]);
     for (const listener of commitListeners) listener();
   }
 
