@@ -39,22 +39,30 @@ export function findDriverCandidates({ db, organization }, driverId) {
 }
 
 /**
- * The trips that are planned during `period` or overrun into it, except `reservationId`. Given both `vehicleId` and
- * `driverId`, only the trips of either.
+ * Leaves out `reservationId`. Given both `vehicleId` and `driverId`, it keeps only the trips of either.
  *
- * @returns {Promise<import('../rules/occupancy.js').BookedTrip[]>}
+ * @typedef {{ reservationId?: string, vehicleId?: string, driverId?: string }} TripFilters
  */
-export function findBookedTrips(context, period, { reservationId, vehicleId, driverId }) {
-  const { db, now } = context;
-  const conditions = joinConditions([
+
+function buildTripCondition(context, { reservationId, vehicleId, driverId }) {
+  return joinConditions([
     buildOtherBookingsCondition(context, reservationId),
     vehicleId && driverId && sql`vehicle_id = ${vehicleId} OR driver_id = ${driverId}`,
   ]);
+}
+
+/**
+ * The trips that are planned during `period` or overrun into it.
+ *
+ * @returns {Promise<import('../rules/occupancy.js').BookedTrip[]>}
+ */
+export function findBookedTrips(context, period, tripFilters) {
+  const { db, now } = context;
   const select = sql`
     SELECT
       vehicle_id, driver_id, status,
       round(date_part('epoch', start_at) * 1000) AS start_ms, round(date_part('epoch', end_at) * 1000) AS end_ms
-    FROM reservations WHERE ${conditions}`;
+    FROM reservations WHERE ${buildTripCondition(context, tripFilters)}`;
   return db.queryRows(
     sql`
       ${select} AND ${buildOverlapCondition(period)}
@@ -65,7 +73,21 @@ export function findBookedTrips(context, period, { reservationId, vehicleId, dri
   );
 }
 
-export function findAbsencesBetween({ db, organization }, fromDate, toDate) {
+/** A map from driver id to the planned minutes of their trips within `day`. */
+export async function findBookedMinutes(context, day, tripFilters) {
+  const rows = await context.db.queryRows(
+    sql`
+      SELECT
+        driver_id,
+        date_part('epoch', sum(least(end_at, ${day.endAt}) - greatest(start_at, ${day.startAt}))) / 60 AS minutes
+      FROM reservations WHERE ${buildTripCondition(context, tripFilters)} AND ${buildOverlapCondition(day)}
+      GROUP BY driver_id`,
+    { prepare: true },
+  );
+  return new Map(rows.map(({ driverId, minutes }) => [driverId, minutes]));
+}
+
+export function findAbsencesBetween({ db, organization }, { fromDate, toDate }) {
   return db.queryRows(
     sql`
       SELECT driver_id, from_date, to_date FROM absences

@@ -1,5 +1,4 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import { millisecondsInMinute } from 'date-fns/constants';
 
 const OVERRUN_MARGIN_MINUTES = 15;
 
@@ -38,19 +37,6 @@ export function getOccupancies(trips, idField, { startAt, endAt }, now) {
     occupanciesById.set(trip[idField], occupancy);
   }
   return occupanciesById;
-}
-
-/** By driver id, the planned minutes of the day's `trips` that fall within its bounds. */
-export function getBookedMinutes({ trips, startAt, endAt }) {
-  const minutesByDriverId = new Map();
-  for (const { driverId, startMs, endMs } of trips) {
-    const durationMs = Math.max(0, Math.min(endMs, endAt.getTime()) - Math.max(startMs, startAt.getTime()));
-    minutesByDriverId.set(
-      driverId,
-      (minutesByDriverId.get(driverId) ?? 0) + durationMs / millisecondsInMinute,
-    );
-  }
-  return minutesByDriverId;
 }
 
 /** By driver id, the last date of the `absences` that touch the dates from `fromDate` to `toDate`. */

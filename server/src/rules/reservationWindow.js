@@ -3,7 +3,7 @@ import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { subMinutes } from 'date-fns/subMinutes';
 import { InvalidFieldError } from '../errors/ApiError.js';
 import { LIMITS } from '../schemas/limits.js';
-import { addDaysToDate, getLocalDate } from './calendar.js';
+import { getLocalDate } from './calendar.js';
 
 const WINDOW_STEP_MINUTES = 15;
 
@@ -33,14 +33,6 @@ export function getWindowDates({ startAt, endAt }, timeZone) {
     fromDate: getLocalDate(startAt, timeZone),
     toDate: getLocalDate(subMilliseconds(endAt, 1), timeZone),
   };
-}
-
-/** Every calendar date that a window touches: up to three, around a day of 23 hours. */
-export function listWindowDates(window, timeZone) {
-  const { fromDate, toDate } = getWindowDates(window, timeZone);
-  const dates = [fromDate];
-  while (dates.at(-1) < toDate) dates.push(addDaysToDate(dates.at(-1), 1));
-  return dates;
 }
 
 export function getSuggestedWindowMinutes(travelMinutes) {
