@@ -14,7 +14,7 @@ import { routes } from './routes/index.js';
 const CONSOLE_DIRECTORY = path.join(import.meta.dirname, '../public');
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
-// The other headers of helmet concern pages, and would add 400 bytes to the response to each ping.
+// The other headers of helmet concern pages, and would add 500 bytes to the response to each ping.
 const DATA_SECURITY_HEADERS = [
   helmet.strictTransportSecurity(),
   helmet.xContentTypeOptions(),

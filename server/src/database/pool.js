@@ -23,7 +23,7 @@ const typeParsers = new pg.TypeOverrides();
 // By default pg turns a date into local midnight and a bigint into a string.
 typeParsers.setTypeParser(pg.types.builtins.DATE, (text) => text);
 typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
-// Three times faster than pg's parser, and the same for the years that the API accepts.
+// Over twice as fast as pg's parser, and the same for the years that the API accepts.
 typeParsers.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text));
 
 function createSocket(timeoutMs) {
@@ -35,8 +35,8 @@ function createSocket(timeoutMs) {
 }
 
 /**
- * `socketTimeoutMs` ends a connection that carries no data. `queryTimeoutMs` is for a pool with a connection that only
- * listens: with it, pg keeps each result in memory until a full garbage collection, which costs 80 MB under many pings.
+ * `socketTimeoutMs` ends a connection that carries no data, so a pool with a connection that only listens needs
+ * `queryTimeoutMs` instead. That one makes pg keep each result until a full garbage collection: 80 MB under many pings.
  */
 export function createPool(databaseUrl, logger, options = {}) {
   const { size = DEFAULT_POOL_SIZE, socketTimeoutMs = 0, queryTimeoutMs } = options;

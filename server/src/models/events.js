@@ -10,8 +10,7 @@ function buildEventInsert(events) {
 }
 
 export function insertEventsAtCommit({ db, organization, now }, events) {
-  db.deferInsert(
-    buildEventInsert,
-    events.map((event) => ({ orgId: organization.id, createdAt: now, ...event })),
-  );
+  const createdAt = now.toISOString();
+  const rows = events.map((event) => ({ orgId: organization.id, createdAt, ...event }));
+  db.deferInsert(buildEventInsert, rows);
 }

@@ -32,7 +32,7 @@ export async function findVehiclePositionsJson(context, vehicleIds) {
         SELECT
           vehicles.id, vehicles.plate, vehicles.make, vehicles.model, ${VEHICLE_STATUS} AS status,
           vehicle_positions.lat AS "lastLat", vehicle_positions.lng AS "lastLng",
-          to_char(vehicle_positions.recorded_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "lastSeenAt",
+          to_char(vehicle_positions.recorded_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "lastSeenAt",
           CASE WHEN active_trips.id IS NOT NULL THEN trip END AS trip
       ) AS vehicle
       WHERE ${conditions}
