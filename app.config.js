@@ -41,7 +41,7 @@ module.exports = {
   name: 'Redlane',
   slug: 'redlane',
   scheme: 'redlane',
-  version: '0.2.0',
+  version: '0.3.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
