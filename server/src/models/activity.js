@@ -1,12 +1,7 @@
 import sql, { join } from 'sql-template-tag';
 import { getDayBounds } from '../rules/calendar.js';
-import {
-  CLIENT_READ_PRIVILEGES,
-  FLEET_READ_PRIVILEGES,
-  hasAnyPrivilege,
-  hasPrivilege,
-  PROFILE_READ_PRIVILEGES,
-} from '../rules/privileges.js';
+import { hasAnyPrivilege } from '../rules/privileges.js';
+import { canReadRecordType } from '../rules/recordTypeAccess.js';
 import { REPORT_READ_ALL_PRIVILEGES } from '../rules/reports.js';
 import { canViewAllReservations } from '../rules/reservationTransitions.js';
 import { buildAbsenceScope } from './absences.js';
@@ -38,12 +33,12 @@ function buildReadConditions(context) {
   return {
     organization: true,
     savedAddress: true,
-    user: hasPrivilege(actor, 'users.manage') || sql`events.record_id = ${actor.userId}`,
-    profile: hasAnyPrivilege(actor, PROFILE_READ_PRIVILEGES),
-    client: hasAnyPrivilege(actor, CLIENT_READ_PRIVILEGES),
-    apiKey: hasPrivilege(actor, 'organization.manage'),
-    webhook: hasPrivilege(actor, 'organization.manage'),
-    vehicle: hasAnyPrivilege(actor, FLEET_READ_PRIVILEGES),
+    user: canReadRecordType(actor, 'user') || sql`events.record_id = ${actor.userId}`,
+    profile: canReadRecordType(actor, 'profile'),
+    client: canReadRecordType(actor, 'client'),
+    apiKey: canReadRecordType(actor, 'apiKey'),
+    webhook: canReadRecordType(actor, 'webhook'),
+    vehicle: canReadRecordType(actor, 'vehicle'),
     absence: sql`EXISTS (SELECT FROM ${EVENT_ABSENCE} WHERE ${buildAbsenceScope(context)})`,
     reservation: buildRecordCondition(
       sql`SELECT id FROM reservations WHERE ${buildReservationScope(context)}`,

@@ -1,11 +1,5 @@
 import sql, { join, raw } from 'sql-template-tag';
-import {
-  CLIENT_READ_PRIVILEGES,
-  FLEET_READ_PRIVILEGES,
-  hasAnyPrivilege,
-  hasPrivilege,
-  PROFILE_READ_PRIVILEGES,
-} from '../rules/privileges.js';
+import { canReadRecordType } from '../rules/recordTypeAccess.js';
 import { buildAbsenceScope } from './absences.js';
 import { buildClientScope } from './clients.js';
 import { buildReportScope } from './reports.js';
@@ -17,17 +11,16 @@ const RECORD_SCOPES = {
   organization: { table: 'organizations', buildScope: () => true },
   user: {
     table: 'users',
-    buildScope: ({ actor }) => hasPrivilege(actor, 'users.manage') || sql`users.id = ${actor.userId}`,
+    buildScope: ({ actor }) => canReadRecordType(actor, 'user') || sql`users.id = ${actor.userId}`,
   },
-  profile: { table: 'profiles', buildScope: ({ actor }) => hasAnyPrivilege(actor, PROFILE_READ_PRIVILEGES) },
+  profile: { table: 'profiles', buildScope: ({ actor }) => canReadRecordType(actor, 'profile') },
   client: {
     table: 'clients',
-    buildScope: (context) =>
-      hasAnyPrivilege(context.actor, CLIENT_READ_PRIVILEGES) && buildClientScope(context),
+    buildScope: (context) => canReadRecordType(context.actor, 'client') && buildClientScope(context),
   },
-  apiKey: { table: 'api_keys', buildScope: ({ actor }) => hasPrivilege(actor, 'organization.manage') },
-  webhook: { table: 'webhooks', buildScope: ({ actor }) => hasPrivilege(actor, 'organization.manage') },
-  vehicle: { table: 'vehicles', buildScope: ({ actor }) => hasAnyPrivilege(actor, FLEET_READ_PRIVILEGES) },
+  apiKey: { table: 'api_keys', buildScope: ({ actor }) => canReadRecordType(actor, 'apiKey') },
+  webhook: { table: 'webhooks', buildScope: ({ actor }) => canReadRecordType(actor, 'webhook') },
+  vehicle: { table: 'vehicles', buildScope: ({ actor }) => canReadRecordType(actor, 'vehicle') },
   absence: { table: 'absences', buildScope: buildAbsenceScope },
   reservation: { table: 'reservations', buildScope: buildReservationScope },
   report: { table: 'reports', buildScope: buildReportScope },
