@@ -43,7 +43,7 @@ function createTransaction(connection) {
   };
 
   /** When the deferred insert fails, PostgreSQL turns the COMMIT behind it into a rollback. */
-  async function commit() {
+  async function commitTransaction() {
     const insertPromise =
       deferredRowListsByBuilder.size > 0 &&
       db.executeStatement(buildDeferredInsert(deferredRowListsByBuilder), { prepare: true });
@@ -52,27 +52,27 @@ function createTransaction(connection) {
     for (const listener of commitListeners) listener();
   }
 
-  function rollBack() {
+  function rollBackTransaction() {
     isOpen = false;
     return connection.query('ROLLBACK');
   }
 
-  return { db, commit, rollBack };
+  return { db, commitTransaction, rollBackTransaction };
 }
 
 /** Commits what `callback(db)` writes and returns its result, or rolls it back and throws its error. */
 export async function runTransaction(pool, callback) {
   const connection = await pool.connect();
-  const { db, commit, rollBack } = createTransaction(connection);
+  const { db, commitTransaction, rollBackTransaction } = createTransaction(connection);
   try {
     // The connection is pipelined, so BEGIN and the first statement take one round trip.
     const [, result] = await Promise.all([connection.query('BEGIN'), Promise.try(callback, db)]);
-    await commit();
+    await commitTransaction();
     connection.release();
     return result;
   } catch (error) {
     // release(error) destroys a connection that cannot roll back.
-    await rollBack().then(
+    await rollBackTransaction().then(
       () => connection.release(),
       (rollbackError) => connection.release(rollbackError),
     );

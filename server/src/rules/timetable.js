@@ -53,7 +53,7 @@ function addTrip({ daysByDate }, { startAt, endAt }, { vehicleId, driverId, stat
 }
 
 /** The automatic assignment of each new reservation in turn. Each is added to the timetable before the next. */
-export function assignInTurn(fleet, timetable, reservations) {
+export function assignNewReservations(fleet, timetable, reservations) {
   return reservations.map((reservation) => {
     const assignment = selectAssignment(rankFleet(fleet, timetable, reservation));
     if (assignment.status === 'assigned') addTrip(timetable, reservation, assignment);

@@ -1,7 +1,7 @@
 import { insertReservations } from '../models/reservations.js';
 import { buildUnassignedValues } from '../rules/assignment.js';
 import { assertStartNotPast, assertValidWindow } from '../rules/reservationWindow.js';
-import { assignInTurn } from '../rules/timetable.js';
+import { assignNewReservations } from '../rules/timetable.js';
 import { listAssignmentChanges } from './assignment.js';
 import { recordEvents } from './events.js';
 import { presentReservation } from './reservationAccess.js';
@@ -12,7 +12,7 @@ import { loadFleet, loadTimetable } from './timetables.js';
 async function findAssignments(context, requests) {
   if (requests.length === 0) return new Map();
   const [fleet, timetable] = await Promise.all([loadFleet(context), loadTimetable(context, requests)]);
-  const assignments = assignInTurn(fleet, timetable, requests);
+  const assignments = assignNewReservations(fleet, timetable, requests);
   return new Map(requests.map((request, index) => [request, assignments[index]]));
 }
 

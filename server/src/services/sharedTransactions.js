@@ -1,6 +1,6 @@
 import { isStatementError } from '../database/connectionErrors.js';
 import { ApiError } from '../errors/ApiError.js';
-import { getScheduleQueue, runScheduleTransaction, runUnderScheduleLock } from './transactions.js';
+import { getScheduleQueue, runScheduleTransaction, runScheduleWrites } from './transactions.js';
 
 const MAX_GROUP_SIZE = 32;
 
@@ -14,7 +14,7 @@ function queueGroup(organizationId, firstWrite) {
     if (waitingGroupsByOrganizationId.get(organizationId) === group) {
       waitingGroupsByOrganizationId.delete(organizationId);
     }
-    return runUnderScheduleLock(group.writes);
+    return runScheduleWrites(group.writes);
   });
   return group;
 }

@@ -35,7 +35,7 @@ export function runWriteTransaction(context, callback) {
 }
 
 /** Runs `writes`, which are `{ context, callback }` of one organization, in one transaction under its schedule lock. */
-export function runUnderScheduleLock(writes) {
+export function runScheduleWrites(writes) {
   const [{ context }] = writes;
   return context.db.runTransaction(async (db) => {
     await acquireTransactionLock(db, `schedule:${context.organization.id}`);
@@ -46,6 +46,6 @@ export function runUnderScheduleLock(writes) {
 /** Runs a write that reads or changes who is free when, one at a time per organization. */
 export async function runScheduleTransaction(context, callback) {
   const queue = getScheduleQueue(context.organization.id);
-  const [result] = await queue.add(() => runUnderScheduleLock([{ context, callback }]));
+  const [result] = await queue.add(() => runScheduleWrites([{ context, callback }]));
   return result;
 }

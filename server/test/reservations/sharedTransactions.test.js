@@ -27,7 +27,7 @@ async function createFleet(vehicleCount) {
 }
 
 /** Runs each `[caller, callback]` so that all of them wait for the schedule lock together. Resolves to their outcomes. */
-async function runTogether({ dependencies, organization }, writes) {
+async function runSharedWrites({ dependencies, organization }, writes) {
   const context = createContext(dependencies);
   const callers = await Promise.all(writes.map(([{ token }]) => authenticateToken(context, token)));
   const queue = getScheduleQueue(organization.id);
@@ -44,15 +44,17 @@ function buildBooking(caller, overrides) {
   return [caller, (context) => createReservation(context, values)];
 }
 
-async function bookTogether(team, bookings) {
-  return (await runTogether(team, bookings)).map(({ value, reason }) => value ?? reason.details.fieldErrors);
+async function createSharedBookings(team, bookings) {
+  return (await runSharedWrites(team, bookings)).map(
+    ({ value, reason }) => value ?? reason.details.fieldErrors,
+  );
 }
 
 describe('bookings that wait for the lock together', () => {
   it('share one transaction', async () => {
     const team = await createFleet(2);
 
-    await bookTogether(team, [buildBooking(team.requester), buildBooking(team.dispatcher)]);
+    await createSharedBookings(team, [buildBooking(team.requester), buildBooking(team.dispatcher)]);
 
     const rows = await team.db.queryRows(
       sql`SELECT count(*) FROM reservations WHERE org_id = ${team.organization.id} GROUP BY xmin::text`,
@@ -64,7 +66,7 @@ describe('bookings that wait for the lock together', () => {
     const team = await createFleet(1);
     const bookings = Array.from({ length: 40 }, () => buildBooking(team.requester));
 
-    const reservations = await bookTogether(team, bookings);
+    const reservations = await createSharedBookings(team, bookings);
 
     expect(reservations.map(({ number }) => number)).toEqual(bookings.map((_, index) => 1001 + index));
   });
@@ -73,7 +75,7 @@ describe('bookings that wait for the lock together', () => {
     const team = await createFleet(2);
     const callers = [team.requester, team.dispatcher];
 
-    const reservations = await bookTogether(
+    const reservations = await createSharedBookings(
       team,
       callers.map((caller) => buildBooking(caller)),
     );
@@ -87,7 +89,7 @@ describe('bookings that wait for the lock together', () => {
   it('each notify their own driver', async () => {
     const team = await createFleet(2);
 
-    const reservations = await bookTogether(team, [
+    const reservations = await createSharedBookings(team, [
       buildBooking(team.requester),
       buildBooking(team.dispatcher),
     ]);
@@ -103,7 +105,7 @@ describe('bookings that wait for the lock together', () => {
     const team = await createFleet(2);
     const pastWindow = buildWindow('05:00', '06:00');
 
-    const outcomes = await bookTogether(team, [
+    const outcomes = await createSharedBookings(team, [
       buildBooking(team.requester),
       buildBooking(team.requester, pastWindow),
       buildBooking(team.requester),
@@ -122,7 +124,7 @@ describe('bookings that wait for the lock together', () => {
     const otherWrite = vi.fn();
     const endConnection = ({ db }) => db.executeStatement(sql`SELECT pg_terminate_backend(pg_backend_pid())`);
 
-    const outcomes = await runTogether(team, [
+    const outcomes = await runSharedWrites(team, [
       [team.requester, otherWrite],
       [team.requester, endConnection],
     ]);
@@ -164,7 +166,7 @@ describe('bookings that wait for the lock together', () => {
         sequentialReservations.push(await bookReservation(team.requester, booking));
       const expectedAssignments = await releaseAssignments(sequentialReservations);
 
-      const reservations = await bookTogether(
+      const reservations = await createSharedBookings(
         team,
         bookings.map((booking) => buildBooking(team.requester, booking)),
       );
