@@ -8,7 +8,7 @@ const KEY_LIFETIME_DAYS = 30;
 /**
  * Commits `callback` once per caller, path and key, and answers repeats with its first result.
  *
- * The key is stored last in the write's transaction, so a first request pays one statement for it. A repeat runs the
+ * The key is inserted with the write's commit, so a first request needs no round trip for it. A repeat runs the
  * write again and is rolled back, by the write's own refusal or by the key's unique index.
  */
 export async function runIdempotently(context, { key, path, body, retention }, runTransaction, callback) {

@@ -70,6 +70,20 @@ describe('vehicles.updated', () => {
     ]);
   });
 
+  it('stays within the organization', async () => {
+    const fixture = await createTestOrganization();
+    const { createVehicle } = await createTestOrganization();
+
+    expect(await captureVehicles(fixture, [fixture.administrator], createVehicle)).toEqual([[]]);
+  });
+
+  it("never goes to a client's user, whatever their profile", async () => {
+    const { createClient, createUser, ...fixture } = await createTestOrganization({ mode: 'b2b' });
+    const clientUser = await createUser({ profile: 'Administrator', clientId: (await createClient('X')).id });
+
+    expect(await captureVehicles(fixture, [clientUser], fixture.createVehicle)).toEqual([[]]);
+  });
+
   it('names the reservation only to those who may read it', async () => {
     const { dispatcher, reservation, startTrip, ...fixture } = await createDueTrip();
     const tracker = await fixture.createUser({ privileges: ['fleet.track'] });

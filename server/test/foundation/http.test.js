@@ -68,6 +68,24 @@ describe('a request', () => {
   });
 });
 
+describe('a long response', () => {
+  it('is compressed for a read', async () => {
+    const { anonymous } = await createTestApp();
+
+    expect((await anonymous.get('/openapi.json')).headers['content-encoding']).toBe('gzip');
+  });
+
+  it('is compressed for an import', async () => {
+    const { administrator } = await createTestOrganization();
+    const rows = Array.from({ length: 50 }, (_, index) => `AB ${index},Ford,Transit,2024,Coal,9,0`);
+    const content = Buffer.from(['Plate,Make,Model,Year,Fuel,Seats,Mileage', ...rows].join('\n'));
+
+    const response = await administrator.post('/imports/vehicles', content);
+
+    expect(response.headers['content-encoding']).toBe('gzip');
+  });
+});
+
 describe('GET /health', () => {
   it('answers 204 when the database answers', async () => {
     const { anonymous } = await createTestApp();
